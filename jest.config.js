@@ -1,0 +1,54 @@
+// Keeps Node's fetch: otherwise jest-expo installs expo/fetch over a stub native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const BUILD_OUTPUT = ['<rootDir>/(backend|frontend|dev)/dist', '<rootDir>/dev/.emulators'];
+
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/{domain,backend,dev,test/functions,test/rules}/**/*.test.ts'],
+  modulePathIgnorePatterns: BUILD_OUTPUT,
+  setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpProperties.js'],
+  transform: {
+    '\\.ts$': [
+      'babel-jest',
+      {
+        presets: ['@babel/preset-typescript'],
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
+    ],
+  },
+};
+
+function createNativeProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [ignoredPackages, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/{frontend,test/app}/**/*.test.ts?(x)'],
+    modulePathIgnorePatterns: BUILD_OUTPUT,
+    resolver: '<rootDir>/test/support/jest/resolveModule.js',
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Its CommonJS build captures all of react-native in worklet closures. Metro loads src too.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/jest/setUpProperties.js',
+      '<rootDir>/test/support/jest/setUpNativeModules.js',
+      '<rootDir>/test/support/jest/setUpNetwork.js',
+    ],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      ignoredPackages.replace('(?!(', '(?!(firebase|@firebase|@shopify/flash-list|@gorhom|'),
+      ...otherIgnorePatterns,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
+};

@@ -1,0 +1,1 @@
+export const LABELS_ERROR_CODES = {} as const;

@@ -1,0 +1,1 @@
+export const MARKET_ERROR_CODES = {} as const;

@@ -1,0 +1,1 @@
+export const MEAL_PLANS_ERROR_CODES = {} as const;

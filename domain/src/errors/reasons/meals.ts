@@ -1,0 +1,1 @@
+export const MEALS_ERROR_CODES = {} as const;

@@ -1,0 +1,1 @@
+export const PRO_ERROR_CODES = {} as const;

@@ -1,0 +1,1 @@
+export const PRODUCTS_ERROR_CODES = {} as const;

@@ -1,0 +1,1 @@
+export const TRAINERS_ERROR_CODES = {} as const;

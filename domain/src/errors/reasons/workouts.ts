@@ -1,0 +1,1 @@
+export const WORKOUTS_ERROR_CODES = {} as const;

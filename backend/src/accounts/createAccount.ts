@@ -1,0 +1,48 @@
+import { buildUser, type User } from '@fuelmark/domain/accounts';
+import { AppError } from '@fuelmark/domain/errors';
+import { getAuth } from 'firebase-admin/auth';
+import { randomInt } from 'node:crypto';
+import { getCollection, getUserReference } from '../platform/firestore';
+import { runSerializedTransaction } from '../platform/runSerializedTransaction';
+import { getUsernameReference } from './usernames';
+
+/** Omits 0, 1, I and O, which are confused when a code is typed. */
+const REFERRAL_CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+const REFERRAL_CODE_LENGTH = 8;
+
+async function generateReferralCode(): Promise<string> {
+  const code = Array.from({ length: REFERRAL_CODE_LENGTH }, () =>
+    REFERRAL_CODE_ALPHABET.charAt(randomInt(REFERRAL_CODE_ALPHABET.length)),
+  ).join('');
+  const owners = await getCollection<User>('users')
+    .where('referralCode', '==', code)
+    .limit(1)
+    .get();
+  return owners.empty ? code : generateReferralCode();
+}
+
+/** Asks Auth, because the ID token of a deleted account stays valid for up to an hour. */
+async function getSignInEmail(userId: string): Promise<string> {
+  const [authUser] = (await getAuth().getUsers([{ uid: userId }])).users;
+  if (!authUser?.email || authUser.disabled) {
+    throw new AppError('accountInactive', 'The Auth user is deleted, disabled or has no email.');
+  }
+  return authUser.email;
+}
+
+export async function createAccount(userId: string, username: string, now: number): Promise<void> {
+  const [email, referralCode] = await Promise.all([getSignInEmail(userId), generateReferralCode()]);
+  const userReference = getUserReference(userId);
+  const usernameReference = getUsernameReference(username);
+  await runSerializedTransaction(usernameReference, async (transaction) => {
+    if ((await transaction.get(userReference)).exists) return;
+    if ((await transaction.get(usernameReference)).exists) {
+      throw new AppError('usernameTaken', 'username is reserved by another user.');
+    }
+    transaction.create(usernameReference, { userId });
+    transaction.create(
+      userReference,
+      buildUser({ id: userId, username, email, referralCode, createdAt: now }),
+    );
+  });
+}

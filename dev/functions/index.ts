@@ -1,0 +1,6 @@
+import { createFunctions } from '@fuelmark/backend/src/createFunctions';
+import { initializeApp } from 'firebase-admin/app';
+
+initializeApp();
+
+export = createFunctions();

@@ -1,2 +1,3 @@
 export * from './macros';
+export * from './mealSlots';
 export * from './nutritionFacts';

@@ -1,0 +1,2 @@
+export * from './searchIndex';
+export * from './searchTerms';

@@ -1,0 +1,92 @@
+import { createSearchIndex, createTieredSearchIndex, toSearchTerms } from '.';
+
+function toItems(names: string[]) {
+  return names.map((name) => ({ name }));
+}
+
+function searchNames(names: string[], query: string): string[] {
+  return createSearchIndex(toItems(names))
+    .search(query, 10)
+    .map(({ name }) => name);
+}
+
+describe('toSearchTerms', () => {
+  it.each([
+    ['eggs', 'egg'],
+    ['berries', 'berry'],
+    ['cookies', 'cookie'],
+    ['tomatoes', 'tomato'],
+    ['peaches', 'peach'],
+    ['Jalapeños', 'jalapeno'],
+  ])('gives %s the term of %s', (variant, word) => {
+    expect(toSearchTerms(variant)).toEqual(toSearchTerms(word));
+  });
+});
+
+describe('createSearchIndex', () => {
+  it('finds a name after every keystroke', () => {
+    const name = 'Strawberries and cream';
+    for (let length = 1; length <= name.length; length += 1) {
+      expect(searchNames([name], name.slice(0, length))).toEqual([name]);
+    }
+  });
+
+  it('requires every word, in any order', () => {
+    expect(searchNames(['Bench press', 'Leg press'], 'press bench')).toEqual(['Bench press']);
+  });
+
+  it('ranks a whole subject, then a whole word, then a prefix', () => {
+    expect(searchNames(['Eggnog', 'Egg noodles', 'Egg, boiled'], 'egg')).toEqual([
+      'Egg, boiled',
+      'Egg noodles',
+      'Eggnog',
+    ]);
+  });
+
+  it('ranks a match before the first comma above a match after it', () => {
+    expect(searchNames(['Pie, apple', 'Green apple'], 'apple')[0]).toBe('Green apple');
+  });
+
+  it('keeps the order of equally good matches', () => {
+    const names = ['White rice, cooked', 'Wild rice'];
+    expect(searchNames(names, 'rice')).toEqual(names);
+  });
+
+  it.each(['chiken', 'chikcen', 'chickenn'])('tolerates the typo %s', (query) => {
+    expect(searchNames(['Chicken', 'Chickpeas'], query)).toEqual(['Chicken']);
+  });
+
+  it('offers no similar spellings when the query matches as typed', () => {
+    expect(searchNames(['Beef', 'Beer', 'Beet'], 'beer')).toEqual(['Beer']);
+  });
+
+  it.each(['', '  ', '?!', 'constructor'])('finds nothing for %j', (query) => {
+    expect(searchNames(['Apple'], query)).toEqual([]);
+  });
+
+  it('finds an item by a keyword', () => {
+    const index = createSearchIndex(toItems(['Squat']), { getKeywords: () => 'legs' });
+    expect(index.search('leg', 10)).toEqual([{ name: 'Squat' }]);
+  });
+
+  it('finds an item by the prefix of a synonym', () => {
+    const synonyms = { zucchini: ['courgette'] };
+    const index = createSearchIndex(toItems(['Zucchini']), { synonyms });
+    expect(index.search('courg', 10)).toEqual([{ name: 'Zucchini' }]);
+  });
+});
+
+describe('createTieredSearchIndex', () => {
+  const getFirstTier = () => toItems(['Apple juice']);
+
+  it('ranks an earlier tier above a better match in a later one', () => {
+    const index = createTieredSearchIndex([getFirstTier, () => toItems(['Apple'])]);
+    expect(index.search('apple', 10)).toEqual(toItems(['Apple juice', 'Apple']));
+  });
+
+  it('does not load a later tier while earlier ones fill the limit', () => {
+    const getSecondTier = jest.fn(() => toItems(['Apple']));
+    createTieredSearchIndex([getFirstTier, getSecondTier]).search('apple', 1);
+    expect(getSecondTier).not.toHaveBeenCalled();
+  });
+});

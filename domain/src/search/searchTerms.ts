@@ -1,0 +1,25 @@
+import { normalizeSearchText } from '../text';
+
+const MINIMUM_STEMMED_LENGTH = 4;
+
+/**
+ * Gives a singular, its plural and every spelling typed between them one stem: `berry`, `berrie`
+ * and `berries` all become `berri`.
+ */
+export function stemWord(word: string): string {
+  if (word.length < MINIMUM_STEMMED_LENGTH) return word;
+  return word
+    .replace(/([^s])s$/, '$1')
+    .replace(/([^aeiou])(ie|y)$/, '$1i')
+    .replace(/(..(?:o|ch|sh|x))e$/, '$1');
+}
+
+export function splitWords(text: string): string[] {
+  const normalized = normalizeSearchText(text);
+  return normalized === '' ? [] : normalized.split(' ');
+}
+
+/** Splits `text` into terms that are equal whatever their case, accents or number. */
+export function toSearchTerms(text: string): string[] {
+  return splitWords(text).map(stemWord);
+}

@@ -1,0 +1,42 @@
+import type { User } from '@fuelmark/domain/accounts';
+import type { AuditAction, AuditEntry, AuditTarget } from '@fuelmark/domain/audit';
+import type { AccountDataSource } from './accountDataSource';
+import { type DocumentWriter, getCollection, type TypedCollection } from './firestore';
+
+interface AdminAction {
+  actor: Pick<User, 'id' | 'username'>;
+  action: AuditAction;
+  target: AuditTarget;
+  at: number;
+}
+
+function getAuditLog(): TypedCollection<AuditEntry> {
+  return getCollection<AuditEntry>('auditLog');
+}
+
+/** Pass the transaction or batch of the action as `writer`, so that both commit or neither does. */
+export function recordAuditEntry(writer: DocumentWriter, { actor, ...action }: AdminAction): void {
+  const reference = getAuditLog().doc();
+  const entry: AuditEntry = {
+    id: reference.id,
+    actor: { id: actor.id, username: actor.username },
+    ...action,
+  };
+  writer.create(reference, entry);
+}
+
+/** An export shows only the action and its time, because the other party is another user. */
+export const AUDIT_ACCOUNT_DATA: AccountDataSource[] = [
+  {
+    name: 'moderationActionsTaken',
+    getQuery: (userId) => getAuditLog().where('actor.id', '==', userId),
+    selectExportData: ({ action, at }) => ({ action, at }),
+    removeDocument: (snapshot) => snapshot.ref.update({ actor: null }),
+  },
+  {
+    name: 'moderationActionsReceived',
+    getQuery: (userId) => getAuditLog().where('target.id', '==', userId),
+    selectExportData: ({ action, at }) => ({ action, at }),
+    removeDocument: (snapshot) => snapshot.ref.update({ target: null }),
+  },
+];

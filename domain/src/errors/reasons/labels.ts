@@ -1,1 +1,5 @@
-export const LABELS_ERROR_CODES = {} as const;
+export const LABELS_ERROR_CODES = {
+  labelImageBlank: 'invalid-argument',
+  labelImageCorrupt: 'invalid-argument',
+  labelImageTooLarge: 'invalid-argument',
+} as const;

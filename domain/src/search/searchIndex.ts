@@ -1,6 +1,6 @@
-import MiniSearch, { type SearchResult } from 'minisearch';
-import { clampValue, sumBy } from '../numbers';
-import { splitWords, stemWord, toSearchTerms } from './searchTerms';
+import { sumBy } from '../numbers';
+import { parseQuery, type TermSpellings } from './parseQuery';
+import { createTermIndex, type SearchDocument, type Synonyms, type TermIndex } from './termIndex';
 
 export interface SearchIndex<Item> {
   /** Returns up to `limit` items that match every word of `query`, best first. */
@@ -10,140 +10,87 @@ export interface SearchIndex<Item> {
 export interface SearchIndexOptions<Item> {
   /** Other words that find an item. They rank below a match in its name. */
   getKeywords?: (item: Item) => string;
+  /** A preferred item ranks above every item that is not. */
+  isPreferred?: (item: Item) => boolean;
   /** Maps a word used in names to single words that mean the same. */
-  synonyms?: Readonly<Record<string, readonly string[]>>;
+  synonyms?: Synonyms;
 }
 
-interface NamedItem {
-  name: string;
+const WHOLE_WORD_SCORES = { subject: 8, detail: 5 };
+const PREFIX_SCORES = { subject: 4, detail: 1 };
+const WHOLE_SUBJECT_SCORE = 1;
+const PREFERRED_SCORE = 1000;
+
+function getSubject(name: string): string {
+  const commaIndex = name.indexOf(',');
+  return commaIndex === -1 ? name : name.slice(0, commaIndex);
 }
 
-/** `Egg, boiled` has the subject `Egg` and the detail `boiled`. `id` is the item's array index. */
-interface SearchDocument {
-  id: number;
-  subject: string;
-  detail: string;
+function toSearchDocument(name: string, keywords: string): SearchDocument {
+  const subject = getSubject(name);
+  return { subject, detail: keywords + name.slice(subject.length) };
 }
 
-type MatchFinder<Item> = (terms: readonly string[], editDistance: number) => Item[];
-
-const STOP_WORDS = new Set(['a', 'and', 'in', 'n', 'of', 'on', 'the', 'with']);
-const MAXIMUM_QUERY_LENGTH = 80;
-const EDIT_DISTANCES = [0, 1, 2];
-/** A term tolerates one edit for each character beyond this length. */
-const EXACT_TERM_LENGTH = 3;
-const MATCH_SCORES = { wholeWord: 4, inSubject: 3, wholeSubject: 1 };
-
-function parseQuery(query: string): string[] {
-  const terms = [...new Set(toSearchTerms(query.slice(0, MAXIMUM_QUERY_LENGTH)))];
-  const significantTerms = terms.filter((term) => !STOP_WORDS.has(term));
-  return significantTerms.length > 0 ? significantTerms : terms;
-}
-
-function scoreTerm(term: string, { match, terms }: SearchResult): number {
-  const isWholeWord = terms.includes(term);
-  const isInSubject = (isWholeWord ? [term] : terms).some(
-    (matchedTerm) => matchedTerm[0] === term[0] && match[matchedTerm]?.includes('subject'),
-  );
-  return (isWholeWord ? MATCH_SCORES.wholeWord : 0) + (isInSubject ? MATCH_SCORES.inSubject : 0);
-}
-
-/** Stems each distinct word once, since catalogs repeat a small vocabulary. */
-function createWordExpander(
-  synonyms: Readonly<Record<string, readonly string[]>>,
-): (word: string) => string[] {
-  const synonymsByStem = new Map(
-    Object.entries(synonyms).map(([word, others]) => [stemWord(word), others.map(stemWord)]),
-  );
-  const termsByWord = new Map<string, string[]>();
-  return (word) => {
-    let terms = termsByWord.get(word);
-    if (!terms) {
-      const stem = stemWord(word);
-      terms = [stem, ...(synonymsByStem.get(stem) ?? [])];
-      termsByWord.set(word, terms);
-    }
-    return terms;
-  };
-}
-
-function createMatchFinder<Item extends NamedItem>(
-  items: readonly Item[],
-  { getKeywords = () => '', synonyms = {} }: SearchIndexOptions<Item>,
-): MatchFinder<Item> {
-  const documents = items.map((item, id): SearchDocument => {
-    const [subject = '', ...details] = item.name.split(',');
-    return { id, subject, detail: [...details, getKeywords(item)].join(' ') };
-  });
-  const subjectWordCounts = documents.map(({ subject }) => subject.split(/[ -]/).length);
-  const miniSearch = new MiniSearch<SearchDocument>({
-    fields: ['subject', 'detail'],
-    tokenize: splitWords,
-    processTerm: createWordExpander(synonyms),
-    searchOptions: { combineWith: 'AND', prefix: true, processTerm: (term) => term },
-  });
-  miniSearch.addAll(documents);
-
-  // MiniSearch's own BM25 score favors rare words, which would rank eggnog above egg.
-  function scoreResult(result: SearchResult, terms: readonly string[]): number {
-    const subjectTerms = terms.filter(
-      (term) => result.terms.includes(term) && result.match[term]?.includes('subject'),
-    );
-    const isWholeSubject = subjectTerms.length === subjectWordCounts[result.id];
-    const termScore = sumBy(terms, (term) => scoreTerm(term, result));
-    return termScore + (isWholeSubject ? MATCH_SCORES.wholeSubject : 0);
+/** Returns each item's score for one query word, which is 0 where the word does not match. */
+function scoreTerm(termIndex: TermIndex, spellings: TermSpellings, itemCount: number): Uint8Array {
+  const scores = new Uint8Array(itemCount);
+  function raiseScores(itemIndexes: readonly number[], score: number): void {
+    for (const index of itemIndexes) scores[index] = Math.max(scores[index] ?? 0, score);
   }
-
-  return (terms, editDistance) =>
-    miniSearch
-      .search(terms.join(' '), {
-        fuzzy: (term) => clampValue(term.length - EXACT_TERM_LENGTH, 0, editDistance),
-      })
-      .map((result) => ({ index: Number(result.id), score: scoreResult(result, terms) }))
-      .sort((first, second) => second.score - first.score || first.index - second.index)
-      .flatMap(({ index }) => items[index] ?? []);
+  for (const spelling of spellings) {
+    for (const [term, postings] of termIndex.atPrefix(spelling)) {
+      const fieldScores = term === spelling ? WHOLE_WORD_SCORES : PREFIX_SCORES;
+      raiseScores(postings.subject, fieldScores.subject);
+      raiseScores(postings.detail, fieldScores.detail);
+    }
+  }
+  return scores;
 }
 
 /**
- * Like `createSearchIndex`, but every match in one of `tiers` ranks above those in the next.
- * A tier is indexed only when a query first needs it.
+ * Indexes `items` by name. Words match by prefix and in any order; a word that matches nothing is
+ * read as a typo. Equally good matches keep the order of `items`.
  */
-export function createTieredSearchIndex<Item extends NamedItem>(
-  tiers: readonly (() => readonly Item[])[],
-  options: SearchIndexOptions<Item> = {},
+export function createSearchIndex<Item extends { name: string }>(
+  items: readonly Item[],
+  {
+    getKeywords = () => '',
+    isPreferred = () => false,
+    synonyms = {},
+  }: SearchIndexOptions<Item> = {},
 ): SearchIndex<Item> {
-  const finders: MatchFinder<Item>[] = [];
+  const documents = items.map((item) => toSearchDocument(item.name, getKeywords(item)));
+  const termIndex = createTermIndex(documents, synonyms);
 
-  function findMatches(terms: readonly string[], editDistance: number, limit: number): Item[] {
-    const matches: Item[] = [];
-    tiers.forEach((getItems, tierIndex) => {
-      if (matches.length >= limit) return;
-      const findInTier = (finders[tierIndex] ??= createMatchFinder(getItems(), options));
-      matches.push(...findInTier(terms, editDistance).slice(0, limit - matches.length));
-    });
-    return matches;
+  function scoreItem(item: Item, index: number, termScores: readonly Uint8Array[]): number {
+    const subjectMatchCount = sumBy(termScores, (scores) =>
+      Number(scores[index] === WHOLE_WORD_SCORES.subject),
+    );
+    const isWholeSubject =
+      subjectMatchCount > 0 && subjectMatchCount === getSubject(item.name).split(/[ -]/).length;
+    return (
+      sumBy(termScores, (scores) => scores[index] ?? 0) +
+      (isWholeSubject ? WHOLE_SUBJECT_SCORE : 0) +
+      (isPreferred(item) ? PREFERRED_SCORE : 0)
+    );
   }
 
   return {
     search(query, limit) {
-      const terms = parseQuery(query);
-      if (terms.length === 0) return [];
-      for (const editDistance of EDIT_DISTANCES) {
-        const matches = findMatches(terms, editDistance, limit);
-        if (matches.length > 0) return matches;
-      }
-      return [];
+      const termScores = parseQuery(termIndex, query).map((spellings) =>
+        scoreTerm(termIndex, spellings, items.length),
+      );
+      if (termScores.length === 0) return [];
+      const matches: { item: Item; score: number }[] = [];
+      items.forEach((item, index) => {
+        if (termScores.every((scores) => scores[index] !== 0)) {
+          matches.push({ item, score: scoreItem(item, index, termScores) });
+        }
+      });
+      return matches
+        .sort((first, second) => second.score - first.score)
+        .slice(0, limit)
+        .map(({ item }) => item);
     },
   };
-}
-
-/**
- * Indexes `items` by name. Words match by prefix, in any order, and with typos only when nothing
- * matches as typed. Equally good matches keep the order of `items`.
- */
-export function createSearchIndex<Item extends NamedItem>(
-  items: readonly Item[],
-  options: SearchIndexOptions<Item> = {},
-): SearchIndex<Item> {
-  return createTieredSearchIndex([() => items], options);
 }

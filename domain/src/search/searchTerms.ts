@@ -14,12 +14,8 @@ export function stemWord(word: string): string {
     .replace(/(..(?:o|ch|sh|x))e$/, '$1');
 }
 
-export function splitWords(text: string): string[] {
-  const normalized = normalizeSearchText(text);
-  return normalized === '' ? [] : normalized.split(' ');
-}
-
 /** Splits `text` into terms that are equal whatever their case, accents or number. */
 export function toSearchTerms(text: string): string[] {
-  return splitWords(text).map(stemWord);
+  const normalized = normalizeSearchText(text);
+  return normalized === '' ? [] : normalized.split(' ').map(stemWord);
 }

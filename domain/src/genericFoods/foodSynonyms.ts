@@ -1,0 +1,23 @@
+/** Maps the word that USDA uses to regional names and other spellings. */
+export const FOOD_SYNONYMS: Readonly<Record<string, readonly string[]>> = {
+  arugula: ['rocket'],
+  barbecue: ['bbq'],
+  beet: ['beetroot'],
+  canned: ['tinned'],
+  chickpea: ['garbanzo'],
+  chili: ['chilli', 'chile'],
+  cilantro: ['coriander'],
+  cornstarch: ['cornflour'],
+  doughnut: ['donut'],
+  eggplant: ['aubergine', 'brinjal'],
+  frankfurter: ['hotdog', 'wiener'],
+  gelatin: ['jello'],
+  lasagna: ['lasagne'],
+  molasses: ['treacle'],
+  omelet: ['omelette'],
+  rutabaga: ['swede'],
+  shrimp: ['prawn'],
+  soy: ['soya'],
+  yogurt: ['yoghurt'],
+  zucchini: ['courgette'],
+};

@@ -1,0 +1,3 @@
+export { getGenericFood } from './catalog';
+export type { FoodPortion, GenericFood } from './genericFood';
+export * from './searchGenericFoods';

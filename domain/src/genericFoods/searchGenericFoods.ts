@@ -1,0 +1,29 @@
+import { createSearchIndex, type SearchIndex } from '../search';
+import { getGenericFood, listFoods, type FoodListing } from './catalog';
+import { FOOD_SYNONYMS } from './foodSynonyms';
+import type { GenericFood } from './genericFood';
+
+const LEADING_AMOUNT = /^\s*[\d.,/]+ ?(g|oz|ml|cups?|slices?|tbsp|tsp)? +(?=\S)/i;
+const DESCRIPTIVE_WORDS =
+  /\b(baked|boiled|chopped|cooked|fresh|frozen|grilled|homemade|large|medium|organic|plain|raw|ripe|roasted|sauteed|sliced|small|steamed)\b/gi;
+
+let foodIndex: SearchIndex<FoodListing> | null = null;
+
+function findFoods(query: string, limit: number): GenericFood[] {
+  foodIndex ??= createSearchIndex(listFoods(), {
+    getKeywords: ({ keywords }) => keywords,
+    isPreferred: ({ isStaple }) => isStaple,
+    synonyms: FOOD_SYNONYMS,
+  });
+  return foodIndex.search(query, limit).flatMap(({ id }) => getGenericFood(id) ?? []);
+}
+
+/**
+ * Returns up to `limit` bundled foods for a partly typed `query`, staples first. The first call
+ * builds the index, even when `query` is empty.
+ */
+export function searchGenericFoods(query: string, limit: number): GenericFood[] {
+  const foodQuery = query.replace(LEADING_AMOUNT, '');
+  const foods = findFoods(foodQuery, limit);
+  return foods.length > 0 ? foods : findFoods(foodQuery.replace(DESCRIPTIVE_WORDS, ''), limit);
+}

@@ -1,0 +1,26 @@
+import type { Staple } from './staple';
+
+export const CONDIMENTS: readonly Staple[] = [
+  ['04047', 'Coconut oil', { '1 tbsp': 13.6, '1 tsp': 4.5 }],
+  ['04044', 'Vegetable oil', { '1 tbsp': 13.6, '1 tsp': 4.5 }, 'soybean cooking'],
+  ['04611', 'Margarine', { '1 tbsp': 14.2 }],
+  ['04025', 'Mayonnaise', { '1 tbsp': 13.8, '1 packet': 10 }, 'mayo'],
+  ['11935', 'Ketchup', { '1 tbsp': 17, '1 packet': 9 }, 'catsup tomato'],
+  ['02046', 'Mustard', { '1 tsp': 5 }],
+  ['16123', 'Soy sauce', { '1 tbsp': 16, '1 tsp': 5.3 }],
+  ['06164', 'Salsa', { '2 tbsp': 36, '1/2 cup': 130 }],
+  ['06150', 'Barbecue sauce', { '1 tbsp': 17 }],
+  ['06168', 'Hot sauce', { '1 tsp': 4.7 }],
+  ['06631', 'Sriracha', { '1 tsp': 6.5 }, 'hot sauce'],
+  ['06931', 'Marinara sauce', { '1/2 cup': 132 }, 'tomato pasta'],
+  ['06626', 'Pesto', { '1 tbsp': 16, '1/4 cup': 63 }],
+  ['04639', 'Ranch dressing', { '2 tbsp': 30, '1 tbsp': 15 }, 'salad'],
+  ['04114', 'Italian dressing', { '1 tbsp': 14.7 }, 'salad vinaigrette'],
+  ['43015', 'Caesar dressing', { '2 tbsp': 30, '1 tbsp': 14.7 }, 'salad'],
+  ['19296', 'Honey', { '1 tbsp': 21, '1 tsp': 7 }],
+  ['19353', 'Maple syrup', { '1 tbsp': 20, '1/4 cup': 83 }],
+  ['19335', 'Sugar', { '1 tsp': 4.2, '1 packet': 2.8, '1 cup': 200 }, 'white'],
+  ['19334', 'Brown sugar', { '1 tsp': 4.6, '1 cup': 220 }],
+  ['19297', 'Jam', { '1 tbsp': 20 }, 'jelly preserves strawberry'],
+  ['19125', 'Hazelnut spread, chocolate', { '2 tbsp': 37 }, 'nutella'],
+];

@@ -1,0 +1,28 @@
+import type { Staple } from './staple';
+
+export const DRINKS: readonly Staple[] = [
+  ['14555', 'Water', { '1 cup': 237, '500 ml': 500 }],
+  ['14210', 'Espresso', { '1 shot': 29.6 }, 'coffee'],
+  ['14179', 'Coffee with milk, sweetened', { '1 cup': 262 }, 'latte iced bottled'],
+  ['14355', 'Tea, black', { '1 cup': 237 }],
+  ['14278', 'Tea, green', { '1 cup': 245 }],
+  ['09206', 'Orange juice', { '1 cup': 248, '1 fl oz': 31 }, 'oj'],
+  ['09016', 'Apple juice', { '1 cup': 248, '1 fl oz': 31 }],
+  ['14091', 'Almond milk, unsweetened', { '1 cup': 262 }],
+  ['16222', 'Soy milk, unsweetened', { '1 cup': 243 }, 'soymilk'],
+  ['12119', 'Coconut water', { '1 cup': 240 }],
+  ['14148', 'Cola', { '1 can': 370, '16 fl oz': 492 }, 'coke coca pepsi soda pop soft drink'],
+  ['14416', 'Diet cola', { '1 can': 355, '16 fl oz': 473 }, 'coke zero pepsi soda pop'],
+  ['14121', 'Sparkling water', { '1 can': 355 }, 'club soda seltzer'],
+  ['14460', 'Sports drink', { '1 bottle': 609, '1 cup': 244 }, 'gatorade'],
+  ['14060', 'Energy drink', { '8 fl oz': 240 }],
+  ['14293', 'Lemonade', { '1 cup': 247 }],
+  ['21521', 'Smoothie, strawberry banana', { '12 fl oz': 347 }],
+  ['14347', 'Milkshake, vanilla', { '1 medium': 333, '1 small': 250 }, 'shake'],
+  ['14067', 'Soy protein powder', { '1 scoop': 45 }, 'shake vegan'],
+  ['14003', 'Beer', { '1 can': 356, '1 pint': 475 }, 'lager ale'],
+  ['14006', 'Beer, light', { '1 can': 354, '1 pint': 472 }],
+  ['14096', 'Red wine', { '1 glass': 147 }],
+  ['14106', 'White wine', { '1 glass': 147 }],
+  ['14037', 'Spirits, 80 proof', { '1 shot': 42 }, 'vodka gin rum whiskey whisky tequila liquor'],
+];

@@ -1,0 +1,26 @@
+import type { Staple } from './staple';
+
+export const SNACKS_AND_SWEETS: readonly Staple[] = [
+  ['19411', 'Potato chips', { '1 oz': 28 }, 'crisps'],
+  ['19056', 'Tortilla chips', { '1 oz': 28.35 }, 'corn'],
+  ['19034', 'Popcorn, air-popped', { '3 cups': 24, '1 cup': 8 }],
+  ['19047', 'Pretzels', { '1 oz': 28.35, '10 twists': 60 }],
+  ['18235', 'Crackers, whole-wheat', { '6 crackers': 28, '1 cracker': 4.6 }],
+  ['18228', 'Crackers, saltine', { '5 crackers': 15, '1 cracker': 3 }],
+  ['19051', 'Rice cake', { '1 cake': 9 }],
+  ['19059', 'Trail mix', { '1/4 cup': 37.5, '1 oz': 28.35 }],
+  ['19015', 'Granola bar', { '1 bar': 25 }, 'cereal'],
+  ['25067', 'Protein bar', { '1 bar, 60 g': 60 }],
+  ['19095', 'Ice cream, vanilla', { '1/2 cup': 66 }, 'icecream'],
+  ['19270', 'Ice cream, chocolate', { '1/2 cup': 66 }, 'icecream'],
+  ['19293', 'Frozen yogurt, vanilla', { '1/2 cup': 72 }],
+  ['18159', 'Cookie, chocolate chip', { '1 cookie': 12.9, '1 large': 40 }, 'biscuit'],
+  ['18151', 'Brownie', { '1 square': 56 }],
+  ['18096', 'Cake, chocolate, frosted', { '1 slice': 138, '1 small slice': 64 }],
+  ['18147', 'Cheesecake', { '1 slice': 125, '1 small slice': 80 }],
+  ['18301', 'Apple pie', { '1 slice': 125 }],
+  ['18255', 'Doughnut, glazed', { '1 medium': 60, '1 large': 75, '1 hole': 13 }],
+  ['18274', 'Muffin, blueberry', { '1 medium': 113, '1 small': 66, '1 mini': 17 }],
+  ['18019', 'Banana bread', { '1 slice': 60 }],
+  ['19106', 'Gummy candy', { '10 gummy bears': 22, '10 gumdrops': 36 }, 'bears sweets'],
+];

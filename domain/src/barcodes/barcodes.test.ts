@@ -40,7 +40,7 @@ test.each([
   ['https://example.com/036000291452', 'barcodeFormat'],
   ['036000291453', 'barcodeCheckDigit'],
   ['212345003992', 'barcodeInStore'],
-  ['2012345003991', 'barcodeInStore'],
+  ['2012345003996', 'barcodeInStore'],
 ])('%j is refused with %s', (text, problem) => {
   expect(parseBarcode(text)).toEqual({ isValid: false, problem });
 });

@@ -4,6 +4,7 @@ export * from './exerciseReference';
 export * from './exerciseSummary';
 export * from './oneRepMax';
 export * from './units';
+export * from './warmUpSets';
 export * from './workout';
 export * from './workoutLog';
 export * from './workoutRequest';

@@ -22,6 +22,13 @@ export function convertLoad(load: Load, unit: LoadUnit): Load {
   return { value: roundTo(toKilograms(load) / KILOGRAMS_PER_UNIT[unit], 1), unit };
 }
 
+/** Rounds down to a load that plates and dumbbells come in: 2.5 kg or 5 lb steps, 1 below 10. */
+export function roundLoadDown({ value, unit }: Load): Load {
+  const standardStep = unit === 'kg' ? 2.5 : 5;
+  const step = value < 10 ? 1 : standardStep;
+  return { value: Math.floor(roundTo(value / step, 6)) * step, unit };
+}
+
 export const distanceValueSchema = z
   .number('distanceRange')
   .min(0, 'distanceRange')

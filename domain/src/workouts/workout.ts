@@ -28,6 +28,8 @@ export type WorkoutSection = (typeof WORKOUT_SECTIONS)[number];
 export const workoutBlockSchema = exerciseReferenceSchema.extend({
   section: z.enum(WORKOUT_SECTIONS),
   sets: z.int('setsRange').min(1, 'setsRange').max(MAX_SETS_PER_EXERCISE, 'setsRange'),
+  /** Lighter sets before `sets`; listWarmUpSets gives their reps and loads. */
+  warmUpSets: z.int().min(0).max(3),
   reps: repsSchema.nullable(),
   seconds: setSecondsSchema.nullable(),
   isEachSide: z.boolean(),

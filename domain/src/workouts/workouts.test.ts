@@ -1,6 +1,7 @@
 import { estimateBlockSeconds, estimateWorkoutMinutes } from './duration';
 import { estimateLoadForReps, estimateOneRepMax } from './oneRepMax';
 import { convertLoad, toMeters } from './units';
+import { listWarmUpSets } from './warmUpSets';
 import type { WorkoutBlock } from './workout';
 import { buildLogExerciseFields, workoutLogSchema, type LoggedExercise } from './workoutLog';
 
@@ -11,6 +12,7 @@ describe('duration estimate', () => {
     ...SQUAT,
     section: 'main',
     sets: 3,
+    warmUpSets: 0,
     reps: 10,
     seconds: null,
     isEachSide: false,
@@ -31,9 +33,20 @@ describe('duration estimate', () => {
     expect(estimateBlockSeconds(timedBlock)).toBe(30 + 15);
   });
 
+  test('counts a minute for each warm-up set', () => {
+    expect(estimateBlockSeconds({ ...block, warmUpSets: 2 })).toBe(2 * 60 + 3 * (40 + 60));
+  });
+
   test('rounds minutes up', () => {
     expect(estimateWorkoutMinutes([{ ...block, reps: 11 }])).toBe(6);
   });
+});
+
+test('warm-up sets rise toward the working load as their reps fall', () => {
+  expect(listWarmUpSets({ warmUpSets: 2, load: { value: 102.5, unit: 'kg' } })).toMatchObject([
+    { type: 'warmUp', reps: 6, load: { value: 50, unit: 'kg' } },
+    { type: 'warmUp', reps: 4, load: { value: 75, unit: 'kg' } },
+  ]);
 });
 
 describe('units', () => {

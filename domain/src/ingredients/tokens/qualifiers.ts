@@ -1,0 +1,57 @@
+import { getTokenText, isItemBoundary, skipTokens, type Token } from './scanTokens';
+import { createWordSet } from './words';
+
+/** The last word of each functional class that labels print, such as `acidity regulator`. */
+export const FUNCTION_WORDS = createWordSet(`
+  acid acidifier acidulant agent antioxidant color conditioner emulsifier enhancer gas gum humectant
+  improver leavening preservative propellant regulator sequestrant stabilizer sweetener thickener
+  acidifiant antioxydant conservateur édulcorant émulsifiant épaississant gélifiant stabilisant
+`);
+const TRAILING_QUALIFIERS = new Set([...FUNCTION_WORDS, 'dye', 'bleached', 'bromated']);
+const QUALIFIER_PREFIXES = new Set([
+  '(',
+  ...createWordSet('added used for as a an natural artificial food'),
+]);
+const DYE_NAME_WORDS = createWordSet(
+  'allura brilliant erythrosine fcf indigotine sunset tartrazine',
+);
+
+/** Finds the qualifier in `amaranth (color)` and `turmeric added for color`. */
+function findTrailingQualifier(tokens: readonly Token[], index: number): string | null {
+  const qualifierIndex = skipTokens(tokens, index + 1, QUALIFIER_PREFIXES);
+  const text = getTokenText(tokens, qualifierIndex);
+  return qualifierIndex > index + 1 && TRAILING_QUALIFIERS.has(text) ? text : null;
+}
+
+/** Canadian labels group colors without a heading: `amaranth, allura red, tartrazine`. */
+function isListedAmongDyes(tokens: readonly Token[], index: number): boolean {
+  const isOneWordItem = isItemBoundary(tokens, index - 1) && isItemBoundary(tokens, index + 1);
+  const neighborIndexes = [index - 3, index - 2, index + 2];
+  return (
+    isOneWordItem &&
+    neighborIndexes.some((other) => DYE_NAME_WORDS.has(getTokenText(tokens, other)))
+  );
+}
+
+/**
+ * Sets `qualifier` on the last token of each ingredient whose function the label states.
+ * A heading covers everything in its brackets, but after a colon only up to the next separator.
+ */
+export function addQualifiers(tokens: readonly Token[]): Token[] {
+  const bracketHeadings: (string | null)[] = [];
+  let colonHeading: string | null = null;
+  return tokens.map((token, index) => {
+    if (token.isSeparator) {
+      const previousText = getTokenText(tokens, index - 1);
+      const heading = FUNCTION_WORDS.has(previousText) ? previousText : null;
+      if (token.text === '(') bracketHeadings.push(previousText === ':' ? colonHeading : heading);
+      if (token.text === ')') bracketHeadings.pop();
+      colonHeading = token.text === ':' ? heading : null;
+      return token;
+    }
+    const heading = isItemBoundary(tokens, index + 1) && (colonHeading ?? bracketHeadings.at(-1));
+    const qualifier = findTrailingQualifier(tokens, index) ?? heading;
+    if (qualifier) return { ...token, qualifier };
+    return isListedAmongDyes(tokens, index) ? { ...token, qualifier: 'color' } : token;
+  });
+}

@@ -2,23 +2,37 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { formatFoodRow, type GenericFood } from '../src/genericFoods/genericFood';
 import { STAPLES } from '../src/genericFoods/staples';
+import { INGREDIENTS } from '../src/recipes/ingredients';
 import { isEverydayFood } from './isEverydayFood';
 import { readUsdaFoods } from './readUsdaFoods';
 import { simplifyFood } from './simplifyFood';
 
 const OUTPUT_PATH = join(__dirname, '../src/genericFoods/usdaFoods.generated.json');
 const STAPLE_IDS = new Set(STAPLES.map(([usdaNumber]) => usdaNumber));
+const INGREDIENT_IDS = new Set(Object.values(INGREDIENTS).map(({ usdaNumber }) => usdaNumber));
 
 function selectFoods(): GenericFood[] {
+  const usdaFoods = readUsdaFoods();
+  // A staple's name and portions come from its own catalog entry.
+  const staples = usdaFoods
+    .filter(({ id }) => STAPLE_IDS.has(id))
+    .map((food) => ({ ...food, name: '', portions: [] }));
+  // Recipe ingredients come first, so that they are kept when two foods get the same name.
+  const otherFoods = [
+    ...usdaFoods.filter(({ id }) => INGREDIENT_IDS.has(id)),
+    ...usdaFoods.filter(isEverydayFood),
+  ]
+    .filter(({ id }) => !STAPLE_IDS.has(id))
+    .map(simplifyFood);
+  return [...staples, ...removeDuplicateNames(otherFoods)];
+}
+
+function removeDuplicateNames(foods: readonly GenericFood[]): GenericFood[] {
   const usedNames = new Set(STAPLES.map(([, name]) => name.toLowerCase()));
-  return readUsdaFoods().flatMap((usdaFood) => {
-    // A staple's name and portions come from its own catalog entry.
-    if (STAPLE_IDS.has(usdaFood.id)) return { ...usdaFood, name: '', portions: [] };
-    const food = simplifyFood(usdaFood);
-    const nameKey = food.name.toLowerCase();
-    if (!isEverydayFood(usdaFood) || usedNames.has(nameKey)) return [];
-    usedNames.add(nameKey);
-    return food;
+  return foods.filter(({ name }) => {
+    const isDuplicate = usedNames.has(name.toLowerCase());
+    usedNames.add(name.toLowerCase());
+    return !isDuplicate;
   });
 }
 

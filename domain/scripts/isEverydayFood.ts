@@ -25,7 +25,7 @@ const EXCLUDED_DESCRIPTIONS = [
   /mechanically|giblets and neck|capons|stewing|fryer-roasters|skin only/i,
   /separable lean only.*(raw|unheated)|^(veal|lamb).*separable lean only|water added/i,
   // Eaten only in a prepared form that remains in the catalog.
-  /dry mix$|dry mix, unprepared|undiluted|^Pork, cured, ham.*unheated/i,
+  /dry mix$|(dry mix|frozen), unprepared|canned, condensed$|undiluted|^Pork, cured, ham.*unheated/i,
   // Not sold in shops.
   /industrial|USDA Commodity,|school lunch/i,
 ];

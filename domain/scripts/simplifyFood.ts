@@ -12,6 +12,7 @@ const BOILERPLATE_PARTS = [
   /^((un)?enriched|with(out)? (added )?salt( added)?|no salt added|salt (not )?added in .*)$/,
   /^(fortified )?with(out)? (added )?(vitamins? |ascorbic acid|calcium propionate).*$/,
   /^(beverages|alcoholic beverages?|snacks|spices|nuts|seeds|crustaceans|mollusks|game meat)$/,
+  /^(immature seeds|vitamin a and vitamin d.*|niacin|pantothenic acid|vitamins b6 and b12)$/,
   /^(leavening agents|mars snackfood us|frozen novelties|family style)$/,
 ];
 

@@ -1,0 +1,37 @@
+import { findDislikedRecipes } from './dislikes';
+
+function listDislikedNames(dislikes: string): string[] {
+  return [...findDislikedRecipes(dislikes)].map(({ name }) => name);
+}
+
+describe('findDislikedRecipes', () => {
+  it.each([
+    ['mushrooms', "Lentil shepherd's pie"],
+    ['I really hate MUSHROOMS!', "Lentil shepherd's pie"],
+    ['brocoli', 'Ginger tofu with brown rice'],
+    ['aubergine', 'Ratatouille with polenta'],
+    ['seafood', 'Shrimp pad Thai'],
+    ['nuts', 'Apple with peanut butter'],
+    ['no spicy food', 'Chana masala'],
+    ['cheese', 'Spinach and feta omelet'],
+    ['red meat', 'Lamb kofta with bulgur'],
+    ['soup', 'Chicken and rice soup'],
+    ['kale tuna', 'Nicoise salad'],
+    ['beef broccoli', 'Beef tacos'],
+  ])('reads %j as excluding %s', (dislikes, recipeName) => {
+    expect(listDislikedNames(dislikes)).toContain(recipeName);
+  });
+
+  it.each([
+    ['eggs', 'Pasta with eggplant and tomato'],
+    ['olives', 'Vegetable paella'],
+    ['peas', 'Apple with peanut butter'],
+    ['sweet potatoes', 'Corn and potato chowder'],
+  ])('reads %j as keeping %s', (dislikes, recipeName) => {
+    expect(listDislikedNames(dislikes)).not.toContain(recipeName);
+  });
+
+  it.each(['', ' , ', 'none', 'liver'])('excludes nothing for %j', (dislikes) => {
+    expect(listDislikedNames(dislikes)).toEqual([]);
+  });
+});

@@ -1,0 +1,4 @@
+export * from './amounts';
+export * from './mealPlan';
+export * from './mealPlanRequest';
+export * from './shoppingList';

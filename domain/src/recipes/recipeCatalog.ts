@@ -1,0 +1,42 @@
+import type { KnownMacros } from '../mealPlans';
+import { MEAL_SLOTS, type MealSlot } from '../nutrition';
+import { normalizeSearchText } from '../text';
+import { RECIPE_DEFINITIONS } from './definitions';
+import type { RecipeDefinition } from './definitions/recipeDefinition';
+import { INGREDIENTS, type IngredientId } from './ingredients';
+import type { DietaryTag } from './ingredients/ingredient';
+import { listMainIngredientIds } from './mainIngredients';
+import { computeMacros, measureIngredient, type RecipeIngredient } from './measureIngredients';
+
+export interface Recipe extends Omit<RecipeDefinition, 'quantities'> {
+  id: string;
+  slot: MealSlot;
+  ingredients: RecipeIngredient[];
+  mainIngredientIds: IngredientId[];
+  macros: KnownMacros;
+  tags: ReadonlySet<DietaryTag>;
+}
+
+function buildRecipe(slot: MealSlot, { quantities, ...definition }: RecipeDefinition): Recipe {
+  const ingredients = Object.entries(quantities).map(([id, quantity]) =>
+    measureIngredient(id as IngredientId, quantity),
+  );
+  return {
+    ...definition,
+    id: normalizeSearchText(definition.name).replaceAll(' ', '-'),
+    slot,
+    ingredients,
+    mainIngredientIds: listMainIngredientIds(ingredients),
+    macros: computeMacros(ingredients),
+    tags: new Set(ingredients.flatMap(({ id }) => INGREDIENTS[id].tags)),
+  };
+}
+
+let recipes: readonly Recipe[] | null = null;
+
+export function listRecipes(): readonly Recipe[] {
+  recipes ??= MEAL_SLOTS.flatMap((slot) =>
+    RECIPE_DEFINITIONS[slot].map((definition) => buildRecipe(slot, definition)),
+  );
+  return recipes;
+}

@@ -99,8 +99,8 @@ describe('loaded areas', () => {
     expectLoadedAreas(({ pattern }) => pattern === 'hinge', [...TRUNK, 'neck']);
   });
 
-  test('overhead work loads the neck and chest', () => {
-    expectLoadedAreas(({ pattern }) => pattern.startsWith('vertical'), ['neck', 'chest']);
+  test('overhead work loads the neck, chest and trunk', () => {
+    expectLoadedAreas(({ pattern }) => pattern.startsWith('vertical'), ['neck', 'chest', ...TRUNK]);
   });
 
   test('high impact loads the legs, trunk, chest and neck', () => {

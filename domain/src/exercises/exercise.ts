@@ -79,3 +79,11 @@ export interface Exercise {
 export function isCompound(exercise: Exercise): boolean {
   return COMPOUND_PATTERNS.some((pattern) => pattern === exercise.pattern);
 }
+
+export function isResistanceExercise({ category }: Exercise): boolean {
+  return category === 'strength' || category === 'core';
+}
+
+export function suitsBeginners({ difficulty }: Exercise): boolean {
+  return difficulty === 'gentle' || difficulty === 'beginner';
+}

@@ -18,7 +18,7 @@ export const HINGES = [
         equipment: ['barbell'],
         primaryMuscles: ['hamstrings', 'glutes', 'lowerBack'],
         secondaryMuscles: ['quads', 'upperBack', 'forearms'],
-        repRange: [3, 6],
+        repRange: [3, 5],
         instructions:
           'With the bar over mid-foot and your back flat, push the floor away and stand tall.',
       },

@@ -1,10 +1,10 @@
 import type { Exercise } from '../exercise';
 import { AB_EXERCISES } from './abs';
 import { ARM_EXERCISES } from './arms';
-import { CARDIO_EXERCISES } from './cardio';
 import { CHEST_EXERCISES } from './chest';
 import { HINGES } from './hinges';
 import { HIP_EXERCISES } from './hips';
+import { INTERVAL_CARDIO } from './intervalCardio';
 import { KNEE_AND_ANKLE_EXERCISES } from './kneesAndAnkles';
 import { LUNGES } from './lunges';
 import { OBLIQUE_AND_LOWER_BACK_EXERCISES } from './obliquesAndLowerBack';
@@ -12,6 +12,7 @@ import { PULLDOWNS } from './pulldowns';
 import { ROWS } from './rows';
 import { SHOULDER_EXERCISES } from './shoulders';
 import { SQUATS } from './squats';
+import { STEADY_CARDIO } from './steadyCardio';
 import { STRETCHES } from './stretches';
 import { WARM_UPS } from './warmUps';
 import { WHOLE_BODY_EXERCISES } from './wholeBody';
@@ -31,7 +32,8 @@ export const EXERCISES: readonly Exercise[] = [
   ...WHOLE_BODY_EXERCISES,
   ...AB_EXERCISES,
   ...OBLIQUE_AND_LOWER_BACK_EXERCISES,
-  ...CARDIO_EXERCISES,
+  ...STEADY_CARDIO,
+  ...INTERVAL_CARDIO,
   ...WARM_UPS,
   ...STRETCHES,
 ];

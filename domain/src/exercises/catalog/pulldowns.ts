@@ -10,7 +10,7 @@ export const PULLDOWNS = [
       position: 'suspended',
       equipment: ['pullUpBar'],
       difficulty: 'intermediate',
-      repRange: [3, 8],
+      repRange: [3, 6],
     },
     [
       {
@@ -86,7 +86,6 @@ export const PULLDOWNS = [
       loadedAreas: [...UPPER_BODY, ...TRUNK],
       position: 'seated',
       equipment: ['machines'],
-      repRange: [6, 15],
     },
     [
       {
@@ -125,8 +124,6 @@ export const PULLDOWNS = [
         name: 'Seated towel pulldown',
         equipment: [],
         difficulty: 'gentle',
-        repRange: [8, 15],
-        loadedAreas: [...UPPER_BODY, 'back'],
         instructions:
           'Hold a towel taut overhead and keep pulling it apart as you lower it to your chest.',
       },

@@ -8,7 +8,6 @@ export const ROWS = [
       secondaryMuscles: ['biceps', 'forearms'],
       loadedAreas: [...ARMS, ...TRUNK, ...LEGS, 'neck'],
       position: 'standing',
-      repRange: [6, 15],
     },
     [
       {
@@ -17,7 +16,7 @@ export const ROWS = [
         aliases: ['Barbell row', 'Bent over row'],
         equipment: ['barbell'],
         difficulty: 'intermediate',
-        repRange: [6, 12],
+        repRange: [8, 12],
         loadedAreas: WHOLE_BODY,
         instructions:
           'Hinge with a flat back, pull the bar to your lower ribs, and lower under control.',
@@ -38,7 +37,7 @@ export const ROWS = [
         name: 'T-bar row',
         equipment: ['barbell', 'machines'],
         difficulty: 'intermediate',
-        repRange: [6, 12],
+        repRange: [8, 12],
         loadedAreas: WHOLE_BODY,
         instructions:
           'Straddle the bar, hinge with a flat back, and pull the handle to your chest.',
@@ -55,7 +54,7 @@ export const ROWS = [
         aliases: ['Dumbbell row', 'Dumbbell bent over one arm row'],
         equipment: ['dumbbells'],
         isEachSide: true,
-        repRange: [6, 12],
+        repRange: [8, 12],
         instructions: 'Brace one hand on a bench or a chair and pull the dumbbell toward your hip.',
       },
       {
@@ -72,7 +71,6 @@ export const ROWS = [
         name: 'Dumbbell seated bent-over row',
         equipment: ['dumbbells'],
         position: 'seated',
-        repRange: [8, 15],
         loadedAreas: [...ARMS, ...TRUNK, 'neck', 'hips'],
         instructions:
           'Sit at the front of a chair, lean forward with a flat back, and row to your hips.',
@@ -94,7 +92,7 @@ export const ROWS = [
         name: 'Kettlebell row',
         equipment: ['kettlebell'],
         isEachSide: true,
-        repRange: [6, 12],
+        repRange: [8, 12],
         instructions: 'Brace one hand on a chair and pull the bell toward your hip.',
       },
       {
@@ -112,7 +110,6 @@ export const ROWS = [
         aliases: ['Seated cable row bar wide grip'],
         equipment: ['machines'],
         position: 'seated',
-        repRange: [8, 15],
         instructions: 'Pull a wide bar to your lower chest with your elbows out.',
       },
       {
@@ -166,7 +163,6 @@ export const ROWS = [
         name: 'Seated towel row',
         position: 'seated',
         difficulty: 'gentle',
-        repRange: [8, 15],
         loadedAreas: [...ARMS, 'back'],
         instructions:
           'Pull a towel taut between your hands and keep the tension as you draw it to your ribs.',

@@ -191,7 +191,7 @@ export const STRETCHES = [
         id: 'overhead-triceps-stretch',
         name: 'Overhead triceps stretch',
         primaryMuscles: ['triceps', 'lats'],
-        loadedAreas: UPPER_BODY,
+        loadedAreas: [...UPPER_BODY, ...TRUNK],
         instructions: 'Reach one hand down your upper back and ease the elbow back with the other.',
       },
       {

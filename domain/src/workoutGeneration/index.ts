@@ -1,0 +1,5 @@
+export { listMainCandidates } from './candidates';
+export { RECOVERY_PERIOD_MS } from './context';
+export { generateWorkout } from './generateWorkout';
+export { swapExercise } from './swapExercise';
+export type { GenerationFailure, GenerationInput, GenerationResult } from './types';

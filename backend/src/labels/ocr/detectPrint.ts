@@ -1,0 +1,91 @@
+import { sumBy } from '@fuelmark/domain/numbers';
+import { detectRegions, type Region, type Viewport } from './detectRegions';
+import { type Bounds, getBounds, getCentroid, getQuantile, rotatePoint } from './geometry';
+import type { RgbImage } from './image';
+
+const PREVIEW_PIXELS = 300_000;
+const MAX_VIEWPORT_PIXELS = 900_000;
+const MAX_SCALE = 2.5;
+/** The region thickness, in detector pixels, at which the detector separates lines best. */
+const TARGET_THICKNESS = 7;
+/** Ingredient lists are among the smallest print of a package. */
+const SMALL_PRINT_QUANTILE = 0.2;
+const MIN_LINE_ELONGATION = 5;
+/** In preview pixels. It covers the faint ends of lines, which the preview misses. */
+const VIEWPORT_PADDING = 30;
+
+const MIN_RELIABLE_THICKNESS = 4.5;
+const LIMIT_ZOOM = 1.3;
+const MAX_PASS_COUNT = 3;
+const MAX_TILT_RADIANS = 0.08;
+/** A smaller gain in scale is not worth another detection. */
+const MIN_ZOOM = 1.3;
+
+interface Detection {
+  viewport: Viewport;
+  regions: Region[];
+}
+
+interface RegionAxis {
+  angle: number;
+  length: number;
+  thickness: number;
+}
+
+/** Measures the principal axis of `region`, as if the region were a rectangle. */
+function measureAxis(region: Region, scale: number): RegionAxis {
+  const center = getCentroid(region);
+  const varianceX = sumBy(region, ({ x }) => (x - center.x) ** 2) / region.length;
+  const varianceY = sumBy(region, ({ y }) => (y - center.y) ** 2) / region.length;
+  const covariance = sumBy(region, ({ x, y }) => (x - center.x) * (y - center.y)) / region.length;
+  const spread = Math.hypot(varianceX - varianceY, 2 * covariance);
+  const length = Math.sqrt(6 * (varianceX + varianceY + spread));
+  const angle = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
+  return { angle, length, thickness: region.length / scale ** 2 / length };
+}
+
+/** The weighted mean direction of `axes`, modulo half a turn. */
+function getMeanAngle(axes: RegionAxis[]): number {
+  const sine = sumBy(axes, ({ angle, length }) => length * Math.sin(2 * angle));
+  const cosine = sumBy(axes, ({ angle, length }) => length * Math.cos(2 * angle));
+  return Math.atan2(sine, cosine) / 2;
+}
+
+function getMaxScale({ width, height }: Bounds, pixelCount: number): number {
+  return Math.min(MAX_SCALE, Math.sqrt(pixelCount / (width * height)));
+}
+
+/** Returns the viewport that levels, crops and scales the print of `detection`. */
+function fitViewport({ viewport, regions }: Detection): Viewport {
+  const axes = regions
+    .map((region) => measureAxis(region, viewport.scale))
+    .filter(({ length, thickness }) => length > MIN_LINE_ELONGATION * thickness);
+  if (axes.length === 0) {
+    return { ...viewport, scale: getMaxScale(viewport.bounds, MAX_VIEWPORT_PIXELS) };
+  }
+  const rotation = getMeanAngle(axes);
+  const pagePoints = regions.flat().map((point) => rotatePoint(point, -rotation));
+  const bounds = getBounds(pagePoints, VIEWPORT_PADDING / viewport.scale);
+  const thicknesses = axes.map(({ thickness }) => thickness);
+  const thickness = getQuantile(thicknesses, SMALL_PRINT_QUANTILE);
+  // At the limit of its resolution, the detector overstates the print's size and misses some.
+  const isAtLimit = thickness * viewport.scale < MIN_RELIABLE_THICKNESS;
+  const targetScale = ((isAtLimit ? LIMIT_ZOOM : 1) * TARGET_THICKNESS) / thickness;
+  const scale = Math.min(targetScale, getMaxScale(bounds, MAX_VIEWPORT_PIXELS));
+  return { angle: viewport.angle + rotation, bounds, scale };
+}
+
+/** Detects on a small preview, and again for as long as the print is tilted or too small. */
+export async function detectPrint(image: RgbImage): Promise<Detection> {
+  const bounds = { left: 0, top: 0, width: image.width, height: image.height };
+  let viewport = { angle: 0, bounds, scale: getMaxScale(bounds, PREVIEW_PIXELS) };
+  let regions = await detectRegions(image, viewport);
+  for (let passCount = 1; passCount < MAX_PASS_COUNT; passCount++) {
+    const fitted = fitViewport({ viewport, regions });
+    const isLevel = Math.abs(fitted.angle - viewport.angle) < MAX_TILT_RADIANS;
+    if (isLevel && fitted.scale < MIN_ZOOM * viewport.scale) break;
+    viewport = fitted;
+    regions = await detectRegions(image, viewport);
+  }
+  return { viewport, regions };
+}

@@ -1,0 +1,48 @@
+import { isKnownWord } from '../words/vocabulary';
+import { correctSpelling } from './correctSpelling';
+
+function joinLines(text: string): string {
+  return text
+    .replace(/([a-z]+) ?-\n([a-z]+)/gi, (_, start: string, end: string) => {
+      const isCompound = [start, end].every((part) => isKnownWord(part.toLowerCase()));
+      const isOneWord = isKnownWord((start + end).toLowerCase()) || !isCompound;
+      return isOneWord ? start + end : `${start}-${end}`;
+    })
+    .replace(/\s+/g, ' ');
+}
+
+/** Letter-spaced print and lost hyphens leave spaces inside words. */
+function joinWordFragments(text: string): string {
+  return text.replace(/([a-z]+) (?=([a-z]+))/gi, (match, start: string, end: string) => {
+    const hasFragment = [start, end].some((part) => !isKnownWord(part.toLowerCase()));
+    return hasFragment && isKnownWord((start + end).toLowerCase()) ? start : match;
+  });
+}
+
+function repairPunctuation(text: string): string {
+  return (
+    text
+      .replace(/ (?=[,.;:)\]}%])|(?<=[([{]) /g, '')
+      .replace(/[.,]*,[.,]*/g, ',')
+      // A period inside the list is a misread comma, unless a part such as "Dough:" follows.
+      .replace(/(?<=[a-z]{3}|[)\]])(?<!\bvit)\.(?= ?\w)(?![\w ]{1,30}:)/gi, ',')
+      .replace(/[,;:](?=[^\s\d])|(?<=\D)[,;:](?=\d)|(?<=\d{3}),(?=\d{3})|[)\]}](?=[\w(])/g, '$& ')
+      .replace(/(?<=[a-z]{3})(?=[([{\d])/gi, ' ')
+      .replace(/,$/, '.')
+  );
+}
+
+/** Letters such as o, s and c look alike in both cases. */
+function repairCase(text: string): string {
+  return text.replace(/[a-z]{3,}/gi, (word) => {
+    const uppercaseCount = word.replace(/[a-z]/g, '').length;
+    return uppercaseCount > word.length / 2
+      ? word.toUpperCase()
+      : word.charAt(0) + word.slice(1).toLowerCase();
+  });
+}
+
+/** Turns the recognized lines of an ingredient section into one corrected paragraph. */
+export function cleanIngredientsText(section: string): string {
+  return correctSpelling(repairCase(repairPunctuation(joinWordFragments(joinLines(section)))));
+}

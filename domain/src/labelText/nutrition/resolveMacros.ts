@@ -1,0 +1,75 @@
+import { sumBy } from '../../numbers';
+import {
+  MACRO_KEYS,
+  type MacroKey,
+  type Macros,
+  mapMacroKeys,
+  UNKNOWN_MACROS,
+} from '../../nutrition';
+import type { Reading } from './readings';
+
+const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9, fiber: 2 };
+/** Panels round each figure, and foods differ from the general factors. */
+const ENERGY_TOLERANCE = { kcal: 9, share: 0.12 };
+const WEIGHT_TOLERANCE = { grams: 1.5, share: 0.4 };
+/** Stands in for an unknown serving weight. */
+const MAX_NUTRIENT_GRAMS = 200;
+
+type Readings = Record<MacroKey, Reading>;
+
+function fitsServingWeight(
+  { kcal, protein, carbs, fat, fiber }: Macros,
+  servingGrams: number,
+): boolean {
+  // A serving in milliliters of a syrup weighs more grams than that.
+  const maxGrams = servingGrams * (1 + WEIGHT_TOLERANCE.share) + WEIGHT_TOLERANCE.grams;
+  const grams = (protein ?? 0) + (fat ?? 0) + Math.max(carbs ?? 0, fiber ?? 0);
+  return grams <= maxGrams && (kcal ?? 0) <= maxGrams * KCAL_PER_GRAM.fat;
+}
+
+function fitsEnergy({ kcal, protein, carbs, fat, fiber }: Macros): boolean {
+  if (kcal === null) return true;
+  const computedKcal =
+    (protein ?? 0) * KCAL_PER_GRAM.protein +
+    (carbs ?? 0) * KCAL_PER_GRAM.carbs +
+    (fat ?? 0) * KCAL_PER_GRAM.fat;
+  const tolerance = ENERGY_TOLERANCE.kcal + ENERGY_TOLERANCE.share * kcal;
+  // North American panels count fiber among the carbohydrates; others list it apart.
+  const minKcal = computedKcal - Math.min(fiber ?? 0, carbs ?? 0) * KCAL_PER_GRAM.carbs - tolerance;
+  const maxKcal = computedKcal + (fiber ?? 0) * KCAL_PER_GRAM.fiber + tolerance;
+  return kcal >= minKcal && (kcal <= maxKcal || [protein, carbs, fat].includes(null));
+}
+
+function listCombinations(readings: Readings): Macros[] {
+  return MACRO_KEYS.filter((key) => readings[key].values.length > 0).reduce(
+    (combinations, key) =>
+      combinations.flatMap((macros) =>
+        readings[key].values.map((value) => ({ ...macros, [key]: value })),
+      ),
+    [UNKNOWN_MACROS],
+  );
+}
+
+/**
+ * Picks the most literal values that agree with the energy and the serving weight. When none do,
+ * each value that may be the misread one becomes unknown.
+ */
+export function resolveMacros(readings: Readings, servingGrams: number | null): Macros {
+  const isConsistent = (macros: Macros): boolean =>
+    fitsEnergy(macros) && fitsServingWeight(macros, servingGrams ?? MAX_NUTRIENT_GRAMS);
+  const literal = mapMacroKeys((key) => readings[key].values[0] ?? null);
+  const countRepairs = (macros: Macros): number =>
+    sumBy(MACRO_KEYS, (key) => Number(macros[key] !== literal[key]));
+  const [best, rival] = listCombinations(readings)
+    .filter(isConsistent)
+    .sort((first, second) => countRepairs(first) - countRepairs(second));
+  if (best) {
+    const isTied = rival && countRepairs(rival) === countRepairs(best);
+    return mapMacroKeys((key) => (isTied && rival[key] !== best[key] ? null : best[key]));
+  }
+
+  const unconfirmedKeys = MACRO_KEYS.filter((key) => !readings[key].isConfirmed);
+  const suspectKeys = unconfirmedKeys.filter((key) => isConsistent({ ...literal, [key]: null }));
+  const unknownKeys = suspectKeys.length > 0 ? suspectKeys : unconfirmedKeys;
+  return mapMacroKeys((key) => (unknownKeys.includes(key) ? null : literal[key]));
+}

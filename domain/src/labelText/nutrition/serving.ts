@@ -1,0 +1,34 @@
+import { type NutritionFacts, nutritionFactsSchema } from '../../nutrition';
+
+export type Serving = Omit<NutritionFacts, 'macrosPerServing'>;
+
+/** A milliliter counts as a gram. */
+const WEIGHT = String.raw`(\d+(?:\.\d+)?) ?(?:g|gm|grams?|ml)\b`;
+
+/** Each captures a serving's description. The most explicit comes first. */
+const SERVING_PATTERNS = [
+  /\b(?:serv(?:ing|e)?|portion)[.,]? ?size[ \t:=.-]*([^\t\n]*\d[^\t\n]*(?:[\t\n]\(\d[^\t\n]*)?)/,
+  /\bper (?!100 ?(?:g|ml))(\d[^\t\n(]*\(\d[^)\n]*\))/,
+  new RegExp(String.raw`\b(?:serving|serve|portion)(?: of)?[ :=(]*(?!100)(${WEIGHT})`),
+  new RegExp(String.raw`\b(?:per|each) (?:[a-z/\d]+ ){0,2}\(?(?!100)(${WEIGHT})`),
+  new RegExp(String.raw`(?<![\d.])(?!100)(${WEIGHT})\)? (?:serving|portion)`),
+];
+
+function trimDescription(description: string): string {
+  return description
+    .replace(/\s+/g, ' ')
+    .replace(/(?<=\)).*|\b(?:servings?|serves|amount|calories|per)\b.*/, '')
+    .replace(/(?<=\(\d+)9(?=\))/, 'g')
+    .replace(/[\s,.;]+$/, '');
+}
+
+export function parseServing(panelText: string): Serving {
+  const captured = SERVING_PATTERNS.map((pattern) => pattern.exec(panelText)?.[1]).find(Boolean);
+  const description = trimDescription(captured ?? '');
+  const grams = Number(new RegExp(WEIGHT).exec(description)?.[1]);
+  const { servingSize, servingGrams } = nutritionFactsSchema.shape;
+  return {
+    servingSize: servingSize.safeParse(description).data ?? '',
+    servingGrams: servingGrams.safeParse(grams).data ?? null,
+  };
+}

@@ -22,6 +22,8 @@ export interface MealPlanInput {
 
 /** Low enough that a model's choice is replaced only when the day would miss its targets. */
 const MODEL_CHOICE_COST = -30;
+/** A missed day is attributed to the protein target when its protein is off by more than this. */
+const PROTEIN_CAUSE_MARGIN = 0.1;
 const SUGGESTED_PROTEIN_INCREMENT = 5;
 
 /** Assigns the allowed `modelRecipeIds` to days: the nth dinner among them goes to day n. */
@@ -69,10 +71,10 @@ function validateDays(days: readonly PlannedDay[], targets: DayTargets): MealPla
   if (missedProteins.length === 0) return null;
   const lowestProtein = Math.min(...missedProteins);
   const highestProtein = Math.max(...missedProteins);
-  if (lowestProtein < targets.proteinRange.min) {
+  if (lowestProtein < targets.macros.protein * (1 - PROTEIN_CAUSE_MARGIN)) {
     return { cause: 'proteinTooHigh', suggestedProtein: roundProtein(lowestProtein) };
   }
-  if (highestProtein > targets.proteinRange.max) {
+  if (highestProtein > targets.macros.protein * (1 + PROTEIN_CAUSE_MARGIN)) {
     return { cause: 'proteinTooLow', suggestedProtein: roundProtein(highestProtein) };
   }
   return { cause: 'tooFewRecipes' };

@@ -21,7 +21,7 @@ export interface MealSwapInput {
 /** High enough that another meal's portion changes only when the day would miss its targets. */
 const RESIZE_COST = 20;
 /** A recipe that was swapped out returns only when little else fits. */
-const SWAPPED_OUT_COST = 15;
+const SWAPPED_OUT_COST = 30;
 
 /** Offers `meal` as it is, then its other portions. A recipe that left the catalog has none. */
 function listResizeOptions(

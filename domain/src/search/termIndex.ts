@@ -15,6 +15,7 @@ export type Postings = Record<keyof SearchDocument, number[]>;
 export type TermIndex = SearchableMap<Postings>;
 
 const FIELDS = ['subject', 'detail'] as const;
+const WORD = /[^ ,()-]+/g;
 
 /**
  * Uses MiniSearch's radix tree directly. The MiniSearch class spends most of its indexing time on
@@ -41,7 +42,7 @@ export function createTermIndex(
 
   documents.forEach((document, documentIndex) => {
     for (const field of FIELDS) {
-      for (const word of document[field].split(' ')) {
+      for (const word of document[field].toLowerCase().match(WORD) ?? []) {
         const wordPostings = postingsByWord.get(word) ?? addWord(word);
         for (const postings of wordPostings) postings[field].push(documentIndex);
       }

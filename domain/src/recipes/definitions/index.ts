@@ -9,6 +9,7 @@ import { LUNCH_SALADS } from './lunchSalads';
 import { LUNCH_SANDWICHES } from './lunchSandwiches';
 import { LUNCH_SOUPS } from './lunchSoups';
 import { MEAT_DINNERS } from './meatDinners';
+import { ONE_PAN_DINNERS } from './onePanDinners';
 import { POULTRY_DINNERS } from './poultryDinners';
 import type { RecipeDefinition } from './recipeDefinition';
 import { SAVORY_SNACKS } from './savorySnacks';
@@ -30,6 +31,7 @@ export const RECIPE_DEFINITIONS: Record<MealSlot, readonly RecipeDefinition[]> =
     ...SEAFOOD_DINNERS,
     ...BEAN_AND_TOFU_DINNERS,
     ...VEGETABLE_DINNERS,
+    ...ONE_PAN_DINNERS,
   ],
   snack: [...SWEET_SNACKS, ...SAVORY_SNACKS],
 };

@@ -29,6 +29,6 @@ export interface ProductCorrection {
   details: string;
   changes: ProductChanges | null;
   labelPhotoKey: string | null;
-  status: 'open' | 'approved' | 'rejected';
+  status: 'open' | 'approved' | 'rejected' | 'productRemoved';
   createdAt: number;
 }

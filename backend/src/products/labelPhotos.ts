@@ -1,0 +1,36 @@
+import { AppError } from '@fuelmark/domain/errors';
+import { getMediaDocumentPath, isMediaOwner } from '@fuelmark/domain/media';
+import { getFirestore } from 'firebase-admin/firestore';
+import { requireData } from '../platform/firestore';
+import { setMediaAudience } from '../platform/media';
+import { getCorrections, getProductCreators } from './collections';
+
+/** Checks the key only: the offline queue may upload the photo after the request that names it. */
+export function assertOwnPhotoKey(userId: string, labelPhotoKey: string | null): void {
+  if (labelPhotoKey && !isMediaOwner(labelPhotoKey, userId)) {
+    throw new AppError('permissionDenied', 'labelPhotoKey belongs to another user.');
+  }
+}
+
+/** Returns `mediaKey`, or null if its photo has not been uploaded. */
+async function shareWithAdmins(mediaKey: string | null): Promise<string | null> {
+  if (!mediaKey) return null;
+  const reference = getFirestore().doc(getMediaDocumentPath(mediaKey));
+  return getFirestore().runTransaction(async (transaction) => {
+    const [snapshot] = await transaction.getAll(reference, { fieldMask: ['audience'] });
+    if (!snapshot?.exists) return null;
+    if (snapshot.get('audience') === 'owner') setMediaAudience(transaction, mediaKey, 'admins');
+    return mediaKey;
+  });
+}
+
+export async function shareLabelPhotos(
+  correctionId: string,
+): Promise<{ creatorPhotoKey: string | null; reporterPhotoKey: string | null }> {
+  const correction = requireData(await getCorrections().doc(correctionId).get());
+  const creator = (await getProductCreators().doc(correction.productId).get()).data();
+  return {
+    creatorPhotoKey: await shareWithAdmins(creator?.labelPhotoKey ?? null),
+    reporterPhotoKey: await shareWithAdmins(correction.labelPhotoKey),
+  };
+}

@@ -1,25 +1,27 @@
 import { createAccountFunctions } from './accounts';
 import { createProductFunctions } from './products';
-import { createLabelFunctions } from './labels';
+import { createLabelFunctions, type LabelDependencies } from './labels';
 import { createMealFunctions } from './meals';
 import { createWorkoutFunctions } from './workouts';
 import { createProFunctions } from './pro';
 import { createMealPlanFunctions } from './mealPlans';
 import { createCommunityFunctions } from './community';
+import { createDirectoryFunctions } from './directory';
 import { createMarketFunctions } from './market';
 import { createTrainerFunctions } from './trainers';
 import type { FunctionMap } from './platform/callable';
 
-export function createFunctions(): FunctionMap {
+export function createFunctions(dependencies: LabelDependencies): FunctionMap {
   return {
     ...createAccountFunctions(),
     ...createProductFunctions(),
-    ...createLabelFunctions(),
+    ...createLabelFunctions(dependencies),
     ...createMealFunctions(),
     ...createWorkoutFunctions(),
     ...createProFunctions(),
     ...createMealPlanFunctions(),
     ...createCommunityFunctions(),
+    ...createDirectoryFunctions(),
     ...createMarketFunctions(),
     ...createTrainerFunctions(),
   };

@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { createFunctions } from './createFunctions';
+import { ocrLabelReader } from './labels';
 
 initializeApp();
 
-export = createFunctions();
+export = createFunctions({ labelReader: ocrLabelReader });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createDecimalTextSchema } from '../numbers';
 
 export const GOALS = [
   'strength',
@@ -81,3 +82,20 @@ export const profileSchema = z.object({
   hasAiConsent: z.boolean(),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** The questions of Onboarding, as typed. */
+export const profileFormSchema = profileSchema
+  .pick({ goals: true, restrictions: true, equipment: true, injuries: true })
+  .extend({ birthYear: createDecimalTextSchema(profileSchema.shape.birthYear) });
+export type ProfileForm = z.input<typeof profileFormSchema>;
+export type ProfileAnswers = z.output<typeof profileFormSchema>;
+
+export function toProfileForm({
+  birthYear,
+  goals,
+  restrictions,
+  equipment,
+  injuries,
+}: ProfileAnswers): ProfileForm {
+  return { birthYear: String(birthYear ?? ''), goals, restrictions, equipment, injuries };
+}

@@ -1,6 +1,7 @@
 import { ACCOUNTS_ERROR_CODES } from './reasons/accounts';
 import { COMMON_ERROR_CODES } from './reasons/common';
 import { COMMUNITY_ERROR_CODES } from './reasons/community';
+import { DIRECTORY_ERROR_CODES } from './reasons/directory';
 import { LABELS_ERROR_CODES } from './reasons/labels';
 import { MARKET_ERROR_CODES } from './reasons/market';
 import { MEALS_ERROR_CODES } from './reasons/meals';
@@ -21,6 +22,7 @@ export const ERROR_CODES = {
   ...PRO_ERROR_CODES,
   ...MEAL_PLANS_ERROR_CODES,
   ...COMMUNITY_ERROR_CODES,
+  ...DIRECTORY_ERROR_CODES,
   ...MARKET_ERROR_CODES,
   ...TRAINERS_ERROR_CODES,
 };

@@ -20,18 +20,25 @@ export type SyncedCollectionName =
   | 'workouts'
   | 'customExercises';
 
-/** A subcollection of `users/{uid}` that its owner writes through the sync queue. */
-export interface SyncedCollection<Item extends SyncedRecord> {
+export interface CollectionLayout {
   name: SyncedCollectionName;
-  schema: z.ZodType<Item>;
   /**
    * The string or number field that queries filter and sort by, in descending order.
    * It must not be `id` or `editedAt`: queries omit tombstones because they lack this field.
    */
-  sortField: Exclude<keyof Item & string, keyof SyncedRecord>;
+  sortField: string;
   /** The device keeps the records with the highest `sortField` up to this JSON size. */
   maxCacheBytes: number;
 }
+
+/** A subcollection of `users/{uid}` that its owner writes through the sync queue. */
+export interface SyncedCollection<Item extends SyncedRecord> extends CollectionLayout {
+  schema: z.ZodType<Item>;
+  sortField: Exclude<keyof Item & string, keyof SyncedRecord>;
+}
+
+/** A record before it is saved. The queue sets `editedAt`. */
+export type RecordDraft<Item extends SyncedRecord> = Omit<Item, 'editedAt'> & { id: string };
 
 export function isTombstone(record: SyncedRecord): record is Tombstone {
   return 'isDeleted' in record;

@@ -1,0 +1,5 @@
+import type { FunctionMap } from '../platform/callable';
+
+export function createDirectoryFunctions(): FunctionMap {
+  return {};
+}

@@ -140,7 +140,7 @@ module.exports = defineConfig([
     restrictLayers('services'),
   ),
   {
-    files: ['test/support/jest/*.js'],
-    languageOptions: { globals: { jest: 'readonly', afterAll: 'readonly' } },
+    files: ['test/support/jest/*.js', '**/*.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly', afterAll: 'readonly' } },
   },
 ]);

@@ -1,0 +1,5 @@
+import { type HapticEffect, playHaptic } from '../../services/haptics';
+
+export function useHaptics(): (effect: HapticEffect) => void {
+  return playHaptic;
+}

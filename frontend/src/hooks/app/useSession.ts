@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+import type { Session } from '../../services/accounts/session';
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error('useSession requires a SessionContext provider.');
+  return session;
+}

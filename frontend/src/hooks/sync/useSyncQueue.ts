@@ -1,0 +1,17 @@
+import type { SyncedCollectionName } from '@fuelmark/domain/sync';
+import { useStore } from 'zustand';
+import { getRecordKey, type QueueItem } from '../../services/sync/queueItem';
+import { useSession } from '../app/useSession';
+
+export function useQueueItems(): readonly QueueItem[] {
+  return useStore(useSession().sync.queue.store, ({ items }) => items);
+}
+
+/** Returns the record's unsent change, if it has one. */
+export function useQueueItem(
+  collectionName: SyncedCollectionName,
+  recordId: string,
+): QueueItem | undefined {
+  const { queue } = useSession().sync;
+  return useStore(queue.store, () => queue.findItem(getRecordKey(collectionName, recordId)));
+}

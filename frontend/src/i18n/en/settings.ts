@@ -1,0 +1,1 @@
+export const settings = { errors: {}, validation: {} } as const;

@@ -1,0 +1,1 @@
+export const trainers = { errors: {}, validation: {} } as const;

@@ -1,0 +1,1 @@
+export const workouts = { errors: {}, validation: {} } as const;

@@ -1,0 +1,4 @@
+/** Runs the background work of a signed-in account, whichever screen is open. */
+export function SessionTasks(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+export type AccountsParams = {
+  Welcome: undefined;
+  ForgotPassword: { email: string };
+  Onboarding: undefined;
+  Terms: undefined;
+  Privacy: undefined;
+};

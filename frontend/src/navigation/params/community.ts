@@ -1,0 +1,1 @@
+export type CommunityParams = { BlockedMembers: undefined; AdminReports: undefined };

@@ -1,0 +1,5 @@
+export type DirectoryParams = {
+  Directory: undefined;
+  ContactRequests: undefined;
+  Verification: undefined;
+};

@@ -1,0 +1,5 @@
+export type MarketParams = {
+  Invite: undefined;
+  AdminListings: undefined;
+  AdminReferrals: undefined;
+};

@@ -1,0 +1,4 @@
+import type { Photo } from '../../services/media/photoPicker';
+import type { MealTarget } from './meals';
+
+export type MealPlansParams = { MealPlan: undefined; PlatePhoto: MealTarget & { photo: Photo } };

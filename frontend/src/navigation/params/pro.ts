@@ -1,0 +1,1 @@
+export type ProParams = { Generate: undefined };

@@ -1,0 +1,5 @@
+export type SettingsParams = {
+  Profile: undefined;
+  SyncStatus: undefined;
+  AdminSupportTickets: undefined;
+};

@@ -1,0 +1,5 @@
+export type TrainersParams = {
+  TrainerDashboard: undefined;
+  InviteClient: { username?: string };
+  MyTrainer: undefined;
+};

@@ -1,0 +1,1 @@
+export type WorkoutsParams = { LogWorkout: undefined; ActiveWorkout: undefined };

@@ -1,0 +1,34 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import { colors } from '../constants/theme';
+import { LegalScreen } from '../screens/accounts/LegalScreen';
+import type { RootStackParams } from './routes';
+
+export const RootStack = createNativeStackNavigator<RootStackParams>();
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.background,
+  },
+};
+
+/** The stack of `children` and the legal screens. Sheets render inside it, so they can navigate. */
+export function StackContainer({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME}>
+      <BottomSheetModalProvider>
+        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+          {children}
+          <RootStack.Screen name="Terms" component={LegalScreen} />
+          <RootStack.Screen name="Privacy" component={LegalScreen} />
+        </RootStack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

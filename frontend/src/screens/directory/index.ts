@@ -1,0 +1,4 @@
+import type { DirectoryParams } from '../../navigation/params/directory';
+import type { ScreenRegistry } from '../../navigation/routes';
+
+export const DIRECTORY_SCREENS: ScreenRegistry<DirectoryParams> = {};

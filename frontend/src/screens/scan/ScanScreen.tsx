@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProfileButton } from '../../components/ProfileButton';
+import { Screen, TabHeader } from '../../components/ui';
+
+export function ScanScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<TabHeader title={t('tabs.Scan')} trailing={<ProfileButton />} />}>
+      {null}
+    </Screen>
+  );
+}

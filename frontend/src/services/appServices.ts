@@ -1,0 +1,19 @@
+import type { FileStore } from './files/fileStore';
+import type { FirebaseClients } from './firebase/clients';
+import type { MediaStore } from './media/mediaStore';
+import type { PhotoPicker } from './media/photoPicker';
+import type { NetworkMonitor } from './networkMonitor';
+import type { AppSettings } from './settings';
+import type { KeyValueStorage } from './storage/keyValueStorage';
+
+/** Everything outside the app's own code. The entry point passes it to the root component. */
+export interface AppServices {
+  settings: AppSettings;
+  firebase: FirebaseClients;
+  storage: KeyValueStorage;
+  network: NetworkMonitor;
+  /** Files that must survive, such as queued photos. */
+  documentFiles: FileStore;
+  media: MediaStore;
+  photoPicker: PhotoPicker;
+}

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence } from 'firebase/auth';
+import type { AppServices } from './appServices';
+import { createDeviceFileStore } from './files/fileStore';
+import { createFirebaseClients } from './firebase/clients';
+import { createFirestoreMediaStore } from './media/mediaStore';
+import { devicePhotoPicker } from './media/photoPicker';
+import { deviceNetworkMonitor } from './networkMonitor';
+import type { AppSettings } from './settings';
+
+export function createDeviceServices(settings: AppSettings): AppServices {
+  const firebase = createFirebaseClients(
+    settings.firebase,
+    getReactNativePersistence(AsyncStorage),
+  );
+  return {
+    settings,
+    firebase,
+    storage: AsyncStorage,
+    network: deviceNetworkMonitor,
+    documentFiles: createDeviceFileStore('document'),
+    media: createFirestoreMediaStore(firebase.firestore, createDeviceFileStore('cache')),
+    photoPicker: devicePhotoPicker,
+  };
+}

@@ -9,7 +9,8 @@ const REQUIRED_COMMANDS = {
 };
 
 export function findCommand(name: string): string | undefined {
-  return (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  return searchPath
     .split(path.delimiter)
     .map((directory) => path.join(directory, name))
     .find((file) => existsSync(file));

@@ -1,0 +1,28 @@
+import type { AppServices } from '@fuelmark/frontend/src/services/appServices';
+import { createFirebaseClients } from '@fuelmark/frontend/src/services/firebase/clients';
+import { createFirestoreMediaStore } from '@fuelmark/frontend/src/services/media/mediaStore';
+import { devicePhotoPicker } from '@fuelmark/frontend/src/services/media/photoPicker';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+import { browserNetworkMonitor } from '../fakes/browserNetworkMonitor';
+import { createMemoryStorage } from '../fakes/memoryStorage';
+import { createStorageFileStore } from '../fakes/storageFileStore';
+import { connectEmulators, getEmulatorAppSettings } from './emulatorConnection';
+
+export function createBrowserServices(): AppServices {
+  const settings = getEmulatorAppSettings(location.hostname);
+  const firebase = createFirebaseClients(settings.firebase, browserLocalPersistence);
+  connectEmulators(firebase, location.hostname);
+  return {
+    settings,
+    firebase,
+    storage: AsyncStorage,
+    network: browserNetworkMonitor,
+    documentFiles: createStorageFileStore(AsyncStorage),
+    media: createFirestoreMediaStore(
+      firebase.firestore,
+      createStorageFileStore(createMemoryStorage()),
+    ),
+    photoPicker: devicePhotoPicker,
+  };
+}

@@ -1,0 +1,3 @@
+import type { SeedUsers } from './accounts';
+
+export async function seedAdmin(_users: SeedUsers): Promise<void> {}

@@ -13,6 +13,7 @@ const nodeProject = {
     '\\.ts$': [
       'babel-jest',
       {
+        configFile: false,
         presets: ['@babel/preset-typescript'],
         plugins: ['@babel/plugin-transform-modules-commonjs'],
       },
@@ -29,11 +30,6 @@ function createNativeProject(platform) {
     testMatch: ['<rootDir>/{frontend,test/app}/**/*.test.ts?(x)'],
     modulePathIgnorePatterns: BUILD_OUTPUT,
     resolver: '<rootDir>/test/support/jest/resolveModule.js',
-    moduleNameMapper: {
-      ...preset.moduleNameMapper,
-      // Its CommonJS build captures all of react-native in worklet closures. Metro loads src too.
-      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
-    },
     setupFilesAfterEnv: [
       '<rootDir>/test/support/jest/setUpProperties.js',
       '<rootDir>/test/support/jest/setUpNativeModules.js',

@@ -1,0 +1,79 @@
+// Runs the real component tree against the emulators.
+import { App } from '@fuelmark/frontend/src/App';
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+import { createDevice, createServices } from './device';
+import { createUser, PASSWORD } from './server';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+let runningApp;
+
+beforeAll(() => {
+  // Replies and listeners update the tree at any time, which is not a missing act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+afterEach(() => killApp());
+
+export async function killApp() {
+  if (!runningApp) return;
+  await runningApp.tree.unmountAsync();
+  await deleteApp(runningApp.services.firebase.auth.app);
+  runningApp = undefined;
+}
+
+/** Starts the app on `device`, after killing the running one. With `user`, signs in first. */
+export async function launchApp(device = createDevice(), user = undefined) {
+  await killApp();
+  const services = createServices(device);
+  if (user) await signInWithEmailAndPassword(services.firebase.auth, user.email, PASSWORD);
+  runningApp = { services, tree: render(<App services={services} />) };
+  if (user?.isOnboarded) await findControl('Today', 'tab');
+  return device;
+}
+
+/** Starts the app on Today, signed in as a new user. */
+export async function launchAsNewUser(userOverrides = {}, serviceOverrides = {}) {
+  const user = await createUser(userOverrides);
+  return { user, device: await launchApp(createDevice(serviceOverrides), user) };
+}
+
+/** Waits for a control. With several matches it takes the last, which is in the open sheet. */
+export function findControl(label, role = 'button') {
+  return waitFor(() => {
+    const control = screen
+      .queryAllByLabelText(label)
+      .findLast((element) => element.props.role === role);
+    if (!control) throw new Error(`No control has role=${role} and label=${label}.`);
+    return control;
+  });
+}
+
+export async function pressControl(label, role = 'button') {
+  const control = await findControl(label, role);
+  await waitFor(() => expect(control).toBeEnabled());
+  await userEvent.press(control);
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(
+    (await screen.findAllByLabelText(label)).findLast(({ type }) => type === 'TextInput'),
+    text,
+  );
+}
+
+export async function expectText(text) {
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+}
+
+export async function expectNoText(text) {
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}

@@ -1,1 +1,16 @@
-export const PRO_ERROR_CODES = {} as const;
+export const PRO_ERROR_CODES = {
+  storeUnavailable: 'unavailable',
+  purchaseFailed: 'aborted',
+  purchaseNotFound: 'not-found',
+  receiptInvalid: 'invalid-argument',
+  receiptExpired: 'failed-precondition',
+  receiptInUse: 'already-exists',
+  modelNotConfigured: 'failed-precondition',
+  aiConsentRequired: 'failed-precondition',
+  modelFailed: 'unavailable',
+  workoutTooFewExercises: 'failed-precondition',
+  workoutFinishUnavailable: 'failed-precondition',
+  workoutDurationTooLong: 'failed-precondition',
+  workoutNoAlternative: 'failed-precondition',
+  workoutDraftExpired: 'not-found',
+} as const;

@@ -1,0 +1,3 @@
+export * from './createConfiguredModel';
+export * from './languageModel';
+export * from './requestSelection';

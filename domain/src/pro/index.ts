@@ -1,0 +1,3 @@
+export * from './aiFeatures';
+export * from './purchases';
+export * from './workoutContracts';

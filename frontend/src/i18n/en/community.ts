@@ -1,1 +1,30 @@
-export const community = { errors: {}, validation: {} } as const;
+export const community = {
+  verified: { trainer: 'Verified trainer', studio: 'Verified studio' },
+  reasons: {
+    salesPitch: 'Sales pitch or MLM',
+    spam: 'Spam or influencer bait',
+    harassment: 'Harassment or hate',
+    unsafe: 'Dangerous advice or claims',
+    explicit: 'Nudity or violence',
+    misleading: 'Wrong or misleading details',
+    other: 'Something else',
+  },
+  report: {
+    title: { post: 'Report post', comment: 'Report comment', listing: 'Report listing' },
+    message: 'What’s wrong with it? Only moderators see your report.',
+    send: 'Send report',
+    sent: 'Report sent. A moderator will review it.',
+  },
+  errors: {
+    workoutRequired: 'Log a workout today to post.',
+    localDateNotCurrent: 'Your phone’s date looks wrong. Check it and try again.',
+    textHasLink: 'Links aren’t allowed here. Remove the link and try again.',
+    textHasDiscountCode: 'Discount codes aren’t allowed here. Remove the offer and try again.',
+    textHasSlur: 'Slurs aren’t allowed here. Reword it and try again.',
+    blockedByAuthor: 'You can’t comment on this member’s posts.',
+    blockLimitReached: 'You can block up to {{limit}} members. Unblock someone first.',
+    reportResolved: 'That report is already closed.',
+    adminNotSuspendable: 'A moderator can’t be suspended.',
+  },
+  validation: {},
+} as const;

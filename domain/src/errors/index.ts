@@ -49,3 +49,7 @@ export class AppError extends Error {
 export function isErrorReason(value: unknown): value is ErrorReason {
   return typeof value === 'string' && Object.hasOwn(ERROR_CODES, value);
 }
+
+export function isConnectionError(error: unknown): boolean {
+  return error instanceof AppError && (error.reason === 'offline' || error.reason === 'timeout');
+}

@@ -7,6 +7,7 @@ import {
   parseLocalDate,
 } from '@fuelmark/domain/dates';
 import { roundTo } from '@fuelmark/domain/numbers';
+import type { NutritionFacts } from '@fuelmark/domain/nutrition';
 import { i18n } from '.';
 
 const UNKNOWN_VALUE = '–';
@@ -62,4 +63,11 @@ export function formatRelativeTime(time: number, now: number): string {
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** "1 bar (40 g)". Empty when neither the serving nor its weight is known. */
+export function formatServing({ servingSize, servingGrams }: NutritionFacts): string {
+  if (servingGrams === null || /\d ?g\b/i.test(servingSize)) return servingSize;
+  const weight = `${formatNumber(servingGrams, 1)} ${i18n.t('units.grams')}`;
+  return servingSize ? `${servingSize} (${weight})` : weight;
 }

@@ -1,4 +1,10 @@
+import { useFlaggedListQuery } from '../hooks/products/useProducts';
+import { useDraftResolver } from '../hooks/scan/useDraftResolver';
+
 /** Runs the background work of a signed-in account, whichever screen is open. */
 export function SessionTasks(): null {
+  // Keeps the flagged list on the device, for scoring offline.
+  useFlaggedListQuery();
+  useDraftResolver();
   return null;
 }

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProfileButton } from '../../components/ProfileButton';
-import { Screen, TabHeader } from '../../components/ui';
+import { TabHeader } from '../../components/ui';
+import { RecentScans } from './RecentScans';
+import { Scanner } from './Scanner';
 
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen header={<TabHeader title={t('tabs.Scan')} trailing={<ProfileButton />} />}>
-      {null}
-    </Screen>
+    <Scanner
+      renderHeader={(torchButton) => <TabHeader title={t('tabs.Scan')} trailing={torchButton} />}
+    >
+      <RecentScans />
+    </Scanner>
   );
 }

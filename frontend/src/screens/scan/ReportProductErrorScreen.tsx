@@ -1,0 +1,134 @@
+import {
+  errorReportFormSchema,
+  findProductChanges,
+  getProductLabel,
+} from '@fuelmark/domain/productForms';
+import { type Product, PRODUCT_ERROR_REASONS } from '@fuelmark/domain/products';
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PhotoField } from '../../components/PhotoField';
+import { NutritionFactsField } from '../../components/products/NutritionFactsField';
+import {
+  Button,
+  Chip,
+  EmptyState,
+  FormTextField,
+  Header,
+  QueryView,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../../components/ui';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useZodForm } from '../../hooks/app/useZodForm';
+import type { Photo } from '../../hooks/media/usePhotos';
+import { useProductQuery } from '../../hooks/products/useProducts';
+import { useReportProductErrorMutation } from '../../hooks/products/useReportProductError';
+import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
+import { showToast } from '../../store/toast';
+
+export function ReportProductErrorScreen({
+  route,
+}: ScreenProps<'ReportProductError'>): ReactElement {
+  const { t } = useTranslation('scan');
+  const productQuery = useProductQuery(route.params.productId);
+  if (productQuery.data) return <ErrorReportForm product={productQuery.data} />;
+  return (
+    <Screen header={<Header title={t('report.title')} />}>
+      <QueryView query={productQuery}>
+        {() => <EmptyState icon="barcode-outline" title={t('detail.removedTitle')} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ErrorReportForm(props: { product: Product }): ReactElement {
+  const { t } = useTranslation('scan');
+  const navigation = useAppNavigation();
+  // Changes are found against the version that filled the form, not against a refetched one.
+  const [product] = useState(props.product);
+  const [photo, setPhoto] = useState<Photo | null>(null);
+  const { control, formState, handleSubmit, setError } = useZodForm(errorReportFormSchema, {
+    ...getProductLabel(product),
+    reason: 'wrongIngredients',
+    details: '',
+  });
+  const { field: reason } = useController({ control, name: 'reason' });
+  const { field: nutrition } = useController({ control, name: 'nutrition' });
+  const { discardSheet, allowExit } = useDiscardGuard(formState.isDirty || photo !== null);
+  const reportError = useReportProductErrorMutation();
+
+  function confirmReport(): void {
+    allowExit();
+    navigation.goBack();
+    showToast({ message: t('report.sent') });
+  }
+
+  const submitForm = handleSubmit((values) => {
+    const changes = findProductChanges(product, values);
+    const isEmpty = !changes && !photo && !values.details && values.reason !== 'inappropriate';
+    if (isEmpty) return setError('details', { message: t('report.empty') });
+    reportError.mutate(
+      { productId: product.id, reason: values.reason, details: values.details, changes, photo },
+      { onSuccess: confirmReport },
+    );
+  });
+
+  return (
+    <Screen
+      header={<Header title={t('report.title')} />}
+      footer={
+        <Button label={t('report.submit')} isLoading={reportError.isPending} onPress={submitForm} />
+      }
+    >
+      <Text color="secondaryText">{t('report.message', { name: product.name })}</Text>
+      <Section title={t('report.reasonTitle')}>
+        <Row gap="sm" isWrapping>
+          {PRODUCT_ERROR_REASONS.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={t(`report.reasons.${option}`)}
+              isSelected={option === reason.value}
+              onPress={() => reason.onChange(option)}
+            />
+          ))}
+        </Row>
+      </Section>
+      {(reason.value === 'wrongIngredients' || formState.errors.ingredientsText) && (
+        <FormTextField
+          control={control}
+          name="ingredientsText"
+          label={t('fields.ingredients')}
+          multiline
+          autoCorrect={false}
+        />
+      )}
+      {reason.value === 'wrongNutrition' && (
+        <NutritionFactsField value={nutrition.value} onChange={nutrition.onChange} />
+      )}
+      {(reason.value === 'wrongName' || formState.errors.name || formState.errors.brand) && (
+        <>
+          <FormTextField control={control} name="name" label={t('fields.name')} />
+          <FormTextField
+            control={control}
+            name="brand"
+            label={t('fields.brand')}
+            autoCapitalize="words"
+          />
+        </>
+      )}
+      <FormTextField control={control} name="details" label={t('report.details')} multiline />
+      <PhotoField
+        label={t('report.addPhoto')}
+        hint={t('report.photoHint')}
+        kind="document"
+        value={photo}
+        onChange={setPhoto}
+      />
+      {discardSheet}
+    </Screen>
+  );
+}

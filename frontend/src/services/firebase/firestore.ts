@@ -76,8 +76,9 @@ export function watchDocuments<Item>(
     query(orderedQuery, limit(maxCount)),
     { includeMetadataChanges: true },
     ({ docs, empty, metadata }) => {
-      if (empty && metadata.fromCache) onError(createCacheOnlyError());
-      else onData(docs.map((snapshot) => snapshot.data()));
+      // A cached snapshot may hold only the documents that another listener has loaded.
+      if (!metadata.fromCache) onData(docs.map((snapshot) => snapshot.data()));
+      else if (empty) onError(createCacheOnlyError());
     },
     (error) => onError(toAppError(error)),
   );

@@ -5,6 +5,7 @@ import { devicePhotoPicker } from '@fuelmark/frontend/src/services/media/photoPi
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { browserNetworkMonitor } from '../fakes/browserNetworkMonitor';
+import { createFakeHealthStore } from '../fakes/healthStore';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { createStorageFileStore } from '../fakes/storageFileStore';
 import { connectEmulators, getEmulatorAppSettings } from './emulatorConnection';
@@ -24,5 +25,6 @@ export function createBrowserServices(): AppServices {
       createStorageFileStore(createMemoryStorage()),
     ),
     photoPicker: devicePhotoPicker,
+    health: createFakeHealthStore(new URLSearchParams(location.search).get('health')),
   };
 }

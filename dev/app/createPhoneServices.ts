@@ -3,6 +3,7 @@ import { createDeviceServices } from '@fuelmark/frontend/src/services/createDevi
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createFileMediaStore } from '../fakes/fileMediaStore';
+import { createFakeHealthStore } from '../fakes/healthStore';
 import { connectEmulators, getEmulatorAppSettings } from './emulatorConnection';
 
 /** The emulators run on the computer that serves the bundle. */
@@ -17,8 +18,10 @@ export function createPhoneServices(): AppServices {
   const host = getEmulatorHost();
   const services = createDeviceServices(getEmulatorAppSettings(host));
   connectEmulators(services.firebase, host);
+  const healthOutcome = process.env.EXPO_PUBLIC_HEALTH;
   return {
     ...services,
+    health: healthOutcome === 'device' ? services.health : createFakeHealthStore(healthOutcome),
     media: createFileMediaStore(services.documentFiles, services.media),
   };
 }

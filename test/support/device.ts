@@ -2,6 +2,7 @@ import type { AppServices } from '@fuelmark/frontend/src/services/appServices';
 import { createFirestoreMediaStore } from '@fuelmark/frontend/src/services/media/mediaStore';
 import { getReactNativePersistence } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
+import { createFakeHealthStore } from '../../dev/fakes/healthStore';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import { createStorageFileStore } from '../../dev/fakes/storageFileStore';
 import { connectFirebase, SETTINGS } from './server';
@@ -36,6 +37,7 @@ export function createDevice(overrides: Partial<AppServices> = {}) {
     documentFiles: createStorageFileStore(createMemoryStorage()),
     cacheFiles: createStorageFileStore(createMemoryStorage()),
     photoPicker: { pickPhoto: jest.fn(async () => buildPhoto()) },
+    health: createFakeHealthStore(),
     ...overrides,
   };
 }

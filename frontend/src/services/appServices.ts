@@ -1,5 +1,6 @@
 import type { FileStore } from './files/fileStore';
 import type { FirebaseClients } from './firebase/clients';
+import type { HealthStore } from './health/healthStore';
 import type { MediaStore } from './media/mediaStore';
 import type { PhotoPicker } from './media/photoPicker';
 import type { NetworkMonitor } from './networkMonitor';
@@ -16,4 +17,5 @@ export interface AppServices {
   documentFiles: FileStore;
   media: MediaStore;
   photoPicker: PhotoPicker;
+  health: HealthStore;
 }

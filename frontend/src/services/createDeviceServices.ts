@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
 import type { AppServices } from './appServices';
 import { createDeviceFileStore } from './files/fileStore';
 import { createFirebaseClients } from './firebase/clients';
+import { healthConnectStore } from './health/healthConnectStore';
+import { healthKitStore } from './health/healthKitStore';
 import { createFirestoreMediaStore } from './media/mediaStore';
 import { devicePhotoPicker } from './media/photoPicker';
 import { deviceNetworkMonitor } from './networkMonitor';
@@ -21,5 +24,6 @@ export function createDeviceServices(settings: AppSettings): AppServices {
     documentFiles: createDeviceFileStore('document'),
     media: createFirestoreMediaStore(firebase.firestore, createDeviceFileStore('cache')),
     photoPicker: devicePhotoPicker,
+    health: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
   };
 }

@@ -28,7 +28,8 @@ export interface SyncedRecords<Item> extends Paged<Item> {
   isComplete: boolean;
 }
 
-function useLocalRecords(collectionName: SyncedCollectionName): RecordMap {
+/** Returns every record and tombstone that the device has, without a request. */
+export function useLocalRecords(collectionName: SyncedCollectionName): RecordMap {
   const { sync } = useSession();
   const cachedRecords = useStore(sync.cache.getStore(collectionName));
   const queuedItems = useStore(

@@ -77,3 +77,11 @@ export async function expectText(text) {
 export async function expectNoText(text) {
   await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
+
+/** Has the camera report `barcodeKey` as an EAN-13. */
+export async function scanBarcode(barcodeKey) {
+  fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', {
+    type: 'ean13',
+    data: barcodeKey.slice(1),
+  });
+}

@@ -3,7 +3,7 @@ import { createProductFunctions } from './products';
 import { createLabelFunctions, type LabelDependencies } from './labels';
 import { createMealFunctions } from './meals';
 import { createWorkoutFunctions } from './workouts';
-import { createProFunctions } from './pro';
+import { createProFunctions, type ProDependencies } from './pro';
 import { createMealPlanFunctions } from './mealPlans';
 import { createCommunityFunctions } from './community';
 import { createDirectoryFunctions } from './directory';
@@ -11,15 +11,15 @@ import { createMarketFunctions } from './market';
 import { createTrainerFunctions } from './trainers';
 import type { FunctionMap } from './platform/callable';
 
-export function createFunctions(dependencies: LabelDependencies): FunctionMap {
+export function createFunctions(dependencies: LabelDependencies & ProDependencies): FunctionMap {
   return {
     ...createAccountFunctions(),
     ...createProductFunctions(),
     ...createLabelFunctions(dependencies),
     ...createMealFunctions(),
     ...createWorkoutFunctions(),
-    ...createProFunctions(),
-    ...createMealPlanFunctions(),
+    ...createProFunctions(dependencies),
+    ...createMealPlanFunctions(dependencies),
     ...createCommunityFunctions(),
     ...createDirectoryFunctions(),
     ...createMarketFunctions(),

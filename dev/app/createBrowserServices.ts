@@ -6,7 +6,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { browserNetworkMonitor } from '../fakes/browserNetworkMonitor';
 import { createFakeHealthStore } from '../fakes/healthStore';
+import { createFakeBilling } from '../fakes/fakeBilling';
 import { createMemoryStorage } from '../fakes/memoryStorage';
+import { chooseOutcomeInBrowser } from '../fakes/purchaseDialogs';
 import { createStorageFileStore } from '../fakes/storageFileStore';
 import { connectEmulators, getEmulatorAppSettings } from './emulatorConnection';
 
@@ -19,6 +21,7 @@ export function createBrowserServices(): AppServices {
     firebase,
     storage: AsyncStorage,
     network: browserNetworkMonitor,
+    billing: createFakeBilling(AsyncStorage, chooseOutcomeInBrowser),
     documentFiles: createStorageFileStore(AsyncStorage),
     media: createFirestoreMediaStore(
       firebase.firestore,

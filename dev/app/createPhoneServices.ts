@@ -2,8 +2,10 @@ import type { AppServices } from '@fuelmark/frontend/src/services/appServices';
 import { createDeviceServices } from '@fuelmark/frontend/src/services/createDeviceServices';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { createFakeBilling } from '../fakes/fakeBilling';
 import { createFileMediaStore } from '../fakes/fileMediaStore';
 import { createFakeHealthStore } from '../fakes/healthStore';
+import { chooseOutcomeOnPhone } from '../fakes/purchaseDialogs';
 import { connectEmulators, getEmulatorAppSettings } from './emulatorConnection';
 
 /** The emulators run on the computer that serves the bundle. */
@@ -22,6 +24,7 @@ export function createPhoneServices(): AppServices {
   return {
     ...services,
     health: healthOutcome === 'device' ? services.health : createFakeHealthStore(healthOutcome),
+    billing: createFakeBilling(services.storage, chooseOutcomeOnPhone),
     media: createFileMediaStore(services.documentFiles, services.media),
   };
 }

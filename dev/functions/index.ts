@@ -1,7 +1,15 @@
 import { createFunctions } from '@fuelmark/backend/src/createFunctions';
 import { ocrLabelReader } from '@fuelmark/backend/src/labels';
 import { initializeApp } from 'firebase-admin/app';
+import { fakePurchaseVerifier } from '../fakes/fakeReceipts';
+import { getDevelopmentModels } from './languageModels';
 
 initializeApp();
 
-export = createFunctions({ labelReader: ocrLabelReader });
+export = createFunctions({
+  labelReader: ocrLabelReader,
+  purchaseVerifier: fakePurchaseVerifier,
+  languageModels: getDevelopmentModels(),
+  // A bound secret would make the emulator contact Secret Manager.
+  modelSecrets: [],
+});

@@ -3,6 +3,7 @@ import { createFirestoreMediaStore } from '@fuelmark/frontend/src/services/media
 import { getReactNativePersistence } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
 import { createFakeHealthStore } from '../../dev/fakes/healthStore';
+import { createFakeBilling } from '../../dev/fakes/fakeBilling';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import { createStorageFileStore } from '../../dev/fakes/storageFileStore';
 import { connectFirebase, SETTINGS } from './server';
@@ -34,6 +35,7 @@ export function createDevice(overrides: Partial<AppServices> = {}) {
     settings: SETTINGS,
     storage: createMemoryStorage(),
     network: createFakeNetwork(),
+    billing: createFakeBilling(createMemoryStorage(), async () => 'success'),
     documentFiles: createStorageFileStore(createMemoryStorage()),
     cacheFiles: createStorageFileStore(createMemoryStorage()),
     photoPicker: { pickPhoto: jest.fn(async () => buildPhoto()) },

@@ -1,5 +1,6 @@
+import type { AiDependencies } from '../ai';
 import type { FunctionMap } from '../platform/callable';
 
-export function createMealPlanFunctions(): FunctionMap {
+export function createMealPlanFunctions(_dependencies: AiDependencies): FunctionMap {
   return {};
 }

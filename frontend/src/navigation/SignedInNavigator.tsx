@@ -8,6 +8,7 @@ import { MARKET_SCREENS } from '../screens/market';
 import { MEAL_PLANS_SCREENS } from '../screens/mealPlans';
 import { MEALS_SCREENS } from '../screens/meals';
 import { PRO_SCREENS } from '../screens/pro';
+import { ProSheetHost } from '../screens/pro/ProSheetHost';
 import { SCAN_SCREENS } from '../screens/scan';
 import { SETTINGS_SCREENS } from '../screens/settings';
 import { TRAINERS_SCREENS } from '../screens/trainers';
@@ -36,7 +37,7 @@ const MODAL_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 250 }
 export function SignedInNavigator(): ReactElement {
   const { isOnboarded } = useUser();
   return (
-    <StackContainer>
+    <StackContainer overlay={<ProSheetHost />}>
       {isOnboarded ? (
         <>
           <RootStack.Screen name="Tabs" component={TabNavigator} />

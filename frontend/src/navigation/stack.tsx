@@ -18,12 +18,26 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
+interface StackContainerProps {
+  /** Stays mounted over every screen. */
+  overlay?: ReactNode;
+  children: ReactNode;
+}
+
 /** The stack of `children` and the legal screens. Sheets render inside it, so they can navigate. */
-export function StackContainer({ children }: { children: ReactNode }): ReactElement {
+export function StackContainer({ overlay, children }: StackContainerProps): ReactElement {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <BottomSheetModalProvider>
-        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        <RootStack.Navigator
+          screenOptions={{ headerShown: false }}
+          layout={({ children: screens }) => (
+            <>
+              {screens}
+              {overlay}
+            </>
+          )}
+        >
           {children}
           <RootStack.Screen name="Terms" component={LegalScreen} />
           <RootStack.Screen name="Privacy" component={LegalScreen} />

@@ -1,3 +1,4 @@
+import type { Billing } from './billing/billing';
 import type { FileStore } from './files/fileStore';
 import type { FirebaseClients } from './firebase/clients';
 import type { HealthStore } from './health/healthStore';
@@ -13,6 +14,7 @@ export interface AppServices {
   firebase: FirebaseClients;
   storage: KeyValueStorage;
   network: NetworkMonitor;
+  billing: Billing;
   /** Files that must survive, such as queued photos. */
   documentFiles: FileStore;
   media: MediaStore;

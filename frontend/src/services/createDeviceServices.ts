@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 import type { AppServices } from './appServices';
+import { unavailableBilling } from './billing/billing';
 import { createDeviceFileStore } from './files/fileStore';
 import { createFirebaseClients } from './firebase/clients';
 import { healthConnectStore } from './health/healthConnectStore';
@@ -21,6 +22,7 @@ export function createDeviceServices(settings: AppSettings): AppServices {
     firebase,
     storage: AsyncStorage,
     network: deviceNetworkMonitor,
+    billing: unavailableBilling,
     documentFiles: createDeviceFileStore('document'),
     media: createFirestoreMediaStore(firebase.firestore, createDeviceFileStore('cache')),
     photoPicker: devicePhotoPicker,

@@ -22,9 +22,7 @@ function decodeUpload(imageBase64: string): Buffer {
   return imageBytes;
 }
 
-export function createLabelFunctions(
-  { labelReader }: LabelDependencies = { labelReader: ocrLabelReader },
-): FunctionMap {
+export function createLabelFunctions({ labelReader }: LabelDependencies): FunctionMap {
   return {
     readLabel: defineCallable(
       readLabelContract,

@@ -1,61 +1,85 @@
+import { detectLanguage } from '@fuelmark/domain/ingredients';
 import type { LabelReading } from '@fuelmark/domain/labels';
 import {
   cleanIngredientsText,
   extractHeadedSection,
   extractIngredientSection,
   hasIngredientsHeading,
+  isMostlyFood,
 } from '@fuelmark/domain/labelText';
 import { sumBy } from '@fuelmark/domain/numbers';
 import type { Page } from './ocr/detectPage';
-import { followParagraph, groupParagraphs, type Paragraph } from './ocr/paragraphs';
 import { createPageReader, type PageReader } from './ocr/pageReader';
-import { getAspectRatio } from './ocr/textLine';
+import { followRows, groupParagraphs, type Paragraph } from './ocr/paragraphs';
+import { getAspectRatio, mergeLines, type TextLine } from './ocr/textLine';
 
 /** The word "Ingredients" in condensed type. */
 const MIN_HEADING_ASPECT_RATIO = 2.5;
-
-/** Reads `paragraph` only as far as the end of its ingredient section. */
-async function readSection(reader: PageReader, paragraph: Paragraph): Promise<string | null> {
-  let text = '';
-  for (const line of paragraph) {
-    text += `${await reader.readLineThoroughly(line)}\n`;
-    if (extractHeadedSection(text).isComplete) break;
-  }
-  return extractHeadedSection(text).section;
-}
 
 function getMeanAspectRatio(paragraph: Paragraph): number {
   // The extra line in the divisor ranks a lone line below a paragraph of the same width.
   return sumBy(paragraph, getAspectRatio) / (paragraph.length + 1);
 }
 
-/**
- * Recognition takes most of the CPU time, so this looks for the heading in the first words of each
- * line, in running text before tables, and reads the whole page only when that fails.
- */
+/** Yields the lines that contain a heading, the cheapest to find first. */
+async function* findHeadingLines(reader: PageReader, lines: TextLine[]): AsyncGenerator<TextLine> {
+  const candidates = lines.filter((line) => getAspectRatio(line) >= MIN_HEADING_ASPECT_RATIO);
+  for (const line of candidates) {
+    if (hasIngredientsHeading(await reader.readLineStart(line))) yield line;
+  }
+  // A heading in the middle of a line precedes a line that starts with food.
+  for (const [index, line] of candidates.entries()) {
+    const nextLine = candidates[index + 1];
+    if (!nextLine || !isMostlyFood(await reader.readLineStart(nextLine))) continue;
+    if (hasIngredientsHeading(await reader.readLine(line))) yield line;
+  }
+}
+
+/** Reads from `headingLine` only as far as the end of its list. */
+async function readHeadedSection(
+  reader: PageReader,
+  headingLine: TextLine,
+  lines: TextLine[],
+): Promise<string | null> {
+  let text = '';
+  for (const row of followRows(headingLine, lines)) {
+    const rowText = await reader.readLineThoroughly(mergeLines(row));
+    if (rowText) text += `${rowText}\n`;
+    if (extractHeadedSection(text).isComplete) break;
+  }
+  return extractHeadedSection(text).section;
+}
+
+async function readAllText(reader: PageReader, paragraphs: Paragraph[]): Promise<string> {
+  let text = '';
+  for (const paragraph of paragraphs) {
+    for (const line of paragraph) {
+      const draft = await reader.readLine(line);
+      const lineText = draft.includes(',') ? await reader.readLineThoroughly(line) : draft;
+      if (lineText) text += `${lineText}\n`;
+    }
+    text = `${text.trimEnd()}\n\n`;
+  }
+  return text.trim();
+}
+
+/** Recognition takes most of the CPU time, so the whole page is read only as a last resort. */
 export async function readIngredients(page: Page): Promise<Omit<LabelReading, 'nutritionFacts'>> {
   const reader = createPageReader(page);
   const paragraphs = groupParagraphs(page.lines);
   const lines = paragraphs
     .toSorted((first, second) => getMeanAspectRatio(second) - getMeanAspectRatio(first))
     .flat();
-  for (const line of lines) {
-    if (getAspectRatio(line) < MIN_HEADING_ASPECT_RATIO) continue;
-    if (!hasIngredientsHeading(await reader.readLineStart(line))) continue;
-    const section = await readSection(reader, followParagraph(line, lines));
-    if (section) return { ingredientsText: cleanIngredientsText(section), isSectionFound: true };
+  for await (const headingLine of findHeadingLines(reader, lines)) {
+    const section = await readHeadedSection(reader, headingLine, lines);
+    if (section && detectLanguage(section) === 'english') {
+      return { ingredientsText: cleanIngredientsText(section), isSectionFound: true };
+    }
   }
 
-  let text = '';
-  for (const paragraph of paragraphs) {
-    for (const line of paragraph) {
-      const lineText = await reader.readLine(line);
-      if (lineText) text += `${lineText}\n`;
-    }
-    text = `${text.trimEnd()}\n\n`;
-  }
+  const text = await readAllText(reader, paragraphs);
   const section = extractIngredientSection(text);
   return section
     ? { ingredientsText: cleanIngredientsText(section), isSectionFound: true }
-    : { ingredientsText: text.trim(), isSectionFound: false };
+    : { ingredientsText: text, isSectionFound: false };
 }

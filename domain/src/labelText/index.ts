@@ -1,6 +1,14 @@
 export { cleanIngredientsText } from './ingredients/cleanIngredientsText';
 export { hasIngredientsHeading } from './ingredients/heading';
-export { extractHeadedSection, extractIngredientSection } from './ingredients/section';
-export { isNutritionPanelComplete, parseNutritionPanel } from './nutrition/parseNutritionPanel';
-export { isNutritionText } from './nutrition/rows';
+export {
+  extractHeadedSection,
+  extractIngredientSection,
+  isMostlyFood,
+} from './ingredients/section';
+export {
+  hasEssentialFacts,
+  isNutritionPanelComplete,
+  parseNutritionPanel,
+} from './nutrition/parseNutritionPanel';
+export { isNutritionText, startsWithNutrient } from './nutrition/rows';
 export { isKnownWord, isKnownWordPrefix } from './words/vocabulary';

@@ -3,26 +3,22 @@ import type { Candidate } from './candidates';
 
 const BEAM_WIDTH = 12;
 
-// Scores are natural logarithms of probabilities.
-const UNKNOWN_WORD_PENALTY = 5;
-const UNKNOWN_LETTER_PENALTY = 0.4;
-// The model, trained mostly on Chinese, underrates spaces and punctuation.
-const SPACE_BONUS = 1.5;
+// Penalties and bonuses are added to natural logarithms of probabilities.
+const UNKNOWN_WORD_PENALTY = 3;
+/** For each letter of a known word. The recognizer drops letters far more often than it adds them. */
+const LETTER_BONUS = 0.8;
+// The recognizer, trained mostly on Chinese, underrates spaces and punctuation.
+const SPACE_BONUS = 2;
 const COMMA_BONUS = 2;
 const BRACKET_BONUS = 2;
-const CHARACTER_BONUSES: Record<string, number> = {
-  ' ': SPACE_BONUS,
-  ',': COMMA_BONUS,
-  '(': BRACKET_BONUS,
-  ')': BRACKET_BONUS,
-  '[': BRACKET_BONUS,
-  ']': BRACKET_BONUS,
-};
+const TRAILING_COMMA_BONUS = 5;
 
 export interface Recognition {
   text: string;
   /** From 0 to 1. Improbable characters and unknown words lower it. */
   confidence: number;
+  /** Ranks readings of the same line. Unlike `confidence`, it falls when letters are dropped. */
+  score: number;
 }
 
 interface Hypothesis {
@@ -31,54 +27,65 @@ interface Hypothesis {
   word: string | null;
   /** The lowercase character of the previous step. CTC merges repeats that no blank separates. */
   previousCharacter: string;
-  score: number;
+  logProbability: number;
   bonus: number;
 }
 
+function getScore({ logProbability, bonus }: Hypothesis): number {
+  return logProbability + bonus;
+}
+
+function getPunctuationBonus(character: string, isAtLineEnd: boolean): number {
+  if (character === ' ') return SPACE_BONUS;
+  if (character === ',') return isAtLineEnd ? TRAILING_COMMA_BONUS : COMMA_BONUS;
+  return '()[]%'.includes(character) ? BRACKET_BONUS : 0;
+}
+
+function markWordUnknown(hypothesis: Hypothesis): Hypothesis {
+  return {
+    ...hypothesis,
+    word: null,
+    logProbability: hypothesis.logProbability - UNKNOWN_WORD_PENALTY,
+    bonus: hypothesis.bonus - LETTER_BONUS * (hypothesis.word?.length ?? 0),
+  };
+}
+
 function appendLetter(hypothesis: Hypothesis, letter: string): Hypothesis {
-  const { word, score } = hypothesis;
-  if (word === null) return { ...hypothesis, score: score - UNKNOWN_LETTER_PENALTY };
-  return isKnownWordPrefix(word + letter)
-    ? { ...hypothesis, word: word + letter }
-    : {
-        ...hypothesis,
-        word: null,
-        score: score - UNKNOWN_WORD_PENALTY - word.length * UNKNOWN_LETTER_PENALTY,
-      };
+  const { word, bonus } = hypothesis;
+  if (word === null) return hypothesis;
+  if (!isKnownWordPrefix(word + letter)) return markWordUnknown(hypothesis);
+  return { ...hypothesis, word: word + letter, bonus: bonus + LETTER_BONUS };
 }
 
 function endWord(hypothesis: Hypothesis): Hypothesis {
-  const { word, score } = hypothesis;
-  const penalty =
-    word && !isKnownWord(word)
-      ? UNKNOWN_WORD_PENALTY + (word.length - 1) * UNKNOWN_LETTER_PENALTY
-      : 0;
-  return { ...hypothesis, word: '', score: score - penalty };
+  const isUnknown = hypothesis.word && !isKnownWord(hypothesis.word);
+  return { ...(isUnknown ? markWordUnknown(hypothesis) : hypothesis), word: '' };
 }
 
 function extendHypothesis(
   hypothesis: Hypothesis,
   { character, probability }: Candidate,
+  isAtLineEnd: boolean,
 ): Hypothesis {
   const lowercase = character.toLowerCase();
   const extended = {
     ...hypothesis,
     previousCharacter: lowercase,
-    score: hypothesis.score + Math.log(probability),
+    logProbability: hypothesis.logProbability + Math.log(probability),
   };
   if (character === '' || lowercase === hypothesis.previousCharacter) return extended;
 
   extended.text += character;
   if (/[a-z]/.test(lowercase)) return appendLetter(extended, lowercase);
-  if (!hypothesis.text.endsWith(character)) extended.bonus += CHARACTER_BONUSES[character] ?? 0;
+  const isRepeated = hypothesis.text.slice(-2).replace(/.*\w/, '').includes(character);
+  if (!isRepeated) extended.bonus += getPunctuationBonus(character, isAtLineEnd);
   return endWord(extended);
 }
 
 /** Keeps the best hypotheses, and only one of those that every later step would score alike. */
 function pruneHypotheses(hypotheses: Hypothesis[]): Hypothesis[] {
   const bestByState = new Map<string, Hypothesis>();
-  hypotheses.sort((first, second) => second.score + second.bonus - first.score - first.bonus);
-  for (const hypothesis of hypotheses) {
+  for (const hypothesis of hypotheses.sort((first, second) => getScore(second) - getScore(first))) {
     const state = `${hypothesis.word}/${hypothesis.previousCharacter}`;
     if (!bestByState.has(state)) bestByState.set(state, hypothesis);
     if (bestByState.size === BEAM_WIDTH) break;
@@ -87,20 +94,24 @@ function pruneHypotheses(hypotheses: Hypothesis[]): Hypothesis[] {
 }
 
 /**
- * CTC beam search that prefers known words among the readings that the image supports. All known
- * words score alike, so the word list never favors one ingredient over another.
+ * CTC beam search that prefers known words among the readings that the image supports. It has no
+ * word frequencies, so a common ingredient never displaces a rare one.
  */
 export function decodeSteps(steps: Candidate[][]): Recognition {
-  let beam: Hypothesis[] = [{ text: '', word: '', previousCharacter: '', score: 0, bonus: 0 }];
-  for (const candidates of steps) {
-    beam = pruneHypotheses(
-      beam.flatMap((hypothesis) =>
-        candidates.map((candidate) => extendHypothesis(hypothesis, candidate)),
+  const lastLetterIndex = steps.findLastIndex(([best]) => /\w/.test(best?.character ?? ''));
+  let beam: Hypothesis[] = [
+    { text: '', word: '', previousCharacter: '', logProbability: 0, bonus: 0 },
+  ];
+  steps.forEach((candidates, index) => {
+    const extensions = beam.flatMap((hypothesis) =>
+      candidates.map((candidate) =>
+        extendHypothesis(hypothesis, candidate, index > lastLetterIndex),
       ),
     );
-  }
+    beam = pruneHypotheses(extensions);
+  });
   const [best] = pruneHypotheses(beam.map(endWord));
-  const text = best?.text.replace(/ +/g, ' ').trim();
-  if (!best || !text) return { text: '', confidence: 0 };
-  return { text, confidence: Math.exp(best.score / text.length) };
+  const text = best?.text.replace(/ +/g, ' ').replace(/^[ ,.]+| $/g, '');
+  if (!best || !text) return { text: '', confidence: 0, score: -Infinity };
+  return { text, confidence: Math.exp(best.logProbability / text.length), score: getScore(best) };
 }

@@ -23,7 +23,7 @@ async function countLegibleLetters(page: Page): Promise<number> {
     // The ends of a line are its least legible parts on a curved package.
     const middle = { ...line, left: (2 * line.left + line.right) / 3 };
     const sample = truncateLine(middle, ORIENTATION_SAMPLE_ASPECT_RATIO);
-    const { text, confidence } = await recognizeLine(page, sample);
+    const { text, confidence } = await recognizeLine(page, sample, 'plain');
     letterCount += text.replace(/[^a-z]/gi, '').length * confidence;
     if (letterCount >= UPRIGHT_LETTER_COUNT) break;
   }

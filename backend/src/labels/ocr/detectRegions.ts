@@ -1,6 +1,6 @@
 import { sumBy } from '@fuelmark/domain/numbers';
 import { type Bounds, type Point, rotatePoint } from './geometry';
-import { type RgbImage, sampleStrip, scaleImage } from './image';
+import { listEvenPositions, type RgbImage, sampleStrip, scaleImage } from './image';
 import { runModel } from './models';
 
 /** The detector requires sides that are multiples of this. */
@@ -62,13 +62,14 @@ export async function detectRegions(image: RgbImage, viewport: Viewport): Promis
     const { x, y } = rotatePoint(pagePoint, angle);
     return { x: (x * scaled.width) / image.width, y: (y * scaled.height) / image.height };
   };
-  const input = sampleStrip(scaled, { width, height }, (fraction) => {
-    const x = bounds.left + fraction * bounds.width;
-    return [
-      toScaledPoint({ x, y: bounds.top }),
-      toScaledPoint({ x, y: bounds.top + bounds.height }),
-    ];
+  const columns = listEvenPositions(width).map((position) => {
+    const x = bounds.left + position * bounds.width;
+    return {
+      top: toScaledPoint({ x, y: bounds.top }),
+      bottom: toScaledPoint({ x, y: bounds.top + bounds.height }),
+    };
   });
+  const input = sampleStrip(scaled, columns, height);
   return findComponents(await runModel('detector', input), width).map((component) =>
     component.map((index) => ({
       x: bounds.left + (((index % width) + 0.5) / width) * bounds.width,

@@ -80,18 +80,20 @@ function interpolateChannel(image: RgbImage, x: number, y: number, channel: numb
   return upper * (1 - weightY) + lower * weightY;
 }
 
-/**
- * Resamples a strip of `image`, which may be rotated or curved. `getColumnEnds` gives the image
- * points at the top and bottom of the output column at `fraction` (0 to 1) of the width.
- */
+/** Returns the centers of `count` equal parts of the range from 0 to 1. */
+export function listEvenPositions(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => (index + 0.5) / count);
+}
+
+/** Resamples a rotated or curved strip of `image`, given the end points of each output column. */
 export function sampleStrip(
   image: RgbImage,
-  { width, height }: { width: number; height: number },
-  getColumnEnds: (fraction: number) => [top: Point, bottom: Point],
+  columns: { top: Point; bottom: Point }[],
+  height: number,
 ): PlanarImage {
+  const width = columns.length;
   const values = new Float32Array(CHANNEL_COUNT * width * height);
-  for (let column = 0; column < width; column++) {
-    const [top, bottom] = getColumnEnds((column + 0.5) / width);
+  columns.forEach(({ top, bottom }, column) => {
     for (let row = 0; row < height; row++) {
       const x = top.x + ((bottom.x - top.x) * (row + 0.5)) / height;
       const y = top.y + ((bottom.y - top.y) * (row + 0.5)) / height;
@@ -100,6 +102,6 @@ export function sampleStrip(
         values[(plane * height + row) * width + column] = intensity / 127.5 - 1;
       }
     }
-  }
+  });
   return { values, width, height };
 }

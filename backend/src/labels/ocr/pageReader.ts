@@ -1,12 +1,14 @@
 import type { Recognition } from './decodeSteps';
-import { type OrientedImage, recognizeEnhancedLine, recognizeLine } from './recognizeLine';
-import { getAspectRatio, type TextLine, truncateLine } from './textLine';
+import { type OrientedImage, recognizeLine, type Rendition } from './recognizeLine';
+import { getAspectRatio, getMeanY, type TextLine, truncateLine } from './textLine';
 
 /** About two words. */
-const LINE_START_ASPECT_RATIO = 5;
+const LINE_START_ASPECT_RATIO = 4.5;
+/** Reading a shorter line whole costs little more than reading its start. */
+const MIN_TRUNCATED_ASPECT_RATIO = 7;
 /** Below this, a line is a logo, a barcode or another script. */
 const MIN_CONFIDENCE = 0.15;
-const RETRY_CONFIDENCE = 0.75;
+const RETRY_CONFIDENCE = 0.72;
 
 /** Reads the lines of one page at three levels of cost. An illegible line is an empty string. */
 export interface PageReader {
@@ -21,29 +23,30 @@ function getLegibleText({ text, confidence }: Recognition): string {
 }
 
 export function createPageReader(source: OrientedImage): PageReader {
-  const recognitions = new Map<TextLine, Recognition>();
+  const recognitions = new Map<string, Recognition>();
 
-  async function recognizeOnce(line: TextLine): Promise<Recognition> {
-    const recognition = recognitions.get(line) ?? (await recognizeLine(source, line));
-    recognitions.set(line, recognition);
+  async function recognizeOnce(line: TextLine, rendition: Rendition): Promise<Recognition> {
+    const key = [line.left, line.right, getMeanY(line), rendition].join();
+    const recognition = recognitions.get(key) ?? (await recognizeLine(source, line, rendition));
+    recognitions.set(key, recognition);
     return recognition;
   }
 
+  async function readLine(line: TextLine): Promise<string> {
+    return getLegibleText(await recognizeOnce(line, 'plain'));
+  }
+
   return {
-    async readLineStart(line) {
-      const isShort = getAspectRatio(line) < 1.5 * LINE_START_ASPECT_RATIO;
-      return getLegibleText(
-        await recognizeOnce(isShort ? line : truncateLine(line, LINE_START_ASPECT_RATIO)),
-      );
-    },
-    async readLine(line) {
-      return getLegibleText(await recognizeOnce(line));
+    readLine,
+    readLineStart(line) {
+      const isShort = getAspectRatio(line) < MIN_TRUNCATED_ASPECT_RATIO;
+      return readLine(isShort ? line : truncateLine(line, LINE_START_ASPECT_RATIO));
     },
     async readLineThoroughly(line) {
-      const first = await recognizeOnce(line);
-      if (first.confidence >= RETRY_CONFIDENCE) return first.text;
-      const second = await recognizeEnhancedLine(source, line);
-      return getLegibleText(second.confidence > first.confidence ? second : first);
+      const plain = await recognizeOnce(line, 'plain');
+      if (plain.confidence >= RETRY_CONFIDENCE) return plain.text;
+      const enhanced = await recognizeOnce(line, 'enhanced');
+      return getLegibleText(enhanced.score > plain.score ? enhanced : plain);
     },
   };
 }

@@ -40,18 +40,19 @@ function findNextRow(upper: TextLine, lines: TextLine[]): TextLine[] {
     .sort((first, second) => first.left - second.left);
 }
 
-/** Returns `firstLine` and those of `lines` that continue below it. */
-export function followParagraph(firstLine: TextLine, lines: TextLine[]): Paragraph {
-  const paragraph: Paragraph = [];
-  let row = [firstLine];
-  while (row.length > 0) {
-    paragraph.push(...row);
-    row = findNextRow(
-      mergeLines(row),
-      lines.filter((line) => !paragraph.includes(line)),
-    );
+/** Returns the row of `firstLine` and the rows of `lines` that continue below it. */
+export function followRows(firstLine: TextLine, lines: TextLine[]): TextLine[][] {
+  const rows: TextLine[][] = [];
+  const remainingLines = new Set(lines);
+  for (
+    let row = [firstLine];
+    row.length > 0;
+    row = findNextRow(mergeLines(row), [...remainingLines])
+  ) {
+    rows.push(row);
+    row.forEach((line) => remainingLines.delete(line));
   }
-  return paragraph;
+  return rows;
 }
 
 /** A speck or an accent that the detector marked apart from the line it lies on. */
@@ -68,7 +69,7 @@ export function groupParagraphs(detectedLines: TextLine[]): Paragraph[] {
   );
   const paragraphs: Paragraph[] = [];
   for (const firstLine of remainingLines) {
-    const paragraph = followParagraph(firstLine, [...remainingLines]);
+    const paragraph = followRows(firstLine, [...remainingLines]).flat();
     paragraph.forEach((line) => remainingLines.delete(line));
     paragraphs.push(paragraph);
   }

@@ -1,28 +1,35 @@
 import { clampValue } from '@fuelmark/domain/numbers';
-import { listCandidates } from './candidates';
+import { type Candidate, listCandidates } from './candidates';
 import { decodeSteps, type Recognition } from './decodeSteps';
 import { rotatePoint } from './geometry';
-import { type PlanarImage, type RgbImage, sampleStrip } from './image';
+import { listEvenPositions, type PlanarImage, type RgbImage, sampleStrip } from './image';
 import { runModel } from './models';
-import { countStrokes, measureInk, normalizeContrast } from './strip';
-import { getCenterY, getWidth, type TextLine } from './textLine';
+import { spreadColumns } from './stretch';
+import { measureInk, normalizeContrast } from './strip';
+import { getAspectRatio, getCenterY, getWidth, type TextLine } from './textLine';
 
 const STRIP_HEIGHT = 48;
 /** The recognizer emits one step for this many columns. */
 const STEP_WIDTH = 8;
-const MAX_STRIP_WIDTH = 4000;
+/** The recognizer was trained on short lines, and drops whole words of long ones. */
+const MAX_WINDOW_STEPS = 80;
+const WINDOW_OVERLAP_STEPS = 4;
 /** In line heights. The detector often leaves out a bracket or a comma at the end of a line. */
-const END_MARGIN = 0.6;
-const COLUMNS_PER_STROKE = 13;
-const MIN_STRETCH = 1;
-const MAX_STRETCH = 2.2;
+const END_MARGIN = 0.7;
 /** The height of a strip over that of its letters. */
-const INK_PADDING = 1.3;
+const INK_PADDING = 1.35;
 // In detected line heights.
 const MIN_CROP = 0.6;
 const MAX_CROP = 1.2;
+
 const ENHANCED_CROP = 0.9;
 const ENHANCED_STRETCH = 1.3;
+const RENDITIONS = {
+  plain: { crop: 1, stretch: 1, filterStrip: (strip: PlanarImage) => strip },
+  enhanced: { crop: ENHANCED_CROP, stretch: ENHANCED_STRETCH, filterStrip: normalizeContrast },
+};
+
+export type Rendition = keyof typeof RENDITIONS;
 
 /** An image whose print runs at `angle` radians. */
 export interface OrientedImage {
@@ -30,58 +37,62 @@ export interface OrientedImage {
   angle: number;
 }
 
-function sampleLine({ image, angle }: OrientedImage, line: TextLine, stretch: number): PlanarImage {
+/** `positions` run from 0 to 1 along the line and its margins. */
+function sampleLine(
+  { image, angle }: OrientedImage,
+  line: TextLine,
+  positions: number[],
+): PlanarImage {
   const margin = END_MARGIN * line.height;
-  const length = getWidth(line) + 2 * margin;
-  const stepCount = Math.ceil(((length / line.height) * STRIP_HEIGHT * stretch) / STEP_WIDTH);
-  const width = Math.min(stepCount * STEP_WIDTH, MAX_STRIP_WIDTH);
-  return sampleStrip(image, { width, height: STRIP_HEIGHT }, (fraction) => {
-    const x = line.left - margin + fraction * length;
+  const columns = positions.map((position) => {
+    const x = line.left - margin + position * (getWidth(line) + 2 * margin);
     const y = getCenterY(line, x);
-    return [
-      rotatePoint({ x, y: y - line.height / 2 }, angle),
-      rotatePoint({ x, y: y + line.height / 2 }, angle),
-    ];
+    return {
+      top: rotatePoint({ x, y: y - line.height / 2 }, angle),
+      bottom: rotatePoint({ x, y: y + line.height / 2 }, angle),
+    };
   });
+  return sampleStrip(image, columns, STRIP_HEIGHT);
+}
+
+function sampleForMeasurement(source: OrientedImage, line: TextLine): PlanarImage {
+  const width = Math.round((getAspectRatio(line) + 2 * END_MARGIN) * STRIP_HEIGHT);
+  return normalizeContrast(sampleLine(source, line, listEvenPositions(width)));
 }
 
 /** The detector's heights are rough, and parts of neighboring lines confuse the recognizer. */
-function cropToInk(source: OrientedImage, line: TextLine): TextLine {
-  const { above, below } = measureInk(normalizeContrast(sampleLine(source, line, 1)));
+function cropToInk(source: OrientedImage, line: TextLine, crop: number): TextLine {
+  const { above, below } = measureInk(sampleForMeasurement(source, line));
   const shift = (line.height * (below - above)) / 2;
   return {
     ...line,
-    height: line.height * clampValue((above + below) * INK_PADDING, MIN_CROP, MAX_CROP),
+    height: crop * line.height * clampValue((above + below) * INK_PADDING, MIN_CROP, MAX_CROP),
     centerline: line.centerline.map(({ x, y }) => ({ x, y: y + shift })),
   };
 }
 
-/** Condensed type must be widened until each character spans enough recognizer steps. */
-function chooseStretch(source: OrientedImage, line: TextLine): number {
-  const strip = normalizeContrast(sampleLine(source, line, 1));
-  return clampValue(
-    (countStrokes(strip) * COLUMNS_PER_STROKE) / strip.width,
-    MIN_STRETCH,
-    MAX_STRETCH,
-  );
-}
-
-async function recognizeStrip(strip: PlanarImage): Promise<Recognition> {
-  return decodeSteps(listCandidates(await runModel('recognizer', strip)));
-}
-
-export async function recognizeLine(source: OrientedImage, line: TextLine): Promise<Recognition> {
-  const cropped = cropToInk(source, line);
-  return recognizeStrip(sampleLine(source, cropped, chooseStretch(source, cropped)));
-}
-
-/** A second opinion on a doubtful line: cropped closer, widened, and with even contrast. */
-export async function recognizeEnhancedLine(
+export async function recognizeLine(
   source: OrientedImage,
-  line: TextLine,
+  detectedLine: TextLine,
+  rendition: Rendition,
 ): Promise<Recognition> {
-  const cropped = cropToInk(source, line);
-  const closer = { ...cropped, height: cropped.height * ENHANCED_CROP };
-  const strip = sampleLine(source, closer, chooseStretch(source, closer) * ENHANCED_STRETCH);
-  return recognizeStrip(normalizeContrast(strip));
+  const { crop, stretch, filterStrip } = RENDITIONS[rendition];
+  const line = cropToInk(source, detectedLine, crop);
+  const positions = spreadColumns(sampleForMeasurement(source, line), stretch);
+  const stepCount = Math.floor(positions.length / STEP_WIDTH);
+  const windowSteps = Math.ceil(stepCount / Math.ceil(stepCount / MAX_WINDOW_STEPS));
+
+  const steps: Candidate[][] = [];
+  for (let start = 0; start < stepCount; start += windowSteps) {
+    const overlap = Math.min(start, WINDOW_OVERLAP_STEPS);
+    const end = start + windowSteps + WINDOW_OVERLAP_STEPS;
+    const strip = sampleLine(
+      source,
+      line,
+      positions.slice((start - overlap) * STEP_WIDTH, end * STEP_WIDTH),
+    );
+    const probabilities = await runModel('recognizer', filterStrip(strip));
+    steps.push(...listCandidates(probabilities).slice(overlap, overlap + windowSteps));
+  }
+  return decodeSteps(steps);
 }

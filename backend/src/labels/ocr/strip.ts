@@ -1,12 +1,11 @@
-import { clampValue, sumBy } from '@fuelmark/domain/numbers';
+import { sumBy } from '@fuelmark/domain/numbers';
 import type { PlanarImage } from './image';
 
 /** In columns, on each side. */
-const CONTRAST_WINDOW = 24;
+const CONTRAST_WINDOW = 48;
 /** Keeps the noise of an empty stretch from being amplified into print. */
 const MIN_DEVIATION = 0.04;
-const TARGET_DEVIATION = 0.45;
-const STROKE_THRESHOLD = 0.1;
+const TARGET_DEVIATION = 0.4;
 const INK_THRESHOLD = 0.2;
 
 function toLuminance({ values, width, height }: PlanarImage): Float32Array {
@@ -42,24 +41,11 @@ export function normalizeContrast(strip: PlanarImage): PlanarImage {
     const variance = sumBy(window, (moments) => moments.meanSquare) / window.length - mean ** 2;
     const gain = TARGET_DEVIATION / Math.sqrt(variance + MIN_DEVIATION ** 2);
     for (let index = column; index < luminance.length; index += width) {
-      values[index] = clampValue(((luminance[index] ?? 0) - mean) * gain, -1, 1);
+      values[index] = ((luminance[index] ?? 0) - mean) * gain;
     }
   }
   values.copyWithin(luminance.length, 0).copyWithin(2 * luminance.length, 0);
   return { values, width, height };
-}
-
-/** Counts the strokes that cross the middle row of a normalized strip: about two a character. */
-export function countStrokes({ values, width, height }: PlanarImage): number {
-  const rowStart = Math.floor(height / 2) * width;
-  let edgeCount = 0;
-  let sign = 1;
-  for (const value of values.subarray(rowStart, rowStart + width)) {
-    if (value * sign > -STROKE_THRESHOLD) continue;
-    sign = -sign;
-    edgeCount++;
-  }
-  return edgeCount / 2;
 }
 
 function measureRowContrast({ values, width }: PlanarImage, row: number): number {

@@ -1,15 +1,6 @@
 import { isKnownWord } from '../words/vocabulary';
 import { correctSpelling } from './correctSpelling';
-
-function joinLines(text: string): string {
-  return text
-    .replace(/([a-z]+) ?-\n([a-z]+)/gi, (_, start: string, end: string) => {
-      const isCompound = [start, end].every((part) => isKnownWord(part.toLowerCase()));
-      const isOneWord = isKnownWord((start + end).toLowerCase()) || !isCompound;
-      return isOneWord ? start + end : `${start}-${end}`;
-    })
-    .replace(/\s+/g, ' ');
-}
+import { joinLines } from './joinLines';
 
 /** Letter-spaced print and lost hyphens leave spaces inside words. */
 function joinWordFragments(text: string): string {
@@ -23,11 +14,12 @@ function repairPunctuation(text: string): string {
   return (
     text
       .replace(/ (?=[,.;:)\]}%])|(?<=[([{]) /g, '')
+      .replace(/%[6o](?=\))/g, '%')
       .replace(/[.,]*,[.,]*/g, ',')
       // A period inside the list is a misread comma, unless a part such as "Dough:" follows.
       .replace(/(?<=[a-z]{3}|[)\]])(?<!\bvit)\.(?= ?\w)(?![\w ]{1,30}:)/gi, ',')
       .replace(/[,;:](?=[^\s\d])|(?<=\D)[,;:](?=\d)|(?<=\d{3}),(?=\d{3})|[)\]}](?=[\w(])/g, '$& ')
-      .replace(/(?<=[a-z]{3})(?=[([{\d])/gi, ' ')
+      .replace(/(?<=[a-z]{3})(?=[([{\d])|(?<=[\d%])(?=[a-z]{4})/gi, ' ')
       .replace(/,$/, '.')
   );
 }

@@ -1,89 +1,6 @@
-import { distance } from 'fastest-levenshtein';
-import { FOOD_WORDS, isKnownWord } from '../words/vocabulary';
-
-const MIN_CORRECTED_LENGTH = 4;
-/** Shorter words have too many real neighbors for an arbitrary edit to be safe. */
-const MIN_LENGTH_FOR_ONE_EDIT = 7;
-const MIN_LENGTH_FOR_TWO_EDITS = 10;
-const MIN_SPLIT_PART_LENGTH = 3;
-
-/** What the recognizer emits, and what was printed. It drops narrow letters most often. */
-const CONFUSIONS: [misread: string, printed: string][] = [
-  ['l', 'i'],
-  ['i', 'l'],
-  ['t', 'i'],
-  ['i', 't'],
-  ['t', 'l'],
-  ['l', 't'],
-  ['f', 't'],
-  ['t', 'f'],
-  ['m', 'rn'],
-  ['rn', 'm'],
-  ['n', 'm'],
-  ['n', 'ri'],
-  ['n', 'fi'],
-  ['c', 'e'],
-  ['e', 'c'],
-  ['o', 'c'],
-  ['c', 'o'],
-  ['o', 'd'],
-  ['d', 'o'],
-  ['o', 'q'],
-  ['c', 'g'],
-  ['g', 'c'],
-  ['v', 'y'],
-  ['y', 'v'],
-  ['f', 'e'],
-  ['h', 'n'],
-  ['', 'i'],
-  ['', 'l'],
-  ['', 'r'],
-  ['', 't'],
-  ['', 'f'],
-];
-
-function listConfusedWords(word: string): string[] {
-  return Array.from({ length: word.length + 1 }, (_, index) => index)
-    .flatMap((index) =>
-      CONFUSIONS.filter(([misread]) => word.startsWith(misread, index)).map(
-        ([misread, printed]) => word.slice(0, index) + printed + word.slice(index + misread.length),
-      ),
-    )
-    .filter((candidate) => FOOD_WORDS.has(candidate));
-}
-
-function listSplits(word: string): string[] {
-  const isPart = (part: string): boolean =>
-    /^o[fr]$/.test(part) || (part.length >= MIN_SPLIT_PART_LENGTH && FOOD_WORDS.has(part));
-  return Array.from(word, (_, index) => [word.slice(0, index), word.slice(index)])
-    .filter((parts) => parts.every(isPart))
-    .map((parts) => parts.join(' '));
-}
-
-function listNeighbors(word: string, maxDistance: number): string[] {
-  return [...FOOD_WORDS].filter(
-    (candidate) =>
-      Math.abs(candidate.length - word.length) <= maxDistance &&
-      distance(word, candidate) <= maxDistance,
-  );
-}
-
-/** The kinds of misreading, the most probable first. */
-const CANDIDATE_SOURCES: ((word: string) => string[])[] = [
-  listConfusedWords,
-  listSplits,
-  (word) => (word.length >= MIN_LENGTH_FOR_ONE_EDIT ? listNeighbors(word, 1) : []),
-  (word) => (word.length >= MIN_LENGTH_FOR_TWO_EDITS ? listNeighbors(word, 2) : []),
-];
-
-function findCorrection(word: string): string | null {
-  if (word.length < MIN_CORRECTED_LENGTH || isKnownWord(word)) return null;
-  for (const listCandidates of CANDIDATE_SOURCES) {
-    const [candidate, rival] = new Set(listCandidates(word));
-    if (candidate) return rival ? null : candidate;
-  }
-  return null;
-}
+import { DEFAULT_FLAGGED_ADDITIVES } from '../../flaggedAdditives';
+import { analyzeIngredients, detectLanguage, findSpellingQuestions } from '../../ingredients';
+import { findCorrection } from './findCorrection';
 
 function copyCase(original: string, correction: string): string {
   if (/^.?[A-Z]{2}/.test(original)) return correction.toUpperCase();
@@ -92,10 +9,31 @@ function copyCase(original: string, correction: string): string {
     : correction;
 }
 
-/** Replaces each unknown word that has exactly one probable reading among the food words. */
+/** The flagged additives that `text` names, and those that the user will be asked about. */
+function describeFlags(text: string): string {
+  const { flaggedIngredientIds } = analyzeIngredients(text, DEFAULT_FLAGGED_ADDITIVES);
+  const questions = findSpellingQuestions(text, DEFAULT_FLAGGED_ADDITIVES);
+  return JSON.stringify([flaggedIngredientIds, questions.map(({ additiveId }) => additiveId)]);
+}
+
+/**
+ * Corrects the unknown words of an English list. A correction that would add or remove a flag, or
+ * a question about one, is left to the user.
+ */
 export function correctSpelling(text: string): string {
-  return text.replace(/\p{L}+/gu, (word) => {
-    const correction = findCorrection(word.toLowerCase());
-    return correction ? copyCase(word, correction) : word;
-  });
+  if (detectLanguage(text) !== 'english') return text;
+  const flags = describeFlags(text);
+  // From the end, so that the indices of the remaining words stay valid.
+  return [...text.matchAll(/\p{L}+/gu)].reduceRight((current, { 0: word, index }) => {
+    const before = current.slice(0, index);
+    const after = current.slice(index + word.length);
+    const correction = findCorrection({
+      previous: /\b[a-z]+(?= $)/.exec(before.toLowerCase())?.[0] ?? '',
+      word: word.toLowerCase(),
+      next: /(?<=^ )[a-z]+/.exec(after.toLowerCase())?.[0] ?? '',
+    });
+    if (!correction) return current;
+    const corrected = before + copyCase(word, correction) + after;
+    return describeFlags(corrected) === flags ? corrected : current;
+  }, text);
 }

@@ -3,11 +3,11 @@ import { getTextAfterHeading } from './heading';
 import { startsWithStatement, truncateAtStatement } from './statements';
 
 /** Splits after each line and each sentence, and keeps every character. */
-const SEGMENT_BOUNDARY = /(?<=\n|\. |[a-z)]\.(?=[a-z*]))(?=\S)/i;
+const SEGMENT_BOUNDARY = /(?<=\n|\. |(?:[a-z]{2}|\))\.(?=[a-z*]))(?=\S)/i;
 const SENTENCE_END = /(?<!\b(?:no|vit|[a-z]))\.\W*$/i;
 const UNFINISHED_END = /(?:[,;:&([-]|\b(?:and|or|of|with))\s*$/i;
 const MIN_UNHEADED_COMMA_COUNT = 2;
-const MIN_UNHEADED_FOOD_SHARE = 0.7;
+const MIN_FOOD_SHARE = 0.65;
 
 interface SectionSearch {
   section: string | null;
@@ -24,7 +24,7 @@ function continuesList(list: string, segment: string, remainder: string): boolea
   const { food, packaging, unknown } = countWords(segment);
   if (SENTENCE_END.test(list)) {
     // A period may be a misread comma, or end one part of a product, such as its filling.
-    const isFootnote = /^[*#^+]/.test(segment) && !segment.includes(',');
+    const isFootnote = /^[*#^+(]/.test(segment) && !segment.includes(',');
     return (
       !isFootnote &&
       !startsWithStatement(remainder) &&
@@ -46,8 +46,7 @@ function cutList(text: string): SectionSearch {
     list += segment;
   }
   const { food, packaging, unknown } = countWords(list);
-  // A list of mostly unknown words is in another language.
-  const isPlausible = food > packaging && food >= unknown / 1.5;
+  const isPlausible = food + unknown / 2 > 2 * packaging;
   return {
     section: isPlausible ? list.trim() : null,
     isComplete: /\S\s+\S/.test(text.trimStart().slice(list.length)),
@@ -65,9 +64,9 @@ export function extractHeadedSection(text: string): SectionSearch {
     : cutList([listStart, ...otherLines].join('\n'));
 }
 
-function isMostlyFood(text: string): boolean {
+export function isMostlyFood(text: string): boolean {
   const { food, packaging, unknown } = countWords(text);
-  return food > MIN_UNHEADED_FOOD_SHARE * (food + packaging + unknown / 2);
+  return food > MIN_FOOD_SHARE * (food + packaging + unknown / 2);
 }
 
 function extractUnheadedSection(text: string): string | null {

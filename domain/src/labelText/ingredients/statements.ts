@@ -8,6 +8,7 @@ const UNAMBIGUOUS_STATEMENTS = [
   String.raw`(?:nutrition(?:al)?|supplement)\s(?:facts|info|value|declaration)`,
   String.raw`(?:best|use|sell)\s(?:before|by|if|within)\b`,
   String.raw`(?:store|keep)\s(?:in|at|away|cool|dry|frozen|refrigerated|out|it|under|below)\b`,
+  String.raw`contains?:?\s(?:(?:milk|soy|wheat|eggs?|peanuts?|and)[,\s]+)+ingredients`,
   String.raw`(?:not )?suitable\sfor`,
   String.raw`net\s(?:wt|weight|qty|quantity|contents?)`,
   String.raw`serving\s(?:size|suggestion)`,
@@ -23,6 +24,7 @@ const AMBIGUOUS_STATEMENTS = [
   String.raw`no\s(?:artificial|added|preserv)`,
   String.raw`(?:storage|directions|instructions|warning|caution|nutrition|certified organic by)\b`,
   String.raw`ingr[eé]dient\w*\s?:`,
+  String.raw`[^,.\n]*,? ?\b(?:company|inc|llc|ltd|corp(?:oration)?)\b`,
   String.raw`(?:used\s)?as\s\w*\s?flavou?ring|adds\san?\s|free\sfrom|gluten.free\W*$`,
 ];
 

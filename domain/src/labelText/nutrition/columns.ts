@@ -4,6 +4,7 @@ import type { Serving } from './serving';
 const PER_100_HEADING = /(?<!size\W{0,3}|[\d(])100 ?(g|ml)/;
 const SERVING_COLUMN_FIRST = /\b(?:per|quantity)\s(?:serv|portion).*100 ?(?:g|ml)|^serv\w*\s100/m;
 const RATIO_TOLERANCE = 0.12;
+const MIN_AGREEING_ROW_COUNT = 2;
 
 /** Which of a row's amounts are for what. An index is null when the panel lacks that column. */
 export interface ColumnLayout extends Serving {
@@ -29,8 +30,9 @@ export function findColumnLayout(
 ): ColumnLayout {
   const ratios = listRatios(rows);
   const per100Unit = PER_100_HEADING.exec(panelText)?.[1];
-  const hasRatio = (expected: number): boolean =>
-    ratios.filter((ratio) => Math.abs(ratio / expected - 1) < RATIO_TOLERANCE).length >= 2;
+  const countRowsWithRatio = (expected: number): number =>
+    ratios.filter((ratio) => Math.abs(ratio / expected - 1) < RATIO_TOLERANCE).length;
+  const hasRatio = (ratio: number): boolean => countRowsWithRatio(ratio) >= MIN_AGREEING_ROW_COUNT;
 
   if (serving.servingGrams !== null) {
     const share = serving.servingGrams / 100;
@@ -41,11 +43,18 @@ export function findColumnLayout(
     return { ...serving, servingIndex: 0, per100GramsIndex: null };
   }
 
-  const isServingFirst = SERVING_COLUMN_FIRST.test(panelText);
-  if (isServingFirst) return { ...serving, servingIndex: 0, per100GramsIndex: 1 };
-  const weighedServing =
-    serving.servingGrams === null
-      ? { servingSize: `100 ${per100Unit}`, servingGrams: 100 }
-      : serving;
-  return { ...weighedServing, servingIndex: null, per100GramsIndex: 0 };
+  if (SERVING_COLUMN_FIRST.test(panelText))
+    return { ...serving, servingIndex: 0, per100GramsIndex: 1 };
+  if (serving.servingGrams !== null) return { ...serving, servingIndex: null, per100GramsIndex: 0 };
+
+  // Rows that agree on a ratio reveal a serving column whose heading was not read.
+  const share = ratios.find((ratio) => countRowsWithRatio(ratio) > MIN_AGREEING_ROW_COUNT);
+  return share
+    ? { ...serving, servingGrams: Math.round(share * 100), servingIndex: 1, per100GramsIndex: 0 }
+    : {
+        servingSize: `100 ${per100Unit}`,
+        servingGrams: 100,
+        servingIndex: null,
+        per100GramsIndex: 0,
+      };
 }

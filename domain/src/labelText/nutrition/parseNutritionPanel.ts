@@ -1,6 +1,7 @@
 import { roundTo } from '../../numbers';
 import {
   hasKnownMacros,
+  MACRO_KEYS,
   mapMacroKeys,
   type NutritionFacts,
   nutritionFactsSchema,
@@ -15,6 +16,9 @@ import { parseServing } from './serving';
 /** The footnote of older US panels lists daily values under the same names as the panel. */
 const DAILY_VALUES_TABLE =
   /calories:?\s2\.?000\s2\.?500|fat\sless than\s65|calories per gram|calorie needs/;
+
+/** How far below the required rows a panel may still give its fiber or its serving. */
+const TRAILING_ROW_COUNT = 7;
 
 /** Parses the rows of a nutrition panel. Returns null when it finds no value. */
 export function parseNutritionPanel(text: string): NutritionFacts | null {
@@ -41,12 +45,20 @@ export function parseNutritionPanel(text: string): NutritionFacts | null {
   );
 }
 
+/** Whether `text` gives the serving and every value that a panel must have. Fiber is optional. */
+export function hasEssentialFacts(text: string): boolean {
+  const facts = parseNutritionPanel(text);
+  if (!facts?.servingSize) return false;
+  const isFiberListed = /\bfib(?:er|re)\b(?!,)/.test(normalizePanelText(text));
+  return MACRO_KEYS.every(
+    (key) => facts.macrosPerServing[key] !== null || (key === 'fiber' && !isFiberListed),
+  );
+}
+
 /** Whether further rows would add nothing to the panel in `text`. */
 export function isNutritionPanelComplete(text: string): boolean {
-  const facts = parseNutritionPanel(text);
-  return (
-    facts !== null &&
-    !Object.values(facts.macrosPerServing).includes(null) &&
-    parseServing(normalizePanelText(text)).servingGrams !== null
-  );
+  const rows = normalizePanelText(text).trimEnd().split('\n');
+  const hasOptionalRows =
+    /fib(?:er|re)/.test(rows.join()) && parseServing(rows.join('\n')).servingSize !== '';
+  return hasEssentialFacts(hasOptionalRows ? text : rows.slice(0, -TRAILING_ROW_COUNT).join('\n'));
 }

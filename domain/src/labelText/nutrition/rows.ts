@@ -16,11 +16,11 @@ const KEYWORDS = [
 ];
 
 /** A translation after a slash, as on Canadian panels, and a unit before the amounts. */
-const NAME_SUFFIX = String.raw`(?:,? total)?(?: ?/ ?[a-z]+(?: [a-z]+)?)*[\s*^:.,-]*(?:[([]? ?g ?[)\]]?(?![a-z]))?`;
+const NAME_SUFFIX = String.raw`(?:[, -]+total)?(?: ?/ ?[a-z]+(?: [a-z]+)?)*[\s*^:.,-]*(?:[([]? ?g ?[)\]]?(?![a-z]))?`;
 
 const NUTRIENT_NAMES: Record<Macronutrient, string> = {
   protein: String.raw`\bproteins?`,
-  carbs: String.raw`(?<!(?:net|other) )\b(?:carbohydrates?|carbs?|cho)`,
+  carbs: String.raw`(?<!(?:net|other) )\b(?:carbohydrates?|carbs?|cho|total c[a-z]+)`,
   fat: String.raw`(?<!(?:saturated|sat|trans|from|poly|mono|low|milk)[.,]? ?)(?:\bfats?|\btotal f[a-z]{1,2})`,
   fiber: String.raw`(?<!soluble )\bfib(?:er|re)s?`,
 };
@@ -89,6 +89,12 @@ export function findNutrientAmounts(panelText: string, nutrient: Macronutrient):
   const amounts = findAmounts(panelText, NUTRIENT_NAMES[nutrient] + NAME_SUFFIX, ['g', '']);
   const areUnitsInNames = /[([]g|[a-z],?\sg[)\]\t]/.test(panelText);
   return areUnitsInNames ? amounts : amounts.map(restoreUnit);
+}
+
+export function startsWithNutrient(text: string): boolean {
+  return /^\W*(?:total ?)?(?:calories|energy|fat|carb|protein|sodium)/.test(
+    normalizePanelText(text),
+  );
 }
 
 /** Whether a line that starts with `text` may be part of a nutrition panel. */

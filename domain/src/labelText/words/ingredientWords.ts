@@ -1,56 +1,35 @@
 /** Words of ingredient lists that neither the USDA food names nor the additive catalog has. */
 export const INGREDIENT_WORDS = `
-  a acacia acesulfame acetate acetic acetylated acidifier acidifying acidity acidophilus acidulant
-  adipic aged aid ajwain alanine albumen albumin algal alginate alkalized allulose almondmilk alum
-  aluminium amchur ammonium amylase an anchovies aniseed anticaking antioxidant apo apocarotenal
-  arabic arginine aroma aronia as asafoetida ascorbate ascorbyl ashwagandha atta autolyzed b
-  bacillus bacteria bacterial bajra beeswax beetroot benzoate beta betaine bha bht bicarbonate
-  bifidobacterium bifidus biotin bisglycinate bisulfite bisulphite bitartrate bittersweet
-  blackcurrant bonito bourbon breadcrumb bromelain bulgaricus bulking butteroil c cajun caking
-  capsicum capsule caramelised caramelized carbon carbonate carboxymethylcellulose carmine
-  carnauba carnitine carom carotenal carotene carrageenan casei casein cashewnut casing cellulose
-  chana chelate chilli chillies chilly chlorella cholecalciferol choline chondroitin chromium
-  chymosin citric citrulline coagulans coenzyme collagen color coloring colour coloured colouring
-  comminuted condiment conditioner copper cornflour cow creatine croscarmellose crystallised
-  culture cyanocobalamin cysteine d dal datem deactivated degerminated delta demerara
-  demineralised demineralized derivative derived desi dextrin dextrose dha dhal di diacetate
-  diacetyl dicalcium diester dihydrogen dijon dimethylpolysiloxane dioxide diphosphate dipotassium
-  disodium distillate dl docosahexaenoic e each edta elderberry emulsifier emulsifying enhancer
-  enrichment enzyme epa ergocalciferol erythorbate erythorbic erythritol essence ester ethoxylated
-  ethyl expeller extractive fair fatty fd ferric ferrous fibre filtered firming flavour flavoured
-  flavouring flow folate folic following foxtail freshness fructooligosaccharide fumarate fumaric
-  g galangal gallate garam gel gelatine gellan gelling ghee glazing gluconate glucono glucosamine
-  glucuronolactone glutamate glutamine glyceride glycerin glycerine glycerol glyceryl glycinate
-  glycine glycol glycoside gmo groundnut guajillo guanylate habanero hcl help hexametaphosphate
-  hickory himalayan hing histidine homogenised homogenized humectant husk hydrochloride
-  hydrolysate hydrolysed hydroxide hypromellose identical ii iii illipe improver in inactive
-  infusion ingredient inhibitor inosinate inositol ins instantized interesterified inulin invert
-  invertase inverted iodate iodide iodine iodised iodized isobutyrate isolated isoleucine
-  isomaltulose iu iv jaggery jeera jowar k kaffir khoa koji kokum konjac l lactase lactate lactic
-  lactis lactobacillus lactone lactylate lake leucine licorice lipase lipolyzed liquorice live
-  lysine lysozyme maca maida maintain malate malic maltitol maltodextrin maltose manganese
-  mannitol marinated masoor mass matcha mcg mct melatonin menaquinone metabisulfite metabisulphite
-  methi methionine methyl methylcellulose methylcobalamin mg microbial microcrystalline micronized
-  milled mirin mizuna ml modified mold molybdate molybdenum monk mono monocalcium monoester
-  monoglyceride monohydrate mononitrate monopotassium monosodium monostearate moong moringa
-  muscovado natamycin nature neotame niacinamide nib nicotinamide nicotinic nigella nisin nitrate
-  nitrite nitrous no nutritive oatmilk occurring of olein oleoresin oligofructose oligosaccharide
-  on or orthophosphate oxide oxidised oz palmitate palmolein panax paneer panko pantothenate
-  papain paracasei pasteurised pecorino pectinase penicillium peptide percent permeate peroxide
-  pgpr phenylalanine phosphoric phylloquinone phytonadione picolinate plantarum poblano
-  polydextrose polyglycerol polyphosphate polysorbate prebiotic pregelatinized preservative
-  preserve prevent probiotic promote propellant proportions propyl propylene protease protect
-  prussiate psyllium pure purified pyridoxine pyrophosphate ragi raising rava reb rebaudioside
-  regulating regulator rennet retain retard retention retinyl rhamnosus riboflavin ripened rooibos
-  rosin s sal savoury selenate selenite selenium separation sequestrant shea shellac shelled
-  sherry silicate silicoaluminate silicon skimmed softgel soluble sorbate sorbic sorbitan source
-  soya spirit sprinkles stabiliser stabilising stabilize stabilizer stabilizing starter stearate
-  stearin stearoyl steel steviol streptococcus substance succinic suji sulfite sulfur sulphate
-  sulphite sulphur sultana sumac sundried sweetcream sweetening tara tartaric tartness taurine
-  tbhq tetrasodium texture textured theanine thermophilus thiamine thickener thickening threonine
-  titanium to tocopherol tocopheryl toor torula trade tragacanth treacle treated treatment
-  trehalose tricalcium triglyceride tripolyphosphate tripotassium trisodium tristearate tryptophan
-  tyrosine unbromated uncured unhulled unpasteurised unrefined urad valine vanillin varying vine
-  virgin vit wax whiteness wholegrain wholemeal wholewheat wood xanthan xylanase xylitol yoghurt
-  yuzu zinc
+  a acidifier acidifying acidophilus acidulant aid ajwain alanine albumen albumin ale algal
+  alkalized all allulose almondmilk aluminium amchur amylase an and aniseed anticaking apo
+  arginine aroma aronia as asafoetida atta autolyzed b bacillus bajra bar bay betaine bha bht
+  bifidobacterium bifidus bisglycinate bisulphite bittersweet bonito bourbon bulgaricus bulking
+  bun butteroil bvo c cajun caking capsicum caramelised caramelized carnitine carom casei
+  cashewnut casing chana chelate chillies chilly choline chymosin citrulline cmc coagulans cod
+  coenzyme coloring colour coloured colouring comminuted condiment cow crystallised cup cut
+  cyanocobalamin d dal deactivated degerminated demerara demineralised demineralized derivative
+  derived desi dha dhal di diester dijon distillate dl docosahexaenoic dry dye e each eel egg
+  emulsifying enrichment epa ergocalciferol ethoxylated expeller extractive fair fat fcf fd fig
+  firming fl flavour flavoured flavouring following for foxtail freshness fructooligosaccharide g
+  galangal garam gas gel gelatine gelling gin glazing glucosamine glucuronolactone glutamine
+  glyceride glycinate glycoside gmo groundnut guajillo gum habanero ham hcl help hickory himalayan
+  hing histidine homogenised homogenized hop hot humectant hydrolysed ice identical ii iii illipe
+  improver in inactive infusion inhibitor inositol ins instantized invert inverted iodine iodised
+  isolated isoleucine isomaltulose iu iv jaggery jeera jowar k kaffir khoa koji kokum l lactase
+  lactis lake lipase lipolyzed liquorice low lye lysine maida maintain maltose manganese marinated
+  masoor mcg mct menaquinone metabisulphite methi methionine methylcobalamin mg microbial
+  micronized milled mirin mix mizuna ml mold molybdate molybdenum monk monoester monoglyceride
+  mononitrate moong msg muscovado nature niacinamide nib nicotinamide nicotinic nigella no non not
+  nut nutritive oat oatmilk occurring of oil olein oligofructose oligosaccharide on one or
+  oxidised oz palmolein panax paneer panko pantothenate paracasei pasteurised pea pecorino
+  pectinase penicillium percent permeate phenylalanine phylloquinone phytonadione picolinate pie
+  plantarum poblano pod polyphosphate pre prebiotic pregelatinized preserve prevent promote
+  proportions protease protect pyridoxine ragi raising rava raw reb red regulating retain retard
+  retention retinyl rhamnosus rib ripened roe rooibos rum rye s sal savoury sea selenate selenite
+  separation sequestrant shea shelled sherry soluble source soy sprinkles stabiliser stabilising
+  stabilize stabilizing stearin steel streptococcus substance suji sulphate sulphite sulphur sumac
+  sun sundried sweetcream sweetening tartness taurine tbsp tea texture textured theanine
+  thermophilus thiamine thickening threonine to tocopheryl toor torula trade treacle treated
+  trehalose tri triglyceride tryptophan tsp two tyrosine uncured unhulled unpasteurised unrefined
+  urad valine vanillin varying vine vit wax whiteness wholewheat xylanase yam yuzu
 `;

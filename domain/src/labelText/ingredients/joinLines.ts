@@ -1,0 +1,42 @@
+import { normalizeSearchText } from '../../text';
+import { canEndName, isIngredientName, isWordPair } from '../words/ingredientNames';
+import { isKnownWord } from '../words/vocabulary';
+
+const ITEM_SEPARATOR = /[,.;:()[\]{}]/;
+/** Single words that do not describe a following ingredient, as "honey" does in "honey mustard". */
+const STANDALONE_WORD = /(?:s|ose|in|salt|water|iron)$/;
+
+function joinHyphenated(text: string, line: string, lastWord: string, nextWord: string): string {
+  const isCompound =
+    isKnownWord(lastWord) && isKnownWord(nextWord) && !isKnownWord(lastWord + nextWord);
+  if (/^(?:&|and\b)/i.test(line)) return `${text} ${line}`;
+  return isCompound ? text + line : text.slice(0, -1) + line;
+}
+
+/** A comma at the end of a line is often lost or imagined, so the names around it decide. */
+function appendLine(text: string, line: string): string {
+  const unpunctuated = text.replace(/[,.]$/, '');
+  const lastItem = normalizeSearchText(unpunctuated.split(ITEM_SEPARATOR).at(-1) ?? '');
+  const nextItem = normalizeSearchText(line.split(ITEM_SEPARATOR, 1).join());
+  const lastWord = lastItem.replace(/.* /, '');
+  const nextWord = nextItem.replace(/ .*/, '');
+  if (/[a-z]-$/i.test(text)) return joinHyphenated(text, line, lastWord, nextWord);
+
+  if (isWordPair(lastWord, nextWord)) {
+    const isOneName = !isIngredientName(lastItem) && isIngredientName(`${lastItem} ${nextItem}`);
+    return `${isOneName || !canEndName(lastWord) ? unpunctuated : text} ${line}`;
+  }
+  const endsWithName =
+    isIngredientName(lastItem.split(' ').slice(-2).join(' ')) &&
+    (lastItem !== lastWord || STANDALONE_WORD.test(lastWord));
+  const isCommaLost =
+    text === unpunctuated && (endsWithName || /[)\]]$/.test(text)) && isIngredientName(nextItem);
+  return `${text}${isCommaLost ? ',' : ''} ${line}`;
+}
+
+export function joinLines(section: string): string {
+  return section
+    .split('\n')
+    .map((line) => line.trim())
+    .reduce(appendLine);
+}

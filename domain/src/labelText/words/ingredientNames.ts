@@ -1,0 +1,36 @@
+import { ADDITIVES } from '../../additives';
+import { DEFAULT_FLAGGED_ADDITIVES } from '../../flaggedAdditives';
+import { normalizeSearchText } from '../../text';
+import { COMPOUND_INGREDIENTS, OTHER_INGREDIENTS } from './commonIngredients';
+
+function expandCompounds(line: string): string[] {
+  const [ending, beginnings = ''] = line.split(':');
+  return beginnings.split(',').map((beginning) => `${beginning} ${ending}`);
+}
+
+const names = new Set(
+  [
+    ...COMPOUND_INGREDIENTS.trim().split('\n').flatMap(expandCompounds),
+    ...OTHER_INGREDIENTS.split(','),
+    ...ADDITIVES.flatMap(({ name, labelNames }) => [name, ...labelNames]),
+    ...DEFAULT_FLAGGED_ADDITIVES.flatMap(({ name, aliases }) => [name, ...aliases]),
+  ].map(normalizeSearchText),
+);
+const wordLists = [...names].map((name) => name.split(' '));
+const lastWords = new Set(wordLists.map((words) => words.at(-1)));
+const wordPairs = new Set(
+  wordLists.flatMap((words) => words.slice(1).map((word, index) => `${words[index]} ${word}`)),
+);
+
+export function isIngredientName(text: string): boolean {
+  return names.has(normalizeSearchText(text));
+}
+
+export function canEndName(word: string): boolean {
+  return lastWords.has(word);
+}
+
+/** Whether `second` follows `first` in the name of some ingredient. Both are lowercase. */
+export function isWordPair(first: string, second: string): boolean {
+  return wordPairs.has(`${first} ${second}`);
+}

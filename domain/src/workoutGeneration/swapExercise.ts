@@ -22,7 +22,10 @@ function getSimilarity(exercise: Exercise, original: Exercise): number {
   );
 }
 
-/** Returns the candidates of the same category as `original`, most similar first. */
+/**
+ * Returns the candidates of the same category as `original`, most similar first.
+ * `previousExerciseIds` come last, so that repeated swaps do not alternate between two exercises.
+ */
 function listAlternatives(
   original: Exercise,
   { section }: WorkoutBlock,
@@ -34,10 +37,10 @@ function listAlternatives(
       exercise.category === original.category &&
       (!sparesMuscles || isMainCandidate(exercise, context)),
   );
-  return sortByScore(
-    rankExercises(candidates, context),
-    (exercise) => getSimilarity(exercise, original) / (isTooEasy(exercise, context) ? 4 : 1),
-  );
+  return sortByScore(rankExercises(candidates, context), (exercise) => {
+    if (context.previousExerciseIds.includes(exercise.id)) return -1;
+    return getSimilarity(exercise, original) / (isTooEasy(exercise, context) ? 4 : 1);
+  });
 }
 
 /** Replaces the block at `blockIndex` and leaves the others unchanged. */

@@ -18,7 +18,7 @@ export interface GenerationInput {
   /** The custom exercises that `recentLogs` refer to. */
   customExercises: readonly Pick<CustomExercise, 'id' | 'primaryMuscles'>[];
   summaries: readonly ExerciseHistory[];
-  /** The exercises of the workout that Regenerate replaces; otherwise empty. */
+  /** The exercises of the workout that Regenerate replaces, or those that swaps have removed. */
   previousExerciseIds: readonly string[];
   seed: number;
   now: number;

@@ -1,3 +1,4 @@
+import { usePurchaseSync } from '../hooks/pro/usePurchases';
 import { useFlaggedListQuery } from '../hooks/products/useProducts';
 import { useDraftResolver } from '../hooks/scan/useDraftResolver';
 
@@ -6,10 +7,6 @@ export function SessionTasks(): null {
   // Keeps the flagged list on the device, for scoring offline.
   useFlaggedListQuery();
   useDraftResolver();
-import { usePurchaseSync } from '../hooks/pro/usePurchases';
-
-/** Runs the background work of a signed-in account, whichever screen is open. */
-export function SessionTasks(): null {
   usePurchaseSync();
   return null;
 }

@@ -1,1 +1,10 @@
-export const WORKOUTS_ERROR_CODES = {} as const;
+export const WORKOUTS_ERROR_CODES = {
+  fileTooLarge: 'invalid-argument',
+  importFormatUnknown: 'invalid-argument',
+  importEmpty: 'invalid-argument',
+  importRowMalformed: 'invalid-argument',
+  importValueMissing: 'invalid-argument',
+  importValueInvalid: 'invalid-argument',
+  importDateInvalid: 'invalid-argument',
+  importWorkoutTooLarge: 'invalid-argument',
+} as const;

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { addLocalDays, getWeekStart, type LocalDate, MINUTE_MS } from '../dates';
+import { sumBy } from '../numbers';
+import type { LoggedExercise, WorkoutLog } from '../workouts';
+import { measureSet } from './records';
+
+export const logTotalsSchema = z.object({
+  minutes: z.int(),
+  setCount: z.int(),
+  volumeKilograms: z.number(),
+});
+export type LogTotals = z.infer<typeof logTotalsSchema>;
+
+export interface PeriodTotals extends LogTotals {
+  workoutCount: number;
+}
+
+/** The sum of load × reps. Warm-up sets and assisted loads do not count. */
+export function getVolumeKilograms(exercises: readonly LoggedExercise[]): number {
+  return sumBy(exercises, ({ sets, tracking }) =>
+    sumBy(sets, (set) => measureSet(set, tracking, 'setVolume')),
+  );
+}
+
+export function getLogTotals({
+  startedAt,
+  endedAt,
+  exercises,
+}: Pick<WorkoutLog, 'startedAt' | 'endedAt' | 'exercises'>): LogTotals {
+  return {
+    minutes: Math.ceil((endedAt - startedAt) / MINUTE_MS),
+    setCount: sumBy(exercises, ({ sets }) => sets.length),
+    volumeKilograms: getVolumeKilograms(exercises),
+  };
+}
+
+export function getPeriodTotals(logs: readonly WorkoutLog[]): PeriodTotals {
+  const totals = logs.map(getLogTotals);
+  return {
+    workoutCount: logs.length,
+    minutes: sumBy(totals, ({ minutes }) => minutes),
+    setCount: sumBy(totals, ({ setCount }) => setCount),
+    volumeKilograms: sumBy(totals, ({ volumeKilograms }) => volumeKilograms),
+  };
+}
+
+/** Returns the Monday on which a period of `weekCount` weeks that includes `today` starts. */
+export function getFirstWeekStart(today: LocalDate, weekCount: number): LocalDate {
+  return addLocalDays(getWeekStart(today), -7 * (weekCount - 1));
+}
+
+/** Returns `weekCount` weeks, oldest first. The last one contains `today`. */
+export function listWeeklyTotals(
+  logs: readonly WorkoutLog[],
+  today: LocalDate,
+  weekCount: number,
+): (PeriodTotals & { weekStart: LocalDate })[] {
+  const firstWeekStart = getFirstWeekStart(today, weekCount);
+  return Array.from({ length: weekCount }, (_, index) => {
+    const weekStart = addLocalDays(firstWeekStart, 7 * index);
+    const weekEnd = addLocalDays(weekStart, 6);
+    const weekLogs = logs.filter(({ date }) => date >= weekStart && date <= weekEnd);
+    return { weekStart, ...getPeriodTotals(weekLogs) };
+  });
+}

@@ -1,0 +1,44 @@
+import { AppError } from '@fuelmark/domain/errors';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export interface TextFile {
+  name: string;
+  text: string;
+}
+
+/** Exchanges files with other apps. */
+export interface Documents {
+  /** Opens the system's file picker. Resolves to null when the user cancels. */
+  pickTextFile(maxBytes: number): Promise<TextFile | null>;
+  /** Opens the system's share sheet. */
+  shareTextFile(fileName: string, text: string, mimeType: string): Promise<void>;
+}
+
+export const deviceDocuments: Documents = {
+  async pickTextFile(maxBytes) {
+    // No type filter: Android's providers report a CSV file under many MIME types.
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    if (!asset) return null;
+    const cachedCopy = new File(asset.uri);
+    try {
+      if (cachedCopy.size > maxBytes) {
+        throw new AppError('fileTooLarge', `size=${cachedCopy.size} exceeds maxBytes=${maxBytes}.`, {
+          megabytes: maxBytes / 1_000_000,
+        });
+      }
+      return { name: asset.name, text: await cachedCopy.text() };
+    } finally {
+      cachedCopy.delete();
+    }
+  },
+
+  async shareTextFile(fileName, text, mimeType) {
+    // It is not deleted afterwards: on Android the receiving app reads it after shareAsync resolves.
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+};

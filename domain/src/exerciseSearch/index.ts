@@ -48,7 +48,9 @@ export interface ExerciseFilter {
 
 function matchesEquipment({ equipment }: LibraryExercise, filter: ExerciseFilter): boolean {
   if (filter.equipment === 'any') return true;
-  return filter.equipment === 'none' ? equipment.length === 0 : equipment.includes(filter.equipment);
+  return filter.equipment === 'none'
+    ? equipment.length === 0
+    : equipment.includes(filter.equipment);
 }
 
 /**
@@ -64,7 +66,8 @@ export function createExerciseSearch(
   const getRank = (exercise: LibraryExercise): number =>
     isRecent(exercise) ? recentIds.indexOf(exercise.id) : recentIds.length;
   const exercises = [...EXERCISES, ...customExercises].sort(
-    (first, second) => getRank(first) - getRank(second) || collator.compare(first.name, second.name),
+    (first, second) =>
+      getRank(first) - getRank(second) || collator.compare(first.name, second.name),
   );
   let index: SearchIndex<LibraryExercise> | undefined;
 

@@ -20,8 +20,7 @@ export interface SetAddress {
 
 /** Stores its end time instead of counting, so that it keeps time while the app is suspended. */
 export type WorkoutTimer = { endsAt: number; durationSeconds: number } & (
-  | { kind: 'rest' }
-  | { kind: 'set' | 'firstSide' | 'secondSide'; address: SetAddress }
+  { kind: 'rest' } | { kind: 'set' | 'firstSide' | 'secondSide'; address: SetAddress }
 );
 
 export interface ActiveWorkout {
@@ -131,7 +130,10 @@ export function advanceTimer(workout: ActiveWorkout, now: number): ActiveWorkout
   return advanceTimer(completeSet(workout, timer.address, timer.endsAt), now);
 }
 
-export function getRemainingSeconds({ endsAt, durationSeconds }: WorkoutTimer, now: number): number {
+export function getRemainingSeconds(
+  { endsAt, durationSeconds }: WorkoutTimer,
+  now: number,
+): number {
   return clampValue(Math.ceil((endsAt - now) / SECOND_MS), 0, durationSeconds);
 }
 

@@ -31,7 +31,10 @@ export const blockFormSchema = z.object({
   restSeconds: workoutBlockSchema.shape.restSeconds,
 });
 
-export function createBlock(reference: ExerciseReference, defaults: ExerciseDefaults): WorkoutBlock {
+export function createBlock(
+  reference: ExerciseReference,
+  defaults: ExerciseDefaults,
+): WorkoutBlock {
   const { exerciseId, name, tracking } = reference;
   const hasReps = TRACKED_FIELDS[tracking].includes('reps');
   const seconds = tracking === 'distanceAndTime' ? DEFAULT_CARDIO_SECONDS : DEFAULT_HOLD_SECONDS;

@@ -98,7 +98,9 @@ export function listPreviousSets(
 ): (LoggedSet | null)[] {
   const warmUpSets = lastSets.filter(isWarmUpSet);
   const workingSets = lastSets.filter((set) => !isWarmUpSet(set));
-  return sets.map(({ initial }) => (isWarmUpSet(initial) ? warmUpSets : workingSets).shift() ?? null);
+  return sets.map(
+    ({ initial }) => (isWarmUpSet(initial) ? warmUpSets : workingSets).shift() ?? null,
+  );
 }
 
 export function isExerciseCompleted({ sets }: DraftExercise): boolean {

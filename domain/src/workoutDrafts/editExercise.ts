@@ -1,9 +1,5 @@
 // Each edit keeps the identity of unchanged exercises and sets, so that their rows do not re-render.
-import {
-  type LoadUnit,
-  type SetField,
-  type SetType,
-} from '../workouts';
+import { type LoadUnit, type SetField, type SetType } from '../workouts';
 import { maskClockText } from './clockText';
 import type { DraftExercise } from './draftExercise';
 import { createDraftSet, type DraftSet, EMPTY_SET, formatSetField, resolveSet } from './draftSet';

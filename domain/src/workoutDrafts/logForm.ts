@@ -1,6 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
-import { countDaysBetween, localDateSchema, MINUTE_MS, parseLocalDate, toLocalDate } from '../dates';
+import {
+  countDaysBetween,
+  localDateSchema,
+  MINUTE_MS,
+  parseLocalDate,
+  toLocalDate,
+} from '../dates';
 import { createDecimalTextSchema } from '../numbers';
 import type { RecordDraft } from '../sync';
 import { buildLogExerciseFields, type WorkoutLog, workoutLogSchema } from '../workouts';

@@ -42,6 +42,11 @@ export function formatSeconds(seconds: number): string {
   return seconds % 60 === 0 ? formatMinutes(seconds / 60) : formatClock(seconds);
 }
 
+/** "rest 90 s", or empty without a rest. */
+export function formatRest(restSeconds: number): string {
+  return restSeconds > 0 ? t('rest.caption', { duration: formatSeconds(restSeconds) }) : '';
+}
+
 /** "4 × 10 each side", "2 × 90 s", "10 min", or "3 sets" without reps or seconds. */
 export function formatPrescription({
   sets,

@@ -24,9 +24,13 @@ export const deviceDocuments: Documents = {
     const cachedCopy = new File(asset.uri);
     try {
       if (cachedCopy.size > maxBytes) {
-        throw new AppError('fileTooLarge', `size=${cachedCopy.size} exceeds maxBytes=${maxBytes}.`, {
-          megabytes: maxBytes / 1_000_000,
-        });
+        throw new AppError(
+          'fileTooLarge',
+          `size=${cachedCopy.size} exceeds maxBytes=${maxBytes}.`,
+          {
+            megabytes: maxBytes / 1_000_000,
+          },
+        );
       }
       return { name: asset.name, text: await cachedCopy.text() };
     } finally {

@@ -11,7 +11,11 @@ interface AddExercisesButtonProps extends Pick<ButtonProps, 'variant'> {
   onAdd: (exercises: ExerciseReference[]) => void;
 }
 
-export function AddExercisesButton({ exerciseCount, onAdd, variant = 'secondary' }: AddExercisesButtonProps): ReactElement {
+export function AddExercisesButton({
+  exerciseCount,
+  onAdd,
+  variant = 'secondary',
+}: AddExercisesButtonProps): ReactElement {
   const { t } = useTranslation('workouts');
   const [isPicking, setIsPicking] = useState(false);
 
@@ -19,13 +23,21 @@ export function AddExercisesButton({ exerciseCount, onAdd, variant = 'secondary'
     const freeCount = MAX_EXERCISES_PER_WORKOUT - exerciseCount;
     onAdd(exercises.slice(0, freeCount));
     if (exercises.length > freeCount) {
-      showToast({ message: t('exerciseLimit', { limit: MAX_EXERCISES_PER_WORKOUT }), isError: true });
+      showToast({
+        message: t('exerciseLimit', { limit: MAX_EXERCISES_PER_WORKOUT }),
+        isError: true,
+      });
     }
   }
 
   return (
     <>
-      <Button variant={variant} icon="add" label={t('addExercises')} onPress={() => setIsPicking(true)} />
+      <Button
+        variant={variant}
+        icon="add"
+        label={t('addExercises')}
+        onPress={() => setIsPicking(true)}
+      />
       {isPicking && <ExercisePicker onSelect={addExercises} onClose={() => setIsPicking(false)} />}
     </>
   );

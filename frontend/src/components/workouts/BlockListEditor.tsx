@@ -51,12 +51,16 @@ export function BlockListEditor({ blocks, onChange }: BlockListEditorProps): Rea
       )}
       <AddExercisesButton
         exerciseCount={blocks.length}
-        onAdd={(added) => onChange([...blocks, ...added.map((item) => createBlock(item, getDefaults(item)))])}
+        onAdd={(added) =>
+          onChange([...blocks, ...added.map((item) => createBlock(item, getDefaults(item)))])
+        }
       />
       {sheet?.name === 'form' && (
         <BlockSheet
           block={sheet.block}
-          onSave={(saved) => onChange(blocks.map((block, index) => (index === sheet.index ? saved : block)))}
+          onSave={(saved) =>
+            onChange(blocks.map((block, index) => (index === sheet.index ? saved : block)))
+          }
           onClose={closeSheet}
         />
       )}
@@ -64,7 +68,11 @@ export function BlockListEditor({ blocks, onChange }: BlockListEditorProps): Rea
         <ActionSheet
           title={sheet.block.name}
           actions={[
-            { label: t('common:edit'), icon: 'create-outline', onPress: () => setSheet({ ...sheet, name: 'form' }) },
+            {
+              label: t('common:edit'),
+              icon: 'create-outline',
+              onPress: () => setSheet({ ...sheet, name: 'form' }),
+            },
             ...listOrderActions({
               index: sheet.index,
               exerciseCount: blocks.length,

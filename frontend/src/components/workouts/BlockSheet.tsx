@@ -1,4 +1,9 @@
-import { blockFormSchema, EMPTY_SET, formatSetField, maskClockText } from '@fuelmark/domain/workoutDrafts';
+import {
+  blockFormSchema,
+  EMPTY_SET,
+  formatSetField,
+  maskClockText,
+} from '@fuelmark/domain/workoutDrafts';
 import { TRACKED_FIELDS, type WorkoutBlock } from '@fuelmark/domain/workouts';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -20,7 +25,12 @@ export function BlockSheet({ block, onSave, onClose }: BlockSheetProps): ReactEl
   const { t } = useTranslation(['workouts', 'common']);
   const unit = useWeightUnit();
   const fields = TRACKED_FIELDS[block.tracking];
-  const prescribedSet = { ...EMPTY_SET, reps: block.reps, seconds: block.seconds, load: block.load };
+  const prescribedSet = {
+    ...EMPTY_SET,
+    reps: block.reps,
+    seconds: block.seconds,
+    load: block.load,
+  };
   const { control, handleSubmit, formState } = useZodForm(blockFormSchema, {
     sets: String(block.sets),
     reps: formatSetField(prescribedSet, 'reps', unit),
@@ -41,9 +51,21 @@ export function BlockSheet({ block, onSave, onClose }: BlockSheetProps): ReactEl
   return (
     <Sheet title={block.name} hasUnsavedInput={isDirty} onClose={onClose}>
       <Columns gap="md">
-        <FormTextField control={control} name="sets" label={t('block.sets')} keyboardType="number-pad" selectTextOnFocus />
+        <FormTextField
+          control={control}
+          name="sets"
+          label={t('block.sets')}
+          keyboardType="number-pad"
+          selectTextOnFocus
+        />
         {fields.includes('reps') ? (
-          <FormTextField control={control} name="reps" label={t('sets.reps')} keyboardType="number-pad" selectTextOnFocus />
+          <FormTextField
+            control={control}
+            name="reps"
+            label={t('sets.reps')}
+            keyboardType="number-pad"
+            selectTextOnFocus
+          />
         ) : (
           <TextField
             label={t('sets.seconds')}
@@ -56,7 +78,14 @@ export function BlockSheet({ block, onSave, onClose }: BlockSheetProps): ReactEl
         )}
       </Columns>
       {fields.includes('load') && (
-        <FormTextField control={control} name="load" label={t('block.load')} hint={t('block.loadHint')} unit={t(`units.${unit}`)} keyboardType="decimal-pad" />
+        <FormTextField
+          control={control}
+          name="load"
+          label={t('block.load')}
+          hint={t('block.loadHint')}
+          unit={t(`units.${unit}`)}
+          keyboardType="decimal-pad"
+        />
       )}
       <Section title={t('rest.title')}>
         <RestOptions restSeconds={rest.value} onChange={rest.onChange} />

@@ -27,7 +27,12 @@ interface CustomExerciseSheetProps {
   onClose: () => void;
 }
 
-export function CustomExerciseSheet({ exercise, initialName = '', onSave, onClose }: CustomExerciseSheetProps): ReactElement {
+export function CustomExerciseSheet({
+  exercise,
+  initialName = '',
+  onSave,
+  onClose,
+}: CustomExerciseSheetProps): ReactElement {
   const { t } = useTranslation('workouts');
   const newId = useClientId();
   const { saveRecord, deleteWithUndo } = useSyncedWriter(customExercisesCollection);
@@ -54,20 +59,41 @@ export function CustomExerciseSheet({ exercise, initialName = '', onSave, onClos
     >
       <FormTextField control={control} name="name" label={t('customExercise.name')} />
       <Section title={t('customExercise.trackingTitle')}>
-        <ChipBar options={TRACKING_TYPES} getLabel={(option) => t(`customExercise.tracking.${option}`)} value={tracking.value} onChange={tracking.onChange} />
+        <ChipBar
+          options={TRACKING_TYPES}
+          getLabel={(option) => t(`customExercise.tracking.${option}`)}
+          value={tracking.value}
+          onChange={tracking.onChange}
+        />
       </Section>
       <Section title={t('customExercise.musclesTitle')}>
-        <ChipGroup options={MUSCLES} getLabel={(muscle) => t(`muscles.${muscle}`)} value={muscles.value} onChange={muscles.onChange} />
+        <ChipGroup
+          options={MUSCLES}
+          getLabel={(muscle) => t(`muscles.${muscle}`)}
+          value={muscles.value}
+          onChange={muscles.onChange}
+        />
       </Section>
       <Section title={t('customExercise.equipmentTitle')}>
-        <ChipGroup options={EQUIPMENT} getLabel={(item) => formatEquipment([item])} value={equipment.value} onChange={equipment.onChange} />
+        <ChipGroup
+          options={EQUIPMENT}
+          getLabel={(item) => formatEquipment([item])}
+          value={equipment.value}
+          onChange={equipment.onChange}
+        />
       </Section>
-      <Button label={t('customExercise.save')} isLoading={formState.isSubmitting} onPress={saveExercise} />
+      <Button
+        label={t('customExercise.save')}
+        isLoading={formState.isSubmitting}
+        onPress={saveExercise}
+      />
       {exercise && (
         <Button
           variant="danger"
           label={t('customExercise.delete')}
-          onPress={async () => (await deleteWithUndo(exercise, t('customExercise.deleted'))) && onClose()}
+          onPress={async () =>
+            (await deleteWithUndo(exercise, t('customExercise.deleted'))) && onClose()
+          }
         />
       )}
     </Sheet>

@@ -1,4 +1,8 @@
-import { EQUIPMENT_FILTERS, EXERCISE_GROUPS, type ExerciseFilter } from '@fuelmark/domain/exerciseSearch';
+import {
+  EQUIPMENT_FILTERS,
+  EXERCISE_GROUPS,
+  type ExerciseFilter,
+} from '@fuelmark/domain/exerciseSearch';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatEquipment } from '../../i18n/formatWorkout';
@@ -12,7 +16,8 @@ interface ExerciseFilterBarProps {
 export function ExerciseFilterBar({ filter, onChange }: ExerciseFilterBarProps): ReactElement {
   const { t } = useTranslation('workouts');
   // While the user types, unused chips would leave no room for results above the keyboard.
-  const areChipsVisible = filter.query === '' || filter.group !== 'all' || filter.equipment !== 'any';
+  const areChipsVisible =
+    filter.query === '' || filter.group !== 'all' || filter.equipment !== 'any';
 
   function getEquipmentLabel(option: ExerciseFilter['equipment']): string {
     if (option === 'any') return t('picker.anyEquipment');
@@ -21,7 +26,11 @@ export function ExerciseFilterBar({ filter, onChange }: ExerciseFilterBarProps):
 
   return (
     <Toolbar>
-      <SearchField label={t('picker.search')} value={filter.query} onChangeText={(query) => onChange({ ...filter, query })} />
+      <SearchField
+        label={t('picker.search')}
+        value={filter.query}
+        onChangeText={(query) => onChange({ ...filter, query })}
+      />
       {areChipsVisible && (
         <Stack gap="xxs">
           <ChipBar

@@ -1,5 +1,9 @@
 import { type ExerciseCategory, findExerciseById } from '@fuelmark/domain/exercises';
-import { type ExerciseReference, TRACKED_FIELDS, type WorkoutSection } from '@fuelmark/domain/workouts';
+import {
+  type ExerciseReference,
+  TRACKED_FIELDS,
+  type WorkoutSection,
+} from '@fuelmark/domain/workouts';
 import type { ReactElement } from 'react';
 import type { ColorName } from '../../constants/theme';
 import { type IconName, IconTile } from '../ui';
@@ -29,5 +33,7 @@ interface ExerciseIconProps {
 }
 
 export function ExerciseIcon({ exercise }: ExerciseIconProps): ReactElement {
-  return <IconTile icon={getIconName(exercise)} color={SECTION_COLORS[exercise.section ?? 'main']} />;
+  return (
+    <IconTile icon={getIconName(exercise)} color={SECTION_COLORS[exercise.section ?? 'main']} />
+  );
 }

@@ -17,7 +17,13 @@ interface ExerciseOptionProps {
   onInspect: () => void;
 }
 
-export function ExerciseOption({ exercise, isRecent, isSelected, onToggle, onInspect }: ExerciseOptionProps): ReactElement {
+export function ExerciseOption({
+  exercise,
+  isRecent,
+  isSelected,
+  onToggle,
+  onInspect,
+}: ExerciseOptionProps): ReactElement {
   const { t } = useTranslation('workouts');
   const { name, primaryMuscles, equipment } = exercise;
   const isCustom = !isCatalogExercise(exercise);
@@ -61,6 +67,12 @@ export function ExerciseOption({ exercise, isRecent, isSelected, onToggle, onIns
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md - 2 },
+  option: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md - 2,
+  },
   inspectButton: { marginRight: -spacing.sm },
 });

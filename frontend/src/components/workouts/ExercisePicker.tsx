@@ -1,4 +1,8 @@
-import { type ExerciseFilter, isCatalogExercise, type LibraryExercise } from '@fuelmark/domain/exerciseSearch';
+import {
+  type ExerciseFilter,
+  isCatalogExercise,
+  type LibraryExercise,
+} from '@fuelmark/domain/exerciseSearch';
 import { type ExerciseReference, toExerciseReference } from '@fuelmark/domain/workouts';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +54,10 @@ function PickerContent({ onSelect, onClose, isSingle = false }: ExercisePickerPr
     setSelection(others.length < selection.length ? others : [...selection, reference]);
   }
 
-  const createAction = { label: t('customExercise.createTitle'), onPress: () => setIsCreating(true) };
+  const createAction = {
+    label: t('customExercise.createTitle'),
+    onPress: () => setIsCreating(true),
+  };
   return (
     <FixedScreen
       header={
@@ -59,7 +66,13 @@ function PickerContent({ onSelect, onClose, isSingle = false }: ExercisePickerPr
           backAction="close"
           onBack={onClose}
           trailing={
-            <Button variant="link" icon="add" label={t('picker.create')} accessibilityLabel={createAction.label} onPress={createAction.onPress} />
+            <Button
+              variant="link"
+              icon="add"
+              label={t('picker.create')}
+              accessibilityLabel={createAction.label}
+              onPress={createAction.onPress}
+            />
           }
         />
       }
@@ -88,11 +101,20 @@ function PickerContent({ onSelect, onClose, isSingle = false }: ExercisePickerPr
           />
         )}
         empty={
-          <EmptyState icon="search" title={t('picker.emptyTitle')} message={t('picker.emptyMessage')} action={{ ...createAction, icon: 'add' }} />
+          <EmptyState
+            icon="search"
+            title={t('picker.emptyTitle')}
+            message={t('picker.emptyMessage')}
+            action={{ ...createAction, icon: 'add' }}
+          />
         }
       />
       {isCreating && (
-        <CustomExerciseSheet initialName={filter.query} onSave={toggleExercise} onClose={() => setIsCreating(false)} />
+        <CustomExerciseSheet
+          initialName={filter.query}
+          onSave={toggleExercise}
+          onClose={() => setIsCreating(false)}
+        />
       )}
       {inspected &&
         (isCatalogExercise(inspected) ? (

@@ -25,5 +25,10 @@ export function LoggedSetList({ sets }: { sets: readonly LoggedSet[] }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  number: { minWidth: 28, padding: spacing.xxs, borderRadius: radii.small, backgroundColor: colors.raised },
+  number: {
+    minWidth: 28,
+    padding: spacing.xxs,
+    borderRadius: radii.small,
+    backgroundColor: colors.raised,
+  },
 });

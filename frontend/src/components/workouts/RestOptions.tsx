@@ -12,7 +12,9 @@ interface RestOptionsProps {
 
 export function RestOptions({ restSeconds, onChange }: RestOptionsProps): ReactElement {
   const { t } = useTranslation('workouts');
-  const options = [...new Set([...PRESET_SECONDS, restSeconds])].sort((first, second) => first - second);
+  const options = [...new Set([...PRESET_SECONDS, restSeconds])].sort(
+    (first, second) => first - second,
+  );
   return (
     <Row gap="sm" role="radiogroup" isWrapping>
       {options.map((seconds) => (

@@ -17,7 +17,12 @@ interface WorkoutBlockRowProps {
   onPress?: () => unknown;
 }
 
-export function WorkoutBlockRow({ block, note, trailing, onPress }: WorkoutBlockRowProps): ReactElement {
+export function WorkoutBlockRow({
+  block,
+  note,
+  trailing,
+  onPress,
+}: WorkoutBlockRowProps): ReactElement {
   const unit = useWeightUnit();
   const [isGuideOpen, setIsGuideOpen] = useState(false);
   const exercise = findExerciseById(block.exerciseId);
@@ -25,7 +30,11 @@ export function WorkoutBlockRow({ block, note, trailing, onPress }: WorkoutBlock
     <>
       <ListRow
         title={block.name}
-        subtitle={joinDetails(formatPrescription(block), block.load && formatLoad(block.load, unit), note)}
+        subtitle={joinDetails(
+          formatPrescription(block),
+          block.load && formatLoad(block.load, unit),
+          note,
+        )}
         leading={<ExerciseIcon exercise={block} />}
         trailing={trailing}
         onPress={onPress ?? (exercise ? () => setIsGuideOpen(true) : undefined)}

@@ -9,7 +9,12 @@ interface OrderActionOptions {
 }
 
 /** Returns the menu actions that move or remove the exercise at `index`. */
-export function listOrderActions({ index, exerciseCount, onMove, onRemove }: OrderActionOptions): (SheetAction | false)[] {
+export function listOrderActions({
+  index,
+  exerciseCount,
+  onMove,
+  onRemove,
+}: OrderActionOptions): (SheetAction | false)[] {
   const t = i18n.getFixedT(null, 'workouts', 'exerciseMenu');
   const isLast = index === exerciseCount - 1;
   return [

@@ -14,7 +14,11 @@ export function useExerciseDefaults(): (exercise: ExerciseReference) => Exercise
   const localLogs = useLocalLogs();
   return ({ exerciseId, tracking }) => {
     const { weightUnit, restSecondsByExerciseId } = preferencesStore.getState();
-    const summary = overlaySummary(exerciseId, summariesStore.getState().get(exerciseId), localLogs);
+    const summary = overlaySummary(
+      exerciseId,
+      summariesStore.getState().get(exerciseId),
+      localLogs,
+    );
     return {
       unit: weightUnit,
       isEachSide: findExerciseById(exerciseId)?.isEachSide ?? false,

@@ -17,7 +17,10 @@ export function useExerciseSearch(filter: ExerciseFilter): {
   const { data: customExercises } = useCustomExercises();
   const summaries = useExerciseSummaries();
   const recentIds = useMemo(
-    () => listRecentSummaries(summaries).slice(0, RECENT_COUNT).map(({ id }) => id),
+    () =>
+      listRecentSummaries(summaries)
+        .slice(0, RECENT_COUNT)
+        .map(({ id }) => id),
     [summaries],
   );
   const searchExercises = useMemo(

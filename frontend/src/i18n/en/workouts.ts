@@ -66,7 +66,12 @@ export const workouts = {
     },
     reps: 'Reps',
     seconds: 'Time',
-    types: { normal: 'Working set', warmUp: 'Warm-up set', drop: 'Drop set', failure: 'To failure' },
+    types: {
+      normal: 'Working set',
+      warmUp: 'Warm-up set',
+      drop: 'Drop set',
+      failure: 'To failure',
+    },
     typeInitials: { warmUp: 'W', drop: 'D', failure: 'F' },
   },
   exerciseMenu: {
@@ -260,7 +265,8 @@ export const workouts = {
     importRowMalformed:
       'Row {{row}} has missing or extra columns, or an unclosed quote. Nothing was imported.',
     importValueMissing: 'Row {{row}}: “{{column}}” is empty. Nothing was imported.',
-    importValueInvalid: 'Row {{row}}: “{{value}}” isn’t valid for “{{column}}”. Nothing was imported.',
+    importValueInvalid:
+      'Row {{row}}: “{{value}}” isn’t valid for “{{column}}”. Nothing was imported.',
     importDateInvalid:
       'Row {{row}}: the date “{{value}}” is unclear. Write it like 2026-12-30 18:51. Nothing was imported.',
     importWorkoutTooLarge:

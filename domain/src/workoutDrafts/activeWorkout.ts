@@ -130,6 +130,10 @@ export function advanceTimer(workout: ActiveWorkout, now: number): ActiveWorkout
   return advanceTimer(completeSet(workout, timer.address, timer.endsAt), now);
 }
 
+export function getElapsedSeconds({ startedAt }: ActiveWorkout, now: number): number {
+  return Math.max(0, Math.floor((now - startedAt) / SECOND_MS));
+}
+
 export function getRemainingSeconds(
   { endsAt, durationSeconds }: WorkoutTimer,
   now: number,

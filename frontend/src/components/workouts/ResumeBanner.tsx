@@ -1,5 +1,10 @@
 import { SECOND_MS } from '@fuelmark/domain/dates';
-import { type ActiveWorkout, formatClock, getElapsedSeconds, getRemainingSeconds } from '@fuelmark/domain/workoutDrafts';
+import {
+  type ActiveWorkout,
+  formatClock,
+  getElapsedSeconds,
+  getRemainingSeconds,
+} from '@fuelmark/domain/workoutDrafts';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,7 +27,11 @@ function Banner({ workout }: { workout: ActiveWorkout }): ReactElement {
   const now = useNow(SECOND_MS);
   const { title, timer } = workout;
   return (
-    <Touchable label={t('active.resumeLabel', { title })} onPress={() => navigation.navigate('ActiveWorkout')} style={styles.banner}>
+    <Touchable
+      label={t('active.resumeLabel', { title })}
+      onPress={() => navigation.navigate('ActiveWorkout')}
+      style={styles.banner}
+    >
       <Icon name={timer ? 'timer-outline' : 'barbell'} size={24} color="accentText" />
       <Stack gap="none" isFlexible>
         <Text variant="bodyStrong" numberOfLines={1}>
@@ -31,7 +40,8 @@ function Banner({ workout }: { workout: ActiveWorkout }): ReactElement {
         <Text variant="captionStrong" color="accentText" numberOfLines={1}>
           {joinDetails(
             formatClock(getElapsedSeconds(workout, now)),
-            timer && `${t(`timer.kinds.${timer.kind}`)} ${formatClock(getRemainingSeconds(timer, now))}`,
+            timer &&
+              `${t(`timer.kinds.${timer.kind}`)} ${formatClock(getRemainingSeconds(timer, now))}`,
           )}
         </Text>
       </Stack>
@@ -55,5 +65,10 @@ const styles = StyleSheet.create({
     borderTopColor: colors.accent,
     backgroundColor: getTint('accent'),
   },
-  action: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm - 2, borderRadius: radii.full, backgroundColor: colors.accent },
+  action: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm - 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+  },
 });

@@ -13,7 +13,8 @@ export function useUpdateActiveWorkout(): (
 ) => void {
   const store = useAccountStore(getActiveWorkoutStore);
   return useCallback(
-    (getNextWorkout) => store.setState(({ workout }) => ({ workout: workout && getNextWorkout(workout) })),
+    (getNextWorkout) =>
+      store.setState(({ workout }) => ({ workout: workout && getNextWorkout(workout) })),
     [store],
   );
 }

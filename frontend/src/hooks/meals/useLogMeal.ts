@@ -1,4 +1,3 @@
-import { toLocalDate } from '@fuelmark/domain/dates';
 import {
   buildMealEntry,
   mealEntriesCollection,
@@ -6,8 +5,8 @@ import {
   type Portion,
 } from '@fuelmark/domain/meals';
 import { randomUUID } from 'expo-crypto';
-import { i18n } from '../../i18n';
-import { formatDate } from '../../i18n/format';
+import { useTranslation } from 'react-i18next';
+import { formatMealTarget } from '../../i18n/formatMeals';
 import type { MealTarget } from '../../navigation/params/meals';
 import { playHaptic } from '../../services/haptics';
 import { showErrorToast, showToast } from '../../store/toast';
@@ -24,18 +23,9 @@ interface LogMealOptions extends MealTarget {
 /** Resolves to true once the entries are on the device. A failure shows a toast. */
 type LogMeal = (portions: readonly Portion[], options: LogMealOptions) => Promise<boolean>;
 
-function getConfirmation(portions: readonly Portion[], { date, slot }: MealTarget): string {
-  const t = i18n.getFixedT(null, 'meals');
-  const slotName = t(`slotNames.${slot}`);
-  const meal =
-    date === toLocalDate(Date.now())
-      ? slotName
-      : t('slotOnDate', { slot: slotName, date: formatDate(date, 'monthDay') });
-  return t('added', { count: portions.length, name: portions[0]?.name, meal });
-}
-
 /** Logs one entry for each portion, and confirms it in a toast with Undo. Works offline. */
 export function useLogMeal(): LogMeal {
+  const { t } = useTranslation(['meals', 'common']);
   const { userId, sync } = useSession();
   const { queuePhoto, deletePhoto } = usePhotoStore();
 
@@ -62,9 +52,13 @@ export function useLogMeal(): LogMeal {
       await Promise.all(entries.map((entry) => sync.saveRecord(mealEntriesCollection, entry)));
       playHaptic('success');
       showToast({
-        message: getConfirmation(portions, { date, slot }),
+        message: t('added', {
+          count: portions.length,
+          name: portions[0]?.name ?? '',
+          meal: formatMealTarget({ date, slot }),
+        }),
         action: {
-          label: i18n.t('undo'),
+          label: t('common:undo'),
           onPress: () => deleteMeal(entries, photoKey).catch(showErrorToast),
         },
       });

@@ -19,7 +19,7 @@ import { runWithAiUsage } from '../platform/rateLimit';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
 import { buildWorkoutPrompt } from './buildWorkoutPrompt';
 import { readGenerationInput } from './readGenerationInput';
-import { addDraft, findDraft, requireDraft } from './workoutDrafts';
+import { addDraft, findDraft, requireDraft } from './generatedDrafts';
 
 const REASON_BY_CAUSE: Record<GenerationFailure['cause'], ErrorReason> = {
   tooFewExercises: 'workoutTooFewExercises',

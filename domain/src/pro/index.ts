@@ -1,5 +1,5 @@
 export * from './aiFeatures';
 export * from './defaultWorkoutRequest';
-export * from './listDraftSections';
+export * from './listWorkoutSections';
 export * from './purchases';
 export * from './workoutContracts';

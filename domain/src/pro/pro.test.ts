@@ -1,6 +1,6 @@
 import { requireWorkout } from '../../../test/support/workoutGeneration';
 import { sumBy } from '../numbers';
-import { buildDefaultWorkoutRequest, extendsProPlan, listDraftSections } from '.';
+import { buildDefaultWorkoutRequest, extendsProPlan, listWorkoutSections } from '.';
 
 describe('buildDefaultWorkoutRequest', () => {
   it('preselects the equipment and the injuries of the profile', () => {
@@ -35,14 +35,14 @@ describe('extendsProPlan', () => {
   });
 });
 
-describe('listDraftSections', () => {
+describe('listWorkoutSections', () => {
   it.each([10, 35, 60, 90])('adds up to the total of a %i-minute request', (minutes) => {
     const workout = requireWorkout({ minutes, finish: 'cardio' });
-    expect(sumBy(listDraftSections(workout), (section) => section.minutes)).toBe(workout.minutes);
+    expect(sumBy(listWorkoutSections(workout), (section) => section.minutes)).toBe(workout.minutes);
   });
 
   it('omits the finish of a workout without one', () => {
-    const sections = listDraftSections(requireWorkout({ finish: 'none' }));
+    const sections = listWorkoutSections(requireWorkout({ finish: 'none' }));
     expect(sections.map(({ section }) => section)).toEqual(['warmUp', 'main']);
   });
 });

@@ -4,21 +4,21 @@ import { generatedWorkoutSchema, workoutRequestSchema } from '../workouts';
 import { AI_FUNCTION_TIMEOUT_SECONDS } from './aiFeatures';
 
 /** A generated workout that the server holds until it is saved. Each change gives a new `id`. */
-const workoutDraftSchema = generatedWorkoutSchema.extend({ id: idSchema });
-export type WorkoutDraft = z.infer<typeof workoutDraftSchema>;
+const generatedDraftSchema = generatedWorkoutSchema.extend({ id: idSchema });
+export type GeneratedDraft = z.infer<typeof generatedDraftSchema>;
 
 /** With `previousDraftId`, the result has a different block list than that draft. */
 export const generateWorkoutContract = defineContract({
   name: 'generateWorkout',
   request: z.object({ request: workoutRequestSchema, previousDraftId: idSchema.nullable() }),
-  response: workoutDraftSchema,
+  response: generatedDraftSchema,
   timeoutSeconds: AI_FUNCTION_TIMEOUT_SECONDS,
 });
 
 export const swapExerciseContract = defineContract({
   name: 'swapExercise',
   request: z.object({ draftId: idSchema, blockIndex: z.int().nonnegative() }),
-  response: workoutDraftSchema,
+  response: generatedDraftSchema,
 });
 
 /** Copies a draft into the user's workouts, with origin `ai`. Idempotent. */

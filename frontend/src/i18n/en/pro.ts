@@ -52,7 +52,6 @@ export const pro = {
   },
   workout: {
     title: 'Your workout',
-    minutes: '{{minutes}} min',
     bodyweight: 'Bodyweight only',
     sparedAreas: {
       shoulders: 'No shoulder load',

@@ -1,1 +1,3 @@
-export type ProParams = { Generate: undefined };
+import type { GeneratedDraft } from '@fuelmark/domain/pro';
+
+export type ProParams = { Generate: undefined; GeneratedWorkout: { draft: GeneratedDraft } };

@@ -1,5 +1,5 @@
 import { AppError } from '@fuelmark/domain/errors';
-import type { WorkoutDraft } from '@fuelmark/domain/pro';
+import type { GeneratedDraft } from '@fuelmark/domain/pro';
 import type { GeneratedWorkout } from '@fuelmark/domain/workouts';
 import { randomUUID } from 'node:crypto';
 import { getUserCollection, type TypedDocument } from '../platform/firestore';
@@ -20,7 +20,7 @@ interface RecentDrafts {
 }
 
 function getDraftsReference(userId: string): TypedDocument<RecentDrafts> {
-  return getUserCollection<RecentDrafts>(userId, 'workoutDrafts').doc('recent');
+  return getUserCollection<RecentDrafts>(userId, 'generatedDrafts').doc('recent');
 }
 
 export async function findDraft(userId: string, draftId: string): Promise<StoredDraft | null> {
@@ -39,7 +39,7 @@ export async function requireDraft(userId: string, draftId: string): Promise<Sto
 export async function addDraft(
   userId: string,
   content: Omit<StoredDraft, 'id'>,
-): Promise<WorkoutDraft> {
+): Promise<GeneratedDraft> {
   const draft = { id: randomUUID(), ...content };
   const reference = getDraftsReference(userId);
   await runSerializedTransaction(reference, async (transaction) => {

@@ -14,7 +14,7 @@ interface DraftSection {
 }
 
 /** Omits empty sections. `main` absorbs the rounding, so the minutes add up to the workout's. */
-export function listDraftSections(workout: WorkoutContent): DraftSection[] {
+export function listWorkoutSections(workout: WorkoutContent): DraftSection[] {
   const sections = WORKOUT_SECTIONS.map((section) => {
     const blocks = workout.blocks.filter((block) => block.section === section);
     return { section, blocks, minutes: Math.round(estimateWorkoutSeconds(blocks) / 60) };

@@ -1,0 +1,72 @@
+import { MAX_WORKOUT_MINUTES, MIN_WORKOUT_MINUTES } from '@fuelmark/domain/workouts';
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, IconButton, Row, Text } from '../../components/ui';
+import { colors, heights } from '../../constants/theme';
+import { formatMinutes } from '../../i18n/formatWorkout';
+
+const STEP_MINUTES = 5;
+const THUMB_SIZE = 26;
+
+interface MinutesCardProps {
+  value: number;
+  onChange: (minutes: number) => void;
+}
+
+export function MinutesCard({ value, onChange }: MinutesCardProps): ReactElement {
+  const { t } = useTranslation('pro');
+  return (
+    <Card gap="none">
+      <Row justify="space-between">
+        <IconButton
+          icon="remove"
+          variant="raised"
+          haptic="light"
+          label={t('generate.shorter')}
+          isDisabled={value <= MIN_WORKOUT_MINUTES}
+          onPress={() => onChange(value - STEP_MINUTES)}
+        />
+        <Text variant="display" aria-live="polite">
+          {value}
+          <Text variant="row" color="secondaryText" style={styles.unit}>
+            {` ${t('generate.minutesUnit')}`}
+          </Text>
+        </Text>
+        <IconButton
+          icon="add"
+          variant="raised"
+          haptic="light"
+          label={t('generate.longer')}
+          isDisabled={value >= MAX_WORKOUT_MINUTES}
+          onPress={() => onChange(value + STEP_MINUTES)}
+        />
+      </Row>
+      <Slider
+        accessibilityLabel={t('generate.minutes')}
+        accessibilityValue={{ text: formatMinutes(value) }}
+        value={value}
+        onValueChange={onChange}
+        minimumValue={MIN_WORKOUT_MINUTES}
+        maximumValue={MAX_WORKOUT_MINUTES}
+        step={STEP_MINUTES}
+        tapToSeek
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.text}
+        thumbSize={THUMB_SIZE}
+        style={styles.slider}
+      />
+      <Row justify="space-between" aria-hidden>
+        <Text variant="caption">{MIN_WORKOUT_MINUTES}</Text>
+        <Text variant="caption">{MAX_WORKOUT_MINUTES}</Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { letterSpacing: 0 },
+  slider: { height: heights.touchTarget },
+});

@@ -1,3 +1,5 @@
+import { createAccountDataFunctions } from './accountData';
+import { createSupportFunctions } from './support';
 import { createAccountFunctions } from './accounts';
 import { createProductFunctions } from './products';
 import { createLabelFunctions, type LabelDependencies } from './labels';
@@ -14,6 +16,8 @@ import type { FunctionMap } from './platform/callable';
 export function createFunctions(dependencies: LabelDependencies & ProDependencies): FunctionMap {
   return {
     ...createAccountFunctions(),
+    ...createAccountDataFunctions(),
+    ...createSupportFunctions(),
     ...createProductFunctions(),
     ...createLabelFunctions(dependencies),
     ...createMealFunctions(),

@@ -6,4 +6,5 @@ export const ACCOUNTS_ERROR_CODES = {
   credentialsInvalid: 'unauthenticated',
   passwordIncorrect: 'unauthenticated',
   recentSignInRequired: 'failed-precondition',
+  exportInterrupted: 'aborted',
 } as const;

@@ -1,0 +1,5 @@
+    // Support
+
+    match /supportTickets/{ticketId} {
+      allow read: if isAdmin();
+    }

@@ -1,5 +1,6 @@
 // Runs the real component tree against the emulators.
 import { App } from '@fuelmark/frontend/src/App';
+import { hideToast } from '@fuelmark/frontend/src/store/toast';
 import {
   configure,
   fireEvent,
@@ -27,6 +28,7 @@ export async function killApp() {
   if (!runningApp) return;
   await runningApp.tree.unmountAsync();
   await deleteApp(runningApp.services.firebase.auth.app);
+  hideToast();
   runningApp = undefined;
 }
 

@@ -6,7 +6,7 @@ import { UserContext, useUserListener } from '../hooks/accounts/useUser';
 import { SessionContext } from '../hooks/app/useSession';
 import { FinishSignUpScreen } from '../screens/accounts/FinishSignUpScreen';
 import { LaunchScreen } from '../screens/accounts/LaunchScreen';
-import { hideToast } from '../store/toast';
+import { hideActionToast } from '../store/toast';
 import { SessionTasks } from './SessionTasks';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -25,7 +25,7 @@ export function SessionGate(): ReactElement {
 function SessionProvider({ userId }: { userId: string }): ReactElement {
   const { data: session, error, refetch } = useOpenSession(userId);
   // A toast's action belongs to this account.
-  useEffect(() => hideToast, []);
+  useEffect(() => hideActionToast, []);
   if (!session) return <LaunchScreen error={error} onRetry={refetch} />;
   return (
     <SessionContext value={session}>

@@ -36,3 +36,7 @@ export function runToastAction(): void {
   useToastStore.setState({ toast: null });
   action?.onPress();
 }
+
+export function hideActionToast(): void {
+  if (useToastStore.getState().toast?.action) hideToast();
+}

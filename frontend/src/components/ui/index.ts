@@ -12,6 +12,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
 export * from './Layout';
+export * from './LinkRow';
 export * from './List';
 export * from './ListRow';
 export * from './Notice';

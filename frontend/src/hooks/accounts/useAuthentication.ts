@@ -5,9 +5,16 @@ import {
 } from '@fuelmark/domain/accounts';
 import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { requestPasswordReset, signIn, signUp } from '../../services/accounts/authentication';
+import { useTranslation } from 'react-i18next';
+import {
+  deleteAccount,
+  requestPasswordReset,
+  signIn,
+  signUp,
+} from '../../services/accounts/authentication';
 import { endSession, eraseSession } from '../../services/accounts/session';
 import { watchSignedInUserId } from '../../services/accounts/watchSignedInUserId';
+import { showToast } from '../../store/toast';
 import { useServices } from '../app/useServices';
 import { useSession } from '../app/useSession';
 import { INLINE_ERROR } from '../data/createQueryClient';
@@ -55,13 +62,26 @@ export function usePasswordResetMutation(): UseMutationResult<void, Error, strin
 }
 
 export function useSignOutMutation(): UseMutationResult<void, Error, void> {
-  const services = useServices();
   const session = useSession();
-  return useMutation({ mutationFn: () => endSession(services, session) });
+  return useMutation({ mutationFn: () => endSession(session) });
 }
 
 export function useEraseSessionMutation(): UseMutationResult<void, Error, void> {
   const services = useServices();
   const session = useSession();
   return useMutation({ meta: INLINE_ERROR, mutationFn: () => eraseSession(services, session) });
+}
+
+export function useDeleteAccountMutation(): UseMutationResult<void, Error, string> {
+  const { t } = useTranslation('settings');
+  const services = useServices();
+  const session = useSession();
+  return useMutation({
+    meta: INLINE_ERROR,
+    mutationFn: async (password) => {
+      await deleteAccount(session, password);
+      await eraseSession(services, session);
+    },
+    onSuccess: () => showToast({ message: t('deletion.done') }),
+  });
 }

@@ -73,6 +73,7 @@ export const accounts = {
     passwordWeak: 'Choose a stronger password.',
     credentialsInvalid: 'That email and password don’t match an account.',
     passwordIncorrect: 'That password isn’t right.',
+    exportInterrupted: 'Your data changed during the export. Try again.',
     recentSignInRequired: 'Enter your password again to continue.',
   },
   validation: {

@@ -27,7 +27,6 @@ const errors = {
   ...admin.errors,
   ...market.errors,
   ...trainers.errors,
-  ...settings.errors,
 } satisfies Record<ErrorReason, string>;
 
 /** By the message of a zod check. */
@@ -44,7 +43,6 @@ const validation = {
   ...admin.validation,
   ...market.validation,
   ...trainers.validation,
-  ...settings.validation,
 };
 
 export const en = {

@@ -1,3 +1,4 @@
+import { deleteAccountContract } from '@fuelmark/domain/accountData';
 import {
   checkUsernameContract,
   createAccountContract,
@@ -8,6 +9,8 @@ import { AppError } from '@fuelmark/domain/errors';
 import {
   type Auth,
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
@@ -53,4 +56,21 @@ export async function requestPasswordReset(auth: Auth, email: string): Promise<v
   } catch (error) {
     if (toAppError(error).reason !== 'credentialsInvalid') throw error;
   }
+}
+
+export async function deleteAccount(
+  { auth, functions }: FirebaseClients,
+  password: string,
+): Promise<void> {
+  const authUser = auth.currentUser;
+  if (!authUser?.email) throw new AppError('signInRequired', 'auth.currentUser has no email.');
+  const credential = EmailAuthProvider.credential(authUser.email, password);
+  await sendRequest(() => reauthenticateWithCredential(authUser, credential)).catch(
+    (error: AppError) => {
+      throw error.reason === 'credentialsInvalid'
+        ? new AppError('passwordIncorrect', error.message)
+        : error;
+    },
+  );
+  await callFunction(functions, deleteAccountContract, {});
 }

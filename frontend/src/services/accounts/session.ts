@@ -3,7 +3,7 @@ import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-q
 import { signOut } from 'firebase/auth';
 import type { AppServices } from '../appServices';
 import type { FirebaseClients } from '../firebase/clients';
-import { AccountStorage, CACHE_PREFIX } from '../storage/AccountStorage';
+import { AccountStorage } from '../storage/AccountStorage';
 import { persistQueries } from '../storage/persistQueries';
 import { createRecordServer } from '../sync/recordServer';
 import { SyncEngine } from '../sync/SyncEngine';
@@ -50,11 +50,9 @@ export async function openSession(
 }
 
 /** Signs out. Unsent changes and drafts stay on the device for this account's next sign-in. */
-export async function endSession(services: AppServices, session: Session): Promise<void> {
+export async function endSession(session: Session): Promise<void> {
   session.close();
   await signOut(session.auth);
-  await session.storage.removeValues((key) => key.startsWith(CACHE_PREFIX));
-  await services.media.clearCache();
 }
 
 /** Signs out and removes everything that the device holds for a deleted account. */
@@ -62,5 +60,5 @@ export async function eraseSession(services: AppServices, session: Session): Pro
   session.close();
   await session.storage.removeValues(() => true);
   await services.documentFiles.deleteDirectory(session.userId);
-  await endSession(services, session);
+  await endSession(session);
 }

@@ -1,5 +1,6 @@
 import { onAuthStateChanged } from 'firebase/auth';
 import type { AppServices } from '../appServices';
+import { clearAccountCaches } from '../storage/AccountStorage';
 import { decodeValue, encodeValue } from '../storage/keyValueStorage';
 
 const STORAGE_KEY = 'signedInUserId';
@@ -10,7 +11,7 @@ const STORAGE_KEY = 'signedInUserId';
  * That id is only a hint, so a storage failure is ignored.
  */
 export function watchSignedInUserId(
-  { firebase, storage }: AppServices,
+  { firebase, media, storage }: AppServices,
   onChange: (userId: string | null) => void,
 ): () => void {
   let shouldReportStoredId = true;
@@ -25,5 +26,7 @@ export function watchSignedInUserId(
     shouldReportStoredId = false;
     onChange(userId);
     storage.setItem(STORAGE_KEY, encodeValue(userId)).catch(() => {});
+    // Also covers a sign-in that was revoked elsewhere. After a failure, the next start repeats it.
+    if (userId === null) void Promise.allSettled([clearAccountCaches(storage), media.clearCache()]);
   });
 }

@@ -2,8 +2,13 @@ import { AppError } from '@fuelmark/domain/errors';
 import { createTaskSerializer } from './createTaskSerializer';
 import { decodeValue, encodeValue, type KeyValueStorage } from './keyValueStorage';
 
-/** Keys with this prefix hold copies of server data, and are removed at sign-out. */
-export const CACHE_PREFIX = 'cache/';
+const CACHE_PREFIX = 'cache/';
+
+/** Removes every account's copies of server data. Unsent changes and drafts stay. */
+export async function clearAccountCaches(storage: KeyValueStorage): Promise<void> {
+  const cacheKeys = (await storage.getAllKeys()).filter((key) => key.includes(`/${CACHE_PREFIX}`));
+  await Promise.all(cacheKeys.map((key) => storage.removeItem(key)));
+}
 
 /** One account's stored values. They are loaded once, so reads are synchronous. */
 export class AccountStorage {

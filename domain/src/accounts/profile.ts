@@ -55,8 +55,8 @@ export const BODY_AREAS = [
 ] as const;
 export type BodyArea = (typeof BODY_AREAS)[number];
 
-const MINIMUM_AGE = 13;
-const ADULT_AGE = 18;
+export const MINIMUM_AGE = 13;
+export const ADULT_AGE = 18;
 
 /** Returns the age reached during the year of `now`, or null without a `birthYear`. */
 export function getAge(birthYear: number | null, now: number): number | null {

@@ -11,6 +11,8 @@ const BACK_ICONS = { back: 'chevron-back', close: 'close', minimize: 'chevron-do
 
 interface HeaderProps {
   title?: string;
+  /** A control in place of `title`. */
+  children?: ReactNode;
   backAction?: keyof typeof BACK_ICONS;
   /** Default: navigates back. */
   onBack?: () => void;
@@ -20,6 +22,7 @@ interface HeaderProps {
 /** The header of a pushed screen. */
 export function Header({
   title,
+  children,
   backAction = 'back',
   onBack,
   trailing,
@@ -46,7 +49,9 @@ export function Header({
         >
           {title}
         </Text>
-      ) : null}
+      ) : (
+        children
+      )}
       <Row gap="none" justify="flex-end" style={[styles.side, styles.trailing]}>
         {trailing}
       </Row>

@@ -4,9 +4,11 @@ import { createFirestoreMediaStore } from '@fuelmark/frontend/src/services/media
 import { devicePhotoPicker } from '@fuelmark/frontend/src/services/media/photoPicker';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
+import { browserDocuments } from '../fakes/browserDocuments';
 import { browserNetworkMonitor } from '../fakes/browserNetworkMonitor';
 import { createFakeHealthStore } from '../fakes/healthStore';
 import { createFakeBilling } from '../fakes/fakeBilling';
+import { createMemoryNotifications } from '../fakes/memoryNotifications';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { chooseOutcomeInBrowser } from '../fakes/purchaseDialogs';
 import { createStorageFileStore } from '../fakes/storageFileStore';
@@ -23,6 +25,8 @@ export function createBrowserServices(): AppServices {
     network: browserNetworkMonitor,
     billing: createFakeBilling(AsyncStorage, chooseOutcomeInBrowser),
     documentFiles: createStorageFileStore(AsyncStorage),
+    documents: browserDocuments,
+    notifications: createMemoryNotifications(),
     media: createFirestoreMediaStore(
       firebase.firestore,
       createStorageFileStore(createMemoryStorage()),

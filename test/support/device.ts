@@ -4,6 +4,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
 import { createFakeHealthStore } from '../../dev/fakes/healthStore';
 import { createFakeBilling } from '../../dev/fakes/fakeBilling';
+import { createMemoryNotifications } from '../../dev/fakes/memoryNotifications';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import { createStorageFileStore } from '../../dev/fakes/storageFileStore';
 import { connectFirebase, SETTINGS } from './server';
@@ -37,6 +38,8 @@ export function createDevice(overrides: Partial<AppServices> = {}) {
     network: createFakeNetwork(),
     billing: createFakeBilling(createMemoryStorage(), async () => 'success'),
     documentFiles: createStorageFileStore(createMemoryStorage()),
+    documents: { pickTextFile: jest.fn(async () => null), shareTextFile: jest.fn(async () => {}) },
+    notifications: createMemoryNotifications(),
     cacheFiles: createStorageFileStore(createMemoryStorage()),
     photoPicker: { pickPhoto: jest.fn(async () => buildPhoto()) },
     health: createFakeHealthStore(),

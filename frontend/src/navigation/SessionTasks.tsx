@@ -1,6 +1,7 @@
 import { usePurchaseSync } from '../hooks/pro/usePurchases';
 import { useFlaggedListQuery } from '../hooks/products/useProducts';
 import { useDraftResolver } from '../hooks/scan/useDraftResolver';
+import { useWorkoutTasks } from '../hooks/workouts/useWorkoutTasks';
 
 /** Runs the background work of a signed-in account, whichever screen is open. */
 export function SessionTasks(): null {
@@ -8,5 +9,6 @@ export function SessionTasks(): null {
   useFlaggedListQuery();
   useDraftResolver();
   usePurchaseSync();
+  useWorkoutTasks();
   return null;
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { ResumeBanner } from '../components/workouts/ResumeBanner';
 import { FeedScreen } from '../screens/community/FeedScreen';
 import { MarketScreen } from '../screens/market/MarketScreen';
 import { TodayScreen } from '../screens/meals/TodayScreen';
@@ -14,7 +15,12 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <ResumeBanner />
+          <TabBar {...props} />
+        </>
+      )}
     >
       <Tabs.Screen name="Today" getComponent={() => TodayScreen} />
       <Tabs.Screen name="Scan" getComponent={() => ScanScreen} />

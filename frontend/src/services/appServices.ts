@@ -1,10 +1,12 @@
 import type { Billing } from './billing/billing';
+import type { Documents } from './documents';
 import type { FileStore } from './files/fileStore';
 import type { FirebaseClients } from './firebase/clients';
 import type { HealthStore } from './health/healthStore';
 import type { MediaStore } from './media/mediaStore';
 import type { PhotoPicker } from './media/photoPicker';
 import type { NetworkMonitor } from './networkMonitor';
+import type { LocalNotifications } from './notifications';
 import type { AppSettings } from './settings';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 
@@ -17,6 +19,8 @@ export interface AppServices {
   billing: Billing;
   /** Files that must survive, such as queued photos. */
   documentFiles: FileStore;
+  documents: Documents;
+  notifications: LocalNotifications;
   media: MediaStore;
   photoPicker: PhotoPicker;
   health: HealthStore;

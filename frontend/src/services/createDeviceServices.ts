@@ -3,6 +3,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 import type { AppServices } from './appServices';
 import { unavailableBilling } from './billing/billing';
+import { deviceDocuments } from './documents';
 import { createDeviceFileStore } from './files/fileStore';
 import { createFirebaseClients } from './firebase/clients';
 import { healthConnectStore } from './health/healthConnectStore';
@@ -10,6 +11,7 @@ import { healthKitStore } from './health/healthKitStore';
 import { createFirestoreMediaStore } from './media/mediaStore';
 import { devicePhotoPicker } from './media/photoPicker';
 import { deviceNetworkMonitor } from './networkMonitor';
+import { deviceNotifications } from './notifications';
 import type { AppSettings } from './settings';
 
 export function createDeviceServices(settings: AppSettings): AppServices {
@@ -24,6 +26,8 @@ export function createDeviceServices(settings: AppSettings): AppServices {
     network: deviceNetworkMonitor,
     billing: unavailableBilling,
     documentFiles: createDeviceFileStore('document'),
+    documents: deviceDocuments,
+    notifications: deviceNotifications,
     media: createFirestoreMediaStore(firebase.firestore, createDeviceFileStore('cache')),
     photoPicker: devicePhotoPicker,
     health: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,

@@ -6,6 +6,7 @@ import { createOverlapTest, removeOverlaps } from './nameIndex';
 import { removeNegated } from './negation';
 import { findStatements } from './statements';
 import { type TextRange, tokenizeLabel } from './tokens';
+import { qualifyUnmarkedColors } from './unmarkedColors';
 
 /** Increment when a change to the tokenizer, the matching or the catalog can change a result. */
 export const ANALYZER_VERSION = 1;
@@ -53,7 +54,7 @@ export function analyzeIngredients(
   ingredientsText: string,
   flaggedAdditives: readonly FlaggedAdditive[],
 ): IngredientAnalysis {
-  const tokens = tokenizeLabel(ingredientsText);
+  const tokens = qualifyUnmarkedColors(tokenizeLabel(ingredientsText));
   const statements = findStatements(tokens);
   const flagged = removeNegated(
     tokens,

@@ -1,4 +1,4 @@
-import { type TextRange, type Token, tokenizeLabel } from './tokens';
+import { getTokenText, type TextRange, type Token, tokenizeLabel } from './tokens';
 
 /** Consecutive tokens without a separator between them; `endIndex` is exclusive. */
 export interface Span extends TextRange {
@@ -31,6 +31,15 @@ export function getNameKey(name: string): string {
     .join('');
 }
 
+/** True for the period in `St. John's wort`, where `key` is `st`. */
+function isAbbreviationPeriod(tokens: readonly Token[], index: number, key: string): boolean {
+  return (
+    getTokenText(tokens, index) === '.' &&
+    /^[a-z]{1,2}$/.test(key) &&
+    /^[a-z]{3}/.test(getTokenText(tokens, index + 1))
+  );
+}
+
 /** Lists spans by start, then length. A span grows by another token while `canExtend` its key. */
 export function listSpans(tokens: readonly Token[], canExtend: (key: string) => boolean): Span[] {
   const spans: Span[] = [];
@@ -38,6 +47,7 @@ export function listSpans(tokens: readonly Token[], canExtend: (key: string) => 
     let key = '';
     let endIndex = startIndex;
     do {
+      if (isAbbreviationPeriod(tokens, endIndex, key)) endIndex += 1;
       const token = tokens[endIndex];
       if (!token || token.isSeparator) return;
       const { end, qualifier } = token;

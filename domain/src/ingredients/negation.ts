@@ -2,7 +2,7 @@ import { createOverlapTest, type Span } from './nameIndex';
 import type { Statement } from './statements';
 import { CONJUNCTIONS, createWordSet, getTokenText, skipTokens, type Token } from './tokens';
 
-const NEGATIONS = createWordSet('no non not never un without zero sans');
+const NEGATIONS = createWordSet('no non not never un without sans');
 const MODIFIERS = new Set([
   ...CONJUNCTIONS,
   ...createWordSet('added any artificial synthetic fdc'),

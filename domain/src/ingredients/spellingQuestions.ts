@@ -45,8 +45,8 @@ function countEdits(printed: Spelling, name: Spelling): number | null {
   if (length >= MIN_LENGTH_FOR_LOOKALIKES && printed.foldedKey === name.foldedKey) return 0;
   const hasNumber = name.digits !== '';
   if (length < MIN_LENGTH_FOR_ONE_EDIT[hasNumber ? 'withNumber' : 'withoutNumber']) return null;
-  // These are other substances: Yellow 7 is not Yellow 5, and unbleached is not bleached.
-  if ((hasNumber && printed.digits !== name.digits) || printed.key.startsWith('un')) return null;
+  // Another number is another substance: Yellow 7 is not Yellow 5.
+  if (hasNumber && printed.digits !== name.digits) return null;
   const maxEditCount = length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   if (Math.abs(printed.key.length - length) > maxEditCount) return null;
   const editCount = distance(printed.foldedKey, name.foldedKey);
@@ -69,6 +69,8 @@ function findNearMisses(tokens: Token[], additives: readonly FlaggedAdditive[]):
   for (const span of listSpans(tokens, (key) => key.length < MAX_SPAN_LENGTH)) {
     const spanTokens = tokens.slice(span.startIndex, span.endIndex);
     if (valuesByKey.has(span.key) || !spanTokens.some(isPossibleMisreading)) continue;
+    // `unbleached` is two edits from `bleached`, and its opposite.
+    if (spanTokens.some(({ text }) => text.startsWith('un'))) continue;
     const printed = describeSpelling(span.key);
     for (const { additiveId, name, spelling } of names) {
       const editCount = countEdits(printed, spelling);

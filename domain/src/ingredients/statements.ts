@@ -1,6 +1,6 @@
 import { createLazyGetter } from './createLazyGetter';
 import { buildNameIndex, findAllNames, type NameMatch, removeOverlaps } from './nameIndex';
-import { getTokenText, type Token } from './tokens';
+import { createWordSet, getTokenText, type Token } from './tokens';
 
 /** The phrases that open a sentence about the product, as opposed to more ingredients. */
 const OPENING_PHRASES = {
@@ -15,6 +15,8 @@ const OPENING_PHRASES = {
   /** Longer than `contains`, so it takes precedence. */
   moreIngredients: 'contains less; contains or less; contains one or more; contains two',
 };
+
+const NAME_PREFIXES = createWordSet('no sans');
 
 type StatementType = keyof typeof OPENING_PHRASES;
 
@@ -36,7 +38,7 @@ function opensStatement(tokens: readonly Token[], opening: NameMatch<StatementTy
   if (opening.value === 'moreIngredients') return false;
   if (opening.value === 'traceWarning') return true;
   const previousText = getTokenText(tokens, opening.startIndex - 1);
-  // A list can start with an ingredient such as `no salt added tomatoes`.
+  // One word can also start the list itself, as in `Contains: water, sugar`.
   const isOneWord = opening.endIndex - opening.startIndex === 1;
   return (isOneWord ? ['.'] : ['', '.', '(']).includes(previousText);
 }
@@ -51,10 +53,15 @@ function findStatementEnd(tokens: readonly Token[], opening: NameMatch<Statement
     if (opening.value === 'absenceClaim' && startsList) return index;
     if (text === '(') depth += 1;
     if (text === ')') depth -= 1;
-    const isAbbreviation = getTokenText(tokens, index - 1) === 'no';
-    if (depth < 0 || (text === '.' && !isAbbreviation)) return index;
+    if (depth < 0 || text === '.') return index;
   }
   return tokens.length;
+}
+
+/** Tells `No salt added tomatoes, Red 40` from the claim `No gluten, Red 40 or Yellow 5`. */
+function isIngredientName(sentence: readonly Token[]): boolean {
+  const hasAlternatives = sentence.some(({ text }) => ['or', 'nor', 'ni'].includes(text));
+  return NAME_PREFIXES.has(getTokenText(sentence, 0)) && !hasAlternatives;
 }
 
 export function findStatements(tokens: readonly Token[]): Statement[] {
@@ -65,8 +72,9 @@ export function findStatements(tokens: readonly Token[]): Statement[] {
     const isInsideStatement = startIndex < (lastEndIndexByType.get(type) ?? 0);
     if (isInsideStatement || !opensStatement(tokens, opening)) continue;
     const endIndex = findStatementEnd(tokens, opening);
-    statements.push({ type, startIndex, endIndex });
     lastEndIndexByType.set(type, endIndex);
+    if (isIngredientName(tokens.slice(startIndex, endIndex))) continue;
+    statements.push({ type, startIndex, endIndex });
   }
   return statements;
 }

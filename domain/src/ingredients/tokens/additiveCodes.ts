@@ -7,7 +7,7 @@ const CODE = /^((?:[1-9]\d\d|1[1-5]\d\d)[a-h]?)[iv]*$/;
 const CODE_LETTER = /^[a-f]$/;
 const CODE_PREFIXES = createWordSet('e ins sin');
 const VITAMIN_WORDS = createWordSet('vitamin vitamine vit');
-const PREFIX_CONNECTORS = new Set(['no', 'number', '.', ':', '(']);
+const PREFIX_CONNECTORS = new Set(['.', ':', '(']);
 const LIST_CONNECTORS = new Set([
   ...[',', ':', '(', ')'],
   ...createWordSet('and or et a b c d i ii iii iv v vi'),
@@ -20,6 +20,17 @@ function findDetachedLetter(tokens: readonly Token[], numberIndex: number): stri
   return CODE_LETTER.test(text) && isItemBoundary(tokens, letterIndex + 1) ? text : '';
 }
 
+function isLoneCode(tokens: readonly Token[], index: number): boolean {
+  const isWholeItem = isItemBoundary(tokens, index - 1) && isItemBoundary(tokens, index + 1);
+  return isWholeItem && CODE.test(getTokenText(tokens, index));
+}
+
+/** True for `110` in `colors (tartrazine, 110)` and in `sprinkles (110, 133)`. */
+function isListedCode(tokens: readonly Token[], index: number): boolean {
+  const precedesCode = getTokenText(tokens, index + 1) === ',' && isLoneCode(tokens, index + 2);
+  return isLoneCode(tokens, index) && (precedesCode || Boolean(tokens[index]?.qualifier));
+}
+
 function startsCodeList(tokens: readonly Token[], index: number): boolean {
   const text = getTokenText(tokens, index);
   const isSaltClass =
@@ -29,7 +40,7 @@ function startsCodeList(tokens: readonly Token[], index: number): boolean {
 
 /**
  * Rewrites `E 129`, `INS No. 129` and the bare numbers of `colors (102, 110)` as tokens like
- * `e129`. A bare number is a code only after a functional class or another code.
+ * `e129`. A bare number is a code only after a functional class or beside another code.
  */
 export function normalizeAdditiveCodes(tokens: readonly Token[]): Token[] {
   const rewritten: (Token | null)[] = [...tokens];
@@ -37,8 +48,7 @@ export function normalizeAdditiveCodes(tokens: readonly Token[]): Token[] {
   let prefix: Token | null = null;
   tokens.forEach((token, index) => {
     const code = CODE.exec(token.text)?.[1];
-    const isQualifiedItem = token.qualifier !== null && isItemBoundary(tokens, index - 1);
-    if (code && (index === expectedIndex || isQualifiedItem)) {
+    if (code && (index === expectedIndex || isListedCode(tokens, index))) {
       const isPrefixed = prefix === tokens[index - 1];
       const start = prefix && isPrefixed ? prefix.start : token.start;
       if (isPrefixed) rewritten[index - 1] = null;

@@ -24,7 +24,7 @@ const WORDS_AFTER_DYE = new Set([
   ...DYE_NUMBERS.keys(),
   ...createWordSet('added as for'),
 ]);
-const NUMBER_PREFIXES = new Set([...DYE_WORDS, 'no', 'nos', 'n', 'number', '.', 'and']);
+const NUMBER_PREFIXES = new Set([...DYE_WORDS, 'n', '.', 'and']);
 const LIST_CONNECTORS = new Set([...NUMBER_PREFIXES, ',', 'or']);
 
 /** Tells `Red 40, 3` from `Red 40, 3 cheese blend`. */
@@ -33,18 +33,11 @@ function endsDyeName(tokens: readonly Token[], numberIndex: number): boolean {
   return isItemBoundary(tokens, nextIndex) || WORDS_AFTER_DYE.has(getTokenText(tokens, nextIndex));
 }
 
-/** Skips `Lake No.`, and `No,` where the period was read as a comma. */
-function skipNumberPrefix(tokens: readonly Token[], startIndex: number): number {
-  const index = skipTokens(tokens, startIndex, NUMBER_PREFIXES);
-  const isAtComma = getTokenText(tokens, index - 1) === 'no' && getTokenText(tokens, index) === ',';
-  return isAtComma ? index + 1 : index;
-}
-
 function listNumberIndexes(tokens: readonly Token[], hueIndex: number): number[] {
   const dyeNumbers = DYE_NUMBERS.get(getTokenText(tokens, hueIndex));
   if (!dyeNumbers) return [];
   const numberIndexes: number[] = [];
-  let index = skipNumberPrefix(tokens, hueIndex + 1);
+  let index = skipTokens(tokens, hueIndex + 1, NUMBER_PREFIXES);
   while (dyeNumbers.includes(getTokenText(tokens, index))) {
     const followsHue = numberIndexes.length === 0 && !isItemBoundary(tokens, hueIndex + 1);
     if (!followsHue && !endsDyeName(tokens, index)) break;
@@ -63,7 +56,7 @@ export function normalizeDyeNumbers(tokens: readonly Token[]): Token[] {
   };
   tokens.forEach(({ text }, index) => {
     if (text === 'fdc') {
-      const numberIndex = skipNumberPrefix(tokens, index + 1);
+      const numberIndex = skipTokens(tokens, index + 1, NUMBER_PREFIXES);
       prependHue(numberIndex, HUE_BY_NUMBER.get(getTokenText(tokens, numberIndex)));
     }
     const [firstIndex, ...laterIndexes] = listNumberIndexes(tokens, index);

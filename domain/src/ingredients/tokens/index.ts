@@ -6,7 +6,7 @@ import { scanTokens, type Token } from './scanTokens';
 export * from './scanTokens';
 export * from './words';
 
-/** Normalizes label spellings. Uses no catalog and no flagged list, so match keys outlast both. */
+/** Normalizes label spellings. Labels and the names that they are matched with both pass here. */
 export function tokenizeLabel(labelText: string): Token[] {
   return normalizeAdditiveCodes(addQualifiers(normalizeDyeNumbers(scanTokens(labelText))));
 }

@@ -12,25 +12,12 @@ const QUALIFIER_PREFIXES = new Set([
   '(',
   ...createWordSet('added used for as a an natural artificial food'),
 ]);
-const DYE_NAME_WORDS = createWordSet(
-  'allura brilliant erythrosine fcf indigotine sunset tartrazine',
-);
 
 /** Finds the qualifier in `amaranth (color)` and `turmeric added for color`. */
 function findTrailingQualifier(tokens: readonly Token[], index: number): string | null {
   const qualifierIndex = skipTokens(tokens, index + 1, QUALIFIER_PREFIXES);
   const text = getTokenText(tokens, qualifierIndex);
   return qualifierIndex > index + 1 && TRAILING_QUALIFIERS.has(text) ? text : null;
-}
-
-/** Canadian labels group colors without a heading: `amaranth, allura red, tartrazine`. */
-function isListedAmongDyes(tokens: readonly Token[], index: number): boolean {
-  const isOneWordItem = isItemBoundary(tokens, index - 1) && isItemBoundary(tokens, index + 1);
-  const neighborIndexes = [index - 3, index - 2, index + 2];
-  return (
-    isOneWordItem &&
-    neighborIndexes.some((other) => DYE_NAME_WORDS.has(getTokenText(tokens, other)))
-  );
 }
 
 /**
@@ -51,7 +38,6 @@ export function addQualifiers(tokens: readonly Token[]): Token[] {
     }
     const heading = isItemBoundary(tokens, index + 1) && (colonHeading ?? bracketHeadings.at(-1));
     const qualifier = findTrailingQualifier(tokens, index) ?? heading;
-    if (qualifier) return { ...token, qualifier };
-    return isListedAmongDyes(tokens, index) ? { ...token, qualifier: 'color' } : token;
+    return qualifier ? { ...token, qualifier } : token;
   });
 }

@@ -17,6 +17,8 @@ export interface Token extends TextRange {
 const UNIT = String.raw`(?:[mµμuk]g|mcg|ml|iu|ppm|oz|kcal|kj|percent)(?!\p{L})`;
 /** `2g` is not an amount here, because it is also part of the name Red 2G. */
 const AMOUNT = String.raw`\d+(?:[.,]\d+)?(?:\s?(?:%|${UNIT})|\sg(?!\p{L}))|\d+[.,]\d+g(?!\p{L})`;
+/** `No.` before a number is not a negation. */
+const NUMBER_SIGN = String.raw`(?:nos?|n[°º.]|number)[.,]?(?=[\s#]{0,3}\d(?!,\d-|-\p{L}))`;
 const LOCANTS = String.raw`\d(?:,\d){1,3}(?=-|\s?di|\s?tri)`;
 const NUMBER = String.raw`\p{Nd}+(?:\.\d(?!\d\d)\d?|[a-z]?[iv]{0,3}(?!\p{L}))?`;
 const FDC = String.raw`f\.? ?d\.? ?[&,] ?c`;
@@ -24,7 +26,7 @@ const INITIALISM = String.raw`\p{L}(?:\.\p{L}(?!\p{L})){2,}`;
 const WORD = String.raw`[\p{L}\p{M}]+(?:['’]s(?!\p{L}))?`;
 const SYMBOL = String.raw`[,;•·●|.!:()[\]{}&+/]`;
 const TOKEN = new RegExp(
-  `(${AMOUNT})|(${SYMBOL})|${[LOCANTS, NUMBER, FDC, INITIALISM, WORD].join('|')}`,
+  `(${AMOUNT}|${NUMBER_SIGN})|(${SYMBOL})|${[LOCANTS, NUMBER, FDC, INITIALISM, WORD].join('|')}`,
   'giu',
 );
 
@@ -47,8 +49,8 @@ const SYMBOL_TEXTS: Record<string, string> = {
 export function scanTokens(labelText: string): Token[] {
   const tokens: Token[] = [];
   for (const match of labelText.matchAll(TOKEN)) {
-    const [printedText, amount, symbol] = match;
-    if (amount) continue;
+    const [printedText, droppedText, symbol] = match;
+    if (droppedText) continue;
     const text = symbol ? (SYMBOL_TEXTS[symbol] ?? ',') : normalizeWord(printedText);
     if (text === '') continue;
     tokens.push({

@@ -2,6 +2,7 @@ import { normalizeSearchText } from '../../text';
 
 const SPELLING_VARIANTS: Record<string, string> = {
   aluminium: 'aluminum',
+  ated: 'ate',
   colorant: 'color',
   coloring: 'color',
   colouring: 'color',
@@ -18,7 +19,7 @@ const ASCII_WORD = /^[a-z\d]+$/i;
 const PLURAL_SUFFIX = /(?<=..[^su])s$/;
 const REPEATED_CONSONANT = /([b-df-hj-np-tv-z])\1+(?=.)/g;
 
-/** Folds case, accents, British spellings, a plural `s` and repeated consonants (`potasium`). */
+/** Folds case, accents, British spellings, the endings `s` and `ated`, and repeated consonants. */
 export function normalizeWord(word: string): string {
   const folded = ASCII_WORD.test(word)
     ? word.toLowerCase()

@@ -19,11 +19,11 @@ const HTML_ENTITIES: Record<string, string> = {
   '&nbsp;': ' ',
 };
 
-/** Removes the dump's allergen markup (`_milk_`, `<span>`) and decodes its HTML entities. */
+/** Removes the dump's allergen markup (`_milk_`, HTML tags) and decodes its HTML entities. */
 function cleanText(text: string): string {
   return text
     .replace(/&#?\w+;/g, (entity) => HTML_ENTITIES[entity] ?? entity)
-    .replace(/<\/?span[^<>]*>|_/g, '')
+    .replace(/<\/?[a-z][^<>]*>|_/g, '')
     .trim();
 }
 

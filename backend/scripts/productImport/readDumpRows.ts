@@ -33,12 +33,12 @@ function cleanField(field = ''): string {
   return QUOTED_FIELD.exec(text)?.[1]?.replaceAll('""', '"').trim() ?? text;
 }
 
-function parseHeader(line: string, dumpPath: string): string[] {
+function parseHeader(line: string): string[] {
   const header = line.split('\t').map((field) => cleanField(field).toLowerCase());
   const missingColumns = REQUIRED_COLUMNS.filter((column) => !header.includes(column));
   if (missingColumns.length > 0) {
     throw new Error(
-      `The header of ${dumpPath} lacks the columns ${missingColumns.join(', ')}. ` +
+      `the header lacks the columns ${missingColumns.join(', ')}. ` +
         'Expected the tab-separated UTF-8 export of Open Food Facts, named *.gz if compressed.',
     );
   }
@@ -61,10 +61,17 @@ function openDump(dumpPath: string): Readable {
 /** Streams the rows of a dump. Yields null for a row whose field count differs from the header's. */
 export async function* readDumpRows(dumpPath: string): AsyncGenerator<DumpRow | null> {
   let header: string[] | null = null;
-  for await (const line of createInterface({ input: openDump(dumpPath), crlfDelay: Infinity })) {
-    if (line.trim() === '') continue;
-    if (header) yield parseRow(line, header);
-    else header = parseHeader(line, dumpPath);
+  const lines = createInterface({ input: openDump(dumpPath), crlfDelay: Infinity });
+  try {
+    for await (const line of lines) {
+      if (line.trim() === '') continue;
+      if (header) yield parseRow(line, header);
+      else header = parseHeader(line);
+    }
+  } catch (error) {
+    throw new Error(`Cannot read ${dumpPath}: ${(error as Error).message}`, { cause: error });
+  } finally {
+    lines.close();
   }
   if (!header) throw new Error(`${dumpPath} is empty.`);
 }

@@ -1,1 +1,7 @@
-export const MARKET_ERROR_CODES = {} as const;
+export const MARKET_ERROR_CODES = {
+  inviteCodeUnknown: 'not-found',
+  inviteCodeOwn: 'invalid-argument',
+  referralVoid: 'failed-precondition',
+  browserUnavailable: 'unavailable',
+  sharingUnavailable: 'unavailable',
+} as const;

@@ -1,0 +1,33 @@
+import type { Referral, ReferralState } from '@fuelmark/domain/referrals';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ColorName } from '../../constants/theme';
+import { formatDate, joinDetails } from '../../i18n/format';
+import { formatMoney } from '../../i18n/formatMoney';
+import { Badge, ListRow, Text } from '../ui';
+
+export const REFERRAL_STATE_COLORS: Record<ReferralState, ColorName> = {
+  pending: 'warning',
+  paid: 'success',
+  void: 'secondaryText',
+};
+
+export function ReferralRow({ referral }: { referral: Referral }): ReactElement {
+  const { t } = useTranslation('market');
+  const { amount, share, currency, state, orderedAt } = referral;
+  return (
+    <ListRow
+      title={t('earnings.order', { amount: formatMoney(amount, currency) })}
+      subtitle={joinDetails(
+        formatDate(orderedAt, 'fullDate'),
+        state === 'void' && t('earnings.refunded'),
+      )}
+      detail={
+        <>
+          <Badge label={t(`earnings.states.${state}`)} color={REFERRAL_STATE_COLORS[state]} />
+          <Text variant="bodyStrong">{formatMoney(share, currency)}</Text>
+        </>
+      }
+    />
+  );
+}

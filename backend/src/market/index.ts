@@ -1,5 +1,56 @@
-import type { FunctionMap } from '../platform/callable';
+import { findInviterContract, setInviteCodeContract } from '@fuelmark/domain/invites';
+import { removeListingContract, saveListingContract } from '@fuelmark/domain/listings';
+import type { Product } from '@fuelmark/domain/products';
+import { markReferralsPaidContract } from '@fuelmark/domain/referrals';
+import { onDocumentDeleted, onDocumentUpdated } from 'firebase-functions/v2/firestore';
+import { defineCallable, definePublicCallable, type FunctionMap } from '../platform/callable';
+import { TRIGGER_OPTIONS } from '../platform/runtimeOptions';
+import { findInviter, setInviteCode } from './invites';
+import {
+  hasListedFieldChanged,
+  removeListing,
+  saveListing,
+  syncListingWithProduct,
+} from './listings';
+import { markReferralsPaid } from './referrals';
+
+export { createWebsiteWebhook } from './webhook';
+export { createManagedWebhookSecret, type WebhookSecret } from './webhookSecret';
+
+const ADMIN = { access: 'admin' } as const;
+const PRODUCT_TRIGGER = { ...TRIGGER_OPTIONS, document: 'products/{productId}' } as const;
 
 export function createMarketFunctions(): FunctionMap {
-  return {};
+  return {
+    findInviter: definePublicCallable(findInviterContract, async ({ input, now }) => ({
+      inviter: await findInviter(input.code, now),
+    })),
+    setInviteCode: defineCallable(setInviteCodeContract, { access: 'member' }, async (call) => ({
+      inviter: await setInviteCode(call),
+    })),
+
+    saveListing: defineCallable(saveListingContract, ADMIN, async (call) => {
+      await saveListing(call);
+      return {};
+    }),
+    removeListing: defineCallable(removeListingContract, ADMIN, async (call) => {
+      await removeListing(call);
+      return {};
+    }),
+    markReferralsPaid: defineCallable(markReferralsPaidContract, ADMIN, async (call) => {
+      await markReferralsPaid(call);
+      return {};
+    }),
+
+    // Two triggers instead of one for all writes, so that an import's new products run nothing.
+    updateProductListing: onDocumentUpdated(PRODUCT_TRIGGER, async ({ data, params }) => {
+      if (!data) return;
+      if (hasListedFieldChanged(data.before.data() as Product, data.after.data() as Product)) {
+        await syncListingWithProduct(params.productId);
+      }
+    }),
+    removeProductListing: onDocumentDeleted(PRODUCT_TRIGGER, ({ params }) =>
+      syncListingWithProduct(params.productId),
+    ),
+  };
 }

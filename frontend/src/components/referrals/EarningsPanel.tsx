@@ -57,7 +57,12 @@ function ReferralLinkCard(): ReactElement {
         subtitle={t('earnings.linkHint', { code, percent: REFERRAL_PERCENT })}
         leading={<IconTile icon="link" />}
         trailing={
-          <Button variant="secondary" size="small" label={t('earnings.share')} onPress={shareLink} />
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('earnings.share')}
+            onPress={shareLink}
+          />
         }
       />
     </ListCard>

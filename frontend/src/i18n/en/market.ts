@@ -110,7 +110,8 @@ export const market = {
     markPaid_one: 'Mark {{count}} share paid',
     markPaid_other: 'Mark {{count}} shares paid',
     confirmTitle: 'Mark as paid?',
-    confirmMessage: 'This records a payout you already made. It sends no money and can’t be undone.',
+    confirmMessage:
+      'This records a payout you already made. It sends no money and can’t be undone.',
     confirm: 'Mark paid',
     marked_one: '{{count}} share marked paid',
     marked_other: '{{count}} shares marked paid',

@@ -1,0 +1,26 @@
+import type { User } from '@fuelmark/domain/accounts';
+import { AppError } from '@fuelmark/domain/errors';
+import type { Transaction } from 'firebase-admin/firestore';
+import { getCollection, getUserReference } from '../platform/firestore';
+
+/** Returns null once the account's deletion has begun, so that nothing new is written about it. */
+export async function readActiveUser(
+  transaction: Transaction,
+  userId: string | null,
+): Promise<User | null> {
+  if (!userId) return null;
+  const user = (await transaction.get(getUserReference(userId))).data();
+  return user?.isActive ? user : null;
+}
+
+export async function requireActiveUser(transaction: Transaction, userId: string): Promise<User> {
+  const user = await readActiveUser(transaction, userId);
+  if (!user) throw new AppError('notFound', 'The event names a user id without an active account.');
+  return user;
+}
+
+export async function findCodeOwner(code: string): Promise<User | null> {
+  const owners = await getCollection<User>('users').where('referralCode', '==', code).limit(1).get();
+  const owner = owners.docs[0]?.data();
+  return owner?.isActive ? owner : null;
+}

@@ -20,7 +20,10 @@ export async function requireActiveUser(transaction: Transaction, userId: string
 }
 
 export async function findCodeOwner(code: string): Promise<User | null> {
-  const owners = await getCollection<User>('users').where('referralCode', '==', code).limit(1).get();
+  const owners = await getCollection<User>('users')
+    .where('referralCode', '==', code)
+    .limit(1)
+    .get();
   const owner = owners.docs[0]?.data();
   return owner?.isActive ? owner : null;
 }

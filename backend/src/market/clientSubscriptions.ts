@@ -15,6 +15,7 @@ export function recordClientSubscription(change: Omit<ClientSubscription, 'id'>)
     await requireActiveUser(transaction, change.trainerId);
     await requireActiveUser(transaction, change.clientId);
     const stored = (await transaction.get(reference)).data();
-    if (!stored || compareChanges(stored, change) < 0) transaction.set(reference, { id, ...change });
+    if (!stored || compareChanges(stored, change) < 0)
+      transaction.set(reference, { id, ...change });
   });
 }

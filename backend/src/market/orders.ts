@@ -18,9 +18,14 @@ async function findReferringTrainerId(event: OrderPaidEvent): Promise<string | n
 }
 
 /** It reads and then writes, so call it between the transaction's other reads and writes. */
-async function reduceStock(transaction: Transaction, items: OrderPaidEvent['items']): Promise<void> {
+async function reduceStock(
+  transaction: Transaction,
+  items: OrderPaidEvent['items'],
+): Promise<void> {
   const listingIds = [...new Set(items.map(({ listingId }) => listingId))];
-  const snapshots = await Promise.all(listingIds.map((id) => transaction.get(getListings().doc(id))));
+  const snapshots = await Promise.all(
+    listingIds.map((id) => transaction.get(getListings().doc(id))),
+  );
   for (const snapshot of snapshots) {
     const listing = snapshot.data();
     if (!listing) continue;

@@ -16,7 +16,10 @@ function getHistoryReference(userId: string): TypedDocument<{ changes: Subscript
 }
 
 /** Before the first event, the history is whatever entitlement the account already has. */
-async function readPlanHistory(transaction: Transaction, user: User): Promise<SubscriptionChange[]> {
+async function readPlanHistory(
+  transaction: Transaction,
+  user: User,
+): Promise<SubscriptionChange[]> {
   const history = (await transaction.get(getHistoryReference(user.id))).data();
   const expiresAt = user.entitlements.trainer?.expiresAt ?? null;
   return history?.changes ?? [{ changedAt: 0, expiresAt }];

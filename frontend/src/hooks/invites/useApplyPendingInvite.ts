@@ -28,7 +28,7 @@ export function useApplyPendingInvite(): void {
     const restorePreviousCode = (): void =>
       void setInviteCode({ code: previousCode }).catch(showErrorToast);
     showToast({
-      message: t('invite.applied', { username: inviter?.username }),
+      message: t('invite.applied', { username: inviter?.username ?? code }),
       action: { label: t('common:undo'), onPress: restorePreviousCode },
     });
   }

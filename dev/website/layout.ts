@@ -51,7 +51,9 @@ export function renderLayout(title: string, content: MarkupValue): Markup {
       <head>
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        <style>${{ source: STYLES }}</style>
+        <style>
+          ${{ source: STYLES }}
+        </style>
       </head>
       <body>
         <header><a href="/">Fuelmark stand-in website</a> · No money moves here.</header>

@@ -23,7 +23,9 @@ export const checkoutRoute: Route = {
       html`<form method="post">
         <h2>${brand} ${name}</h2>
         <input type="hidden" name="orderId" value="${orderId}" />
-        <label>Referral code <input name="ref" value="${url.searchParams.get('ref') ?? ''}" /></label>
+        <label
+          >Referral code <input name="ref" value="${url.searchParams.get('ref') ?? ''}"
+        /></label>
         <button>Pay ${formatMoney(price, currency)}</button>
       </form>`,
     );

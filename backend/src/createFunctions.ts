@@ -9,11 +9,13 @@ import { createProFunctions, type ProDependencies } from './pro';
 import { createMealPlanFunctions } from './mealPlans';
 import { createCommunityFunctions } from './community';
 import { createDirectoryFunctions } from './directory';
-import { createMarketFunctions } from './market';
+import { createMarketFunctions, createWebsiteWebhook, type WebhookSecret } from './market';
 import { createTrainerFunctions } from './trainers';
 import type { FunctionMap } from './platform/callable';
 
-export function createFunctions(dependencies: LabelDependencies & ProDependencies): FunctionMap {
+export function createFunctions(
+  dependencies: LabelDependencies & ProDependencies & { webhookSecret: WebhookSecret },
+): FunctionMap {
   return {
     ...createAccountFunctions(),
     ...createAccountDataFunctions(),
@@ -27,6 +29,7 @@ export function createFunctions(dependencies: LabelDependencies & ProDependencie
     ...createCommunityFunctions(),
     ...createDirectoryFunctions(),
     ...createMarketFunctions(),
+    websiteWebhook: createWebsiteWebhook(dependencies.webhookSecret),
     ...createTrainerFunctions(),
   };
 }

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { DEVELOPMENT_BASE_PORT, getPort } from '../emulatorSettings';
 import { seedEmulators } from '../seed';
 import { getTestEmail, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
+import { startWebsite } from '../website/startWebsite';
 import { getEmulatorDirectory, startEmulators } from './emulators';
 import { addCleanupTask, exitProgram, runProgram, stopProcess } from './lifecycle';
 import { spawnExpo } from './spawnExpo';
@@ -20,6 +21,8 @@ Open the app
   Development build     Install it once: cd dev && npx expo run:ios --no-bundler (or run:android)
   Physical phone        ${isLan ? 'Scan the QR code below, on the same network' : 'Start with "npm run dev:lan"'}
 
+Stand-in website        http://localhost:${getPort('website')} (orders and refunds)
+
 Password reset links appear in the emulator log.
 Ctrl-C stops everything and saves the data. Delete ${path.relative('.', getEmulatorDirectory())} to start over.
 `);
@@ -33,6 +36,7 @@ runProgram(async () => {
   process.env.EXPO_PUBLIC_BASE_PORT ??= String(DEVELOPMENT_BASE_PORT);
   await startEmulators({ host, shouldPersistData: true });
   await seedEmulators();
+  await startWebsite(host);
   printInstructions(isLan);
   const expo = spawnExpo(
     ['start', '--dev-client', isLan ? '--lan' : '--localhost', '--port', String(getPort('expo'))],

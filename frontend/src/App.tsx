@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { PendingInviteProvider } from './components/invites/PendingInviteProvider';
 import { ToastHost } from './components/ui';
 import { colors } from './constants/theme';
 import { ServicesContext } from './hooks/app/useServices';
@@ -28,9 +29,11 @@ export function App({ services }: { services: AppServices }): ReactElement {
           <I18nextProvider i18n={i18n}>
             <ServicesContext value={services}>
               <QueryClientProvider client={queryClient}>
-                <ErrorBoundary>
-                  <SessionGate />
-                </ErrorBoundary>
+                <PendingInviteProvider>
+                  <ErrorBoundary>
+                    <SessionGate />
+                  </ErrorBoundary>
+                </PendingInviteProvider>
                 <ToastHost />
               </QueryClientProvider>
             </ServicesContext>

@@ -1,3 +1,4 @@
+import { useApplyPendingInvite } from '../hooks/invites/useApplyPendingInvite';
 import { usePurchaseSync } from '../hooks/pro/usePurchases';
 import { useFlaggedListQuery } from '../hooks/products/useProducts';
 import { useDraftResolver } from '../hooks/scan/useDraftResolver';
@@ -10,5 +11,6 @@ export function SessionTasks(): null {
   useDraftResolver();
   usePurchaseSync();
   useWorkoutTasks();
+  useApplyPendingInvite();
   return null;
 }

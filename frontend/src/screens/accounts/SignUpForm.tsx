@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmailField, PasswordField, UsernameField } from '../../components/CredentialFields';
+import { PendingInviteField } from '../../components/invites/PendingInviteField';
 import { Button, ErrorNotice, Stack, Text } from '../../components/ui';
 import { useSignUpMutation } from '../../hooks/accounts/useAuthentication';
 import { useServerFieldErrors } from '../../hooks/app/useServerFieldErrors';
@@ -56,6 +57,7 @@ export function SignUpForm(): ReactElement {
         autoComplete="new-password"
         onSubmitEditing={() => submitForm()}
       />
+      <PendingInviteField />
       <ErrorNotice error={formError} onRetry={submitForm} />
       <Button label={t('signUp')} isLoading={signUp.isPending} onPress={submitForm} />
       <Text variant="caption" align="center">

@@ -7,9 +7,11 @@ export const browserDocuments: Documents = {
     const file = (await getDocumentAsync()).assets?.[0]?.file;
     return file ? { name: file.name, text: await file.text() } : null;
   },
-  async shareTextFile(fileName, text, mimeType) {
+  async shareTextFile(fileName, chunks, mimeType) {
+    const parts = [];
+    for await (const chunk of chunks) parts.push(chunk);
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
     link.download = fileName;
     link.click();
   },

@@ -15,6 +15,8 @@ export interface PeriodTotals extends LogTotals {
   workoutCount: number;
 }
 
+type MeasuredLog = Pick<WorkoutLog, 'startedAt' | 'endedAt' | 'exercises'>;
+
 /** The sum of load × reps. Warm-up sets and assisted loads do not count. */
 export function getVolumeKilograms(exercises: readonly LoggedExercise[]): number {
   return sumBy(exercises, ({ sets, tracking }) =>
@@ -22,11 +24,7 @@ export function getVolumeKilograms(exercises: readonly LoggedExercise[]): number
   );
 }
 
-export function getLogTotals({
-  startedAt,
-  endedAt,
-  exercises,
-}: Pick<WorkoutLog, 'startedAt' | 'endedAt' | 'exercises'>): LogTotals {
+export function getLogTotals({ startedAt, endedAt, exercises }: MeasuredLog): LogTotals {
   return {
     minutes: Math.ceil((endedAt - startedAt) / MINUTE_MS),
     setCount: sumBy(exercises, ({ sets }) => sets.length),
@@ -34,7 +32,7 @@ export function getLogTotals({
   };
 }
 
-export function getPeriodTotals(logs: readonly WorkoutLog[]): PeriodTotals {
+export function getPeriodTotals(logs: readonly MeasuredLog[]): PeriodTotals {
   const totals = logs.map(getLogTotals);
   return {
     workoutCount: logs.length,

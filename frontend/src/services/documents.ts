@@ -12,8 +12,8 @@ export interface TextFile {
 export interface Documents {
   /** Opens the system's file picker. Resolves to null when the user cancels. */
   pickTextFile(maxBytes: number): Promise<TextFile | null>;
-  /** Opens the system's share sheet. */
-  shareTextFile(fileName: string, text: string, mimeType: string): Promise<void>;
+  /** Writes `chunks` to a file, one at a time, and opens the system's share sheet. */
+  shareTextFile(fileName: string, chunks: AsyncIterable<string>, mimeType: string): Promise<void>;
 }
 
 export const deviceDocuments: Documents = {
@@ -38,11 +38,11 @@ export const deviceDocuments: Documents = {
     }
   },
 
-  async shareTextFile(fileName, text, mimeType) {
+  async shareTextFile(fileName, chunks, mimeType) {
     // It is not deleted afterwards: on Android the receiving app reads it after shareAsync resolves.
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    file.write(text);
+    for await (const chunk of chunks) file.write(chunk, { append: true });
     await shareAsync(file.uri, { mimeType });
   },
 };

@@ -1,0 +1,100 @@
+import { formatISO } from 'date-fns/formatISO';
+import { MINUTE_MS, SECOND_MS } from '../dates';
+import { AppError } from '../errors';
+import {
+  exerciseNameSchema,
+  MAX_EXERCISES_PER_WORKOUT,
+  MAX_SETS_PER_EXERCISE,
+  workoutLogSchema,
+  workoutTitleSchema,
+} from '../workouts';
+import { createCellError, readDurationSeconds, validateCell } from './cells';
+import { hashText } from './hashText';
+import type { NamedSets } from './matchExercises';
+import { readSet } from './sets';
+import type { Cell, Row } from './table';
+import { createTimeReader } from './times';
+
+interface ImportedWorkout {
+  id: string;
+  title: string;
+  startedAt: number;
+  endedAt: number;
+  notes: string;
+  exercises: NamedSets[];
+}
+
+/** Uses the local start minute, so that the id survives another time zone or a spreadsheet's save. */
+function getLogId(startedAt: number, title: string): string {
+  const localMinute = formatISO(startedAt, { format: 'basic' }).slice(0, 'yyyyMMddTHHmm'.length);
+  return `imported-${localMinute}-${hashText(title.toLowerCase())}`;
+}
+
+function readEndTime(row: Row, startedAt: number, readTime: (cell: Cell) => number): number {
+  const endCell = row.getCell('end');
+  if (endCell.text === '')
+    return startedAt + readDurationSeconds(row.getCell('duration')) * SECOND_MS;
+  const endedAt = readTime(endCell);
+  if (endedAt < startedAt) throw createCellError(endCell);
+  return endedAt;
+}
+
+/** Rows repeat their notes, so a note that `workout` has already is skipped. */
+function addNote(workout: ImportedWorkout, cell: Cell, prefix = ''): void {
+  const note = prefix + cell.text;
+  if (cell.text === '' || workout.notes.includes(note)) return;
+  workout.notes = validateCell(cell, workoutLogSchema.shape.notes, `${workout.notes}\n${note}`);
+}
+
+function addRow(workout: ImportedWorkout, row: Row): void {
+  const nameCell = row.getCell('exercise');
+  addNote(workout, row.getCell('workoutNotes'));
+  addNote(workout, row.getCell('exerciseNotes'), `${nameCell.text}: `);
+  const set = readSet(row);
+  if (!set) return;
+
+  const name = validateCell(nameCell, exerciseNameSchema, nameCell.text);
+  let exercise = workout.exercises.find((candidate) => candidate.name === name);
+  if (!exercise) {
+    exercise = { name, sets: [] };
+    workout.exercises.push(exercise);
+  }
+  exercise.sets.push(set);
+  if (
+    exercise.sets.length > MAX_SETS_PER_EXERCISE ||
+    workout.exercises.length > MAX_EXERCISES_PER_WORKOUT
+  ) {
+    const { rowNumber } = nameCell;
+    throw new AppError('importWorkoutTooLarge', `row=${rowNumber} exceeds a log's limits.`, {
+      row: rowNumber,
+    });
+  }
+}
+
+function createWorkout(row: Row, readTime: (cell: Cell) => number): ImportedWorkout {
+  const startedAt = readTime(row.getCell('start'));
+  const titleCell = row.getCell('title');
+  const title = titleCell.text || row.getCell('exercise').text;
+  return {
+    id: getLogId(startedAt, titleCell.text),
+    title: validateCell(titleCell, workoutTitleSchema, title),
+    startedAt,
+    endedAt: readEndTime(row, startedAt, readTime),
+    notes: '',
+    exercises: [],
+  };
+}
+
+/** Groups `rows`, which hold one set each, by start minute and workout name. */
+export function groupRows(rows: readonly Row[]): ImportedWorkout[] {
+  const readTime = createTimeReader(rows);
+  const workoutByKey = new Map<string, ImportedWorkout>();
+  for (const row of rows) {
+    const startMinute = Math.floor(readTime(row.getCell('start')) / MINUTE_MS);
+    const key = `${startMinute} ${row.getCell('title').text.toLowerCase()}`;
+    const workout = workoutByKey.get(key) ?? createWorkout(row, readTime);
+    workoutByKey.set(key, workout);
+    addRow(workout, row);
+  }
+  return [...workoutByKey.values()];
+}

@@ -1,0 +1,8 @@
+/** 32-bit FNV-1a. Stored ids contain it, so a change would make a second import add duplicates. */
+export function hashText(text: string): string {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return (hash >>> 0).toString(36);
+}

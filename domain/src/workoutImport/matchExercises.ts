@@ -1,0 +1,73 @@
+import { findExerciseByName } from '../exercises';
+import type { RecordDraft } from '../sync';
+import { normalizeSearchText } from '../text';
+import {
+  type CustomExercise,
+  type ExerciseReference,
+  type LoggedSet,
+  type SetField,
+  toExerciseReference,
+  TRACKED_FIELDS,
+  type TrackingType,
+} from '../workouts';
+import { hashText } from './hashText';
+
+export interface NamedSets {
+  name: string;
+  sets: LoggedSet[];
+}
+
+/** Returns `preferred` if it has a column for the main values of `sets`; otherwise a type that has. */
+function chooseTracking(sets: readonly LoggedSet[], preferred?: TrackingType): TrackingType {
+  const hasField = (field: SetField): boolean => sets.some((set) => set[field] !== null);
+  let inferred: TrackingType = hasField('load') ? 'loadAndReps' : 'reps';
+  if (!hasField('reps') && hasField('seconds'))
+    inferred = hasField('load') ? 'loadAndTime' : 'time';
+  if (!hasField('reps') && hasField('distance')) inferred = 'distanceAndTime';
+  const usedFields = TRACKED_FIELDS[inferred].filter(hasField);
+  return preferred && usedFields.every((field) => TRACKED_FIELDS[preferred].includes(field))
+    ? preferred
+    : inferred;
+}
+
+function getNameKey(name: string): string {
+  return normalizeSearchText(name) || name;
+}
+
+interface ExerciseMatcher {
+  matchExercise(exercise: NamedSets): ExerciseReference;
+  /** The exercises that matchExercise has created so far. */
+  createdExercises: RecordDraft<CustomExercise>[];
+}
+
+/** Matches a name to the user's own exercises, then to the catalog, or else creates an exercise. */
+export function createExerciseMatcher(ownExercises: readonly CustomExercise[]): ExerciseMatcher {
+  const referenceByKey = new Map(
+    ownExercises.map((exercise) => [getNameKey(exercise.name), toExerciseReference(exercise)]),
+  );
+  const createdExercises: RecordDraft<CustomExercise>[] = [];
+
+  function createExercise({ name, sets }: NamedSets): RecordDraft<CustomExercise> {
+    const id = `imported-${hashText(getNameKey(name))}`;
+    const exercise = {
+      id,
+      name,
+      tracking: chooseTracking(sets),
+      primaryMuscles: [],
+      equipment: [],
+    };
+    createdExercises.push(exercise);
+    return exercise;
+  }
+
+  function matchExercise(exercise: NamedSets): ExerciseReference {
+    const key = getNameKey(exercise.name);
+    const reference =
+      referenceByKey.get(key) ??
+      toExerciseReference(findExerciseByName(exercise.name) ?? createExercise(exercise));
+    referenceByKey.set(key, reference);
+    return { ...reference, tracking: chooseTracking(exercise.sets, reference.tracking) };
+  }
+
+  return { matchExercise, createdExercises };
+}

@@ -78,7 +78,6 @@ export const workouts = {
     open: 'Options for {{name}}',
     progress: 'History and records',
     switchUnit: 'Enter in {{unit}}',
-    addLoad: 'Track added weight',
     swap: 'Swap exercise',
     moveUp: 'Move up',
     moveDown: 'Move down',
@@ -183,7 +182,7 @@ export const workouts = {
     title: 'Calendar',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
-    trainedDay: '{{date}}, trained',
+    logged: '{{date}}, logged',
     empty: 'No workout on this day',
   },
   saved: {

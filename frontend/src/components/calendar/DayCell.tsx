@@ -1,0 +1,87 @@
+import { type LocalDate, parseLocalDate } from '@fuelmark/domain/dates';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, Touchable } from '../ui';
+import { colors, getTint, heights, radii, spacing } from '../../constants/theme';
+import { formatDate } from '../../i18n/format';
+
+export const DAYS_PER_WEEK = 7;
+const DOT_SIZE = 5;
+/** Seven cells must fit in one row. */
+const MAX_FONT_SCALE = 1.4;
+
+export interface CalendarProps {
+  selectedDate: LocalDate;
+  /** Later dates are disabled. */
+  today: LocalDate;
+  isDateLogged: (date: LocalDate) => boolean;
+  onSelect: (date: LocalDate) => void;
+}
+
+interface DayCellProps extends CalendarProps {
+  date: LocalDate;
+  hasWeekday?: boolean;
+}
+
+export function DayCell({
+  date,
+  hasWeekday,
+  selectedDate,
+  today,
+  isDateLogged,
+  onSelect,
+}: DayCellProps): ReactElement {
+  const { t } = useTranslation('workouts');
+  // Creating a date format is slow on Hermes, and every new entry renders each cell again.
+  const dateName = useMemo(() => formatDate(date, 'weekdayMonthDay'), [date]);
+  const weekdayInitial = useMemo(
+    () => hasWeekday && formatDate(date, 'weekdayInitial'),
+    [date, hasWeekday],
+  );
+  const isSelected = date === selectedDate;
+  const isLogged = isDateLogged(date);
+  return (
+    <Touchable
+      label={isLogged ? t('calendar.logged', { date: dateName }) : dateName}
+      aria-selected={isSelected}
+      // After a flight west, the newest entries can be dated tomorrow.
+      isDisabled={date > today && !isLogged}
+      haptic="selection"
+      onPress={() => onSelect(date)}
+      style={[styles.cell, isSelected && styles.selected]}
+    >
+      {weekdayInitial ? (
+        <Text
+          variant="caption"
+          color={isSelected ? 'accentText' : 'secondaryText'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {weekdayInitial}
+        </Text>
+      ) : null}
+      <Text
+        variant="cardTitle"
+        color={isSelected || date === today ? 'accentText' : 'text'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {parseLocalDate(date).getDate()}
+      </Text>
+      <View style={[styles.dot, isLogged && styles.logged]} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    minHeight: heights.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button,
+  },
+  selected: { backgroundColor: getTint('accent') },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, margin: spacing.xxs, borderRadius: radii.full },
+  logged: { backgroundColor: colors.accent },
+});

@@ -19,6 +19,10 @@ export function getLikes(): TypedCollection<Like> {
   return getCollection('likes');
 }
 
+export function getLikeReference(postId: string, userId: string): TypedDocument<Like> {
+  return getLikes().doc(`${postId}:${userId}`);
+}
+
 export function getBlocks(): TypedCollection<Block> {
   return getCollection('blocks');
 }

@@ -23,6 +23,7 @@ export const createPostContract = defineContract({
     }),
   response: emptySchema,
 });
+export type PostRequest = z.infer<typeof createPostContract.request>;
 
 export const deletePostContract = defineContract({
   name: 'deletePost',
@@ -42,6 +43,7 @@ export const createCommentContract = defineContract({
   request: z.object({ id: idSchema, postId: idSchema, text: feedTextSchema.min(1) }),
   response: emptySchema,
 });
+export type CommentRequest = z.infer<typeof createCommentContract.request>;
 
 export const deleteCommentContract = defineContract({
   name: 'deleteComment',

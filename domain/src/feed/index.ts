@@ -1,2 +1,4 @@
 export * from './contracts';
 export * from './post';
+export * from './promotions';
+export * from './workoutSummary';

@@ -1,6 +1,7 @@
 import type { Role, User } from '../accounts';
 import { DAY_MS } from '../dates';
 import type { ReportReason } from '../reports';
+import type { WorkoutSummary } from './workoutSummary';
 
 export const FEED_WINDOW_MS = 7 * DAY_MS;
 export const FEED_PAGE_SIZE = 20;
@@ -22,15 +23,6 @@ export interface FeedContent extends AuthorFields {
   id: string;
   text: string;
   createdAt: number;
-}
-
-/** All that a post reveals of its linked log. */
-export interface WorkoutSummary {
-  title: string;
-  minutes: number;
-  setCount: number;
-  volumeKilograms: number;
-  hasRecord: boolean;
 }
 
 /** The document `posts/{id}`. */

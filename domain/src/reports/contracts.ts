@@ -12,6 +12,7 @@ export const submitReportContract = defineContract({
     }),
   response: emptySchema,
 });
+export type ReportRequest = z.infer<typeof submitReportContract.request>;
 
 /** `keep` closes the report and restores a hidden post. `remove` deletes the target. */
 export const resolveReportContract = defineContract({
@@ -19,6 +20,7 @@ export const resolveReportContract = defineContract({
   request: reportTargetSchema.extend({ decision: z.enum(['keep', 'remove']) }),
   response: emptySchema,
 });
+export type ReportResolution = z.infer<typeof resolveReportContract.request>;
 
 export const setSuspensionContract = defineContract({
   name: 'setSuspension',

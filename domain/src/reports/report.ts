@@ -26,11 +26,16 @@ export const REASONS_BY_TARGET_TYPE: Record<ReportTarget['targetType'], readonly
   listing: ['misleading', 'unsafe', 'other'],
 };
 
+export interface ReportedAuthor {
+  id: string;
+  username: string;
+}
+
 /** A copy of what was reported. A listing has no `author`. */
 export interface ReportedContent {
   text: string;
   photoKey: string | null;
-  author: { id: string; username: string } | null;
+  author: ReportedAuthor | null;
 }
 
 /** The document `reports/{id}`: all reports about one target. Only admins read it. */

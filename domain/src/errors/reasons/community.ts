@@ -4,6 +4,7 @@ export const COMMUNITY_ERROR_CODES = {
   textHasLink: 'invalid-argument',
   textHasDiscountCode: 'invalid-argument',
   textHasSlur: 'invalid-argument',
+  workoutTitleRefused: 'invalid-argument',
   blockedByAuthor: 'permission-denied',
   blockLimitReached: 'failed-precondition',
   reportResolved: 'failed-precondition',

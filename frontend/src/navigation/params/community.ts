@@ -1,1 +1,6 @@
-export type CommunityParams = { BlockedMembers: undefined; AdminReports: undefined };
+export type CommunityParams = {
+  ComposePost: undefined;
+  PostDetail: { postId: string };
+  BlockedMembers: undefined;
+  AdminReports: undefined;
+};

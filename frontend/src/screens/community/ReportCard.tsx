@@ -1,0 +1,121 @@
+import {
+  countReasons,
+  isTargetHidden,
+  type Report,
+  type ReportedAuthor,
+} from '@fuelmark/domain/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { StoredPhoto } from '../../components/StoredPhoto';
+import { Avatar, Badge, Button, Card, Columns, Icon, Inset, Row, Stack, Text } from '../../components/ui';
+import { useIsSuspended } from '../../hooks/community/useModeration';
+import { formatRelativeTime } from '../../i18n/format';
+
+interface ReportCardProps {
+  report: Report;
+  now: number;
+  isBusy: boolean;
+  onKeep: () => void;
+  onRemove: () => void;
+  onSuspend: (author: ReportedAuthor) => void;
+}
+
+export function ReportCard({
+  report,
+  now,
+  isBusy,
+  onKeep,
+  onRemove,
+  onSuspend,
+}: ReportCardProps): ReactElement {
+  const { t } = useTranslation(['community', 'common']);
+  const { author, text, photoKey } = report.content;
+  const isHidden = isTargetHidden(report);
+  const keepLabel = t(isHidden ? 'queue.restore' : 'queue.keep');
+  const getAccessibilityLabel = (action: string): string =>
+    t(`queue.actionLabel.${report.targetType}`, { action, name: author?.username ?? text });
+
+  return (
+    <Card>
+      <Row gap="sm" isWrapping>
+        <Badge label={t(`queue.targetTypes.${report.targetType}`)} color="info" />
+        {isHidden && <Badge label={t('queue.hidden')} icon="eye-off" color="warning" />}
+        <Text variant="caption" style={styles.time}>
+          {formatRelativeTime(report.openedAt, now)}
+        </Text>
+      </Row>
+      <Inset gap="sm">
+        {author && <ReportedAuthorRow author={author} isBusy={isBusy} onSuspend={onSuspend} />}
+        {text ? <Text>{text}</Text> : null}
+        {photoKey ? (
+          <StoredPhoto
+            mediaKey={photoKey}
+            label={t('common:photo.attached')}
+            contentFit="contain"
+            style={styles.photo}
+          />
+        ) : null}
+      </Inset>
+      <Stack gap="xs">
+        {countReasons(report.reasons).map(({ reason, count }) => (
+          <Row key={reason} gap="sm" accessible>
+            <Icon name="flag" size={15} color="danger" />
+            <Text variant="control" isFlexible>
+              {t(`reasons.${reason}`)}
+            </Text>
+            <Text variant="caption">{t('queue.reportCount', { count })}</Text>
+          </Row>
+        ))}
+      </Stack>
+      <Columns>
+        <Button
+          variant="secondary"
+          size="small"
+          label={keepLabel}
+          accessibilityLabel={getAccessibilityLabel(keepLabel)}
+          isDisabled={isBusy}
+          onPress={onKeep}
+        />
+        <Button
+          variant="danger"
+          size="small"
+          label={t('common:remove')}
+          accessibilityLabel={getAccessibilityLabel(t('common:remove'))}
+          isDisabled={isBusy}
+          onPress={onRemove}
+        />
+      </Columns>
+    </Card>
+  );
+}
+
+function ReportedAuthorRow({
+  author,
+  isBusy,
+  onSuspend,
+}: Pick<ReportCardProps, 'isBusy' | 'onSuspend'> & { author: ReportedAuthor }): ReactElement {
+  const { t } = useTranslation('community', { keyPrefix: 'suspensions' });
+  const isSuspended = useIsSuspended(author.id);
+  return (
+    <Row gap="sm">
+      <Avatar username={author.username} size={32} />
+      <Text variant="row" isFlexible>
+        {author.username}
+      </Text>
+      {isSuspended ? (
+        <Badge label={t('badge')} color="danger" />
+      ) : (
+        <Button
+          variant="link"
+          label={t('suspend')}
+          accessibilityLabel={t('suspendMember', { username: author.username })}
+          isDisabled={isBusy}
+          onPress={() => onSuspend(author)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ time: { marginLeft: 'auto' }, photo: { aspectRatio: 4 / 3 } });

@@ -43,7 +43,8 @@ export const COMMUNITY_ACCOUNT_DATA: AccountDataSource[] = [
     name: 'reportsSent',
     getQuery: (userId) => getReports().where('reporterIds', 'array-contains', userId),
     selectExportData: ({ targetType, targetId }) => ({ targetType, targetId }),
-    removeDocument: ({ ref }, userId) => ref.update({ reporterIds: FieldValue.arrayRemove(userId) }),
+    removeDocument: ({ ref }, userId) =>
+      ref.update({ reporterIds: FieldValue.arrayRemove(userId) }),
   },
   {
     name: 'suspensions',

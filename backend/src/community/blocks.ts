@@ -5,7 +5,11 @@ import { runSerializedTransaction } from '../platform/runSerializedTransaction';
 import { readActiveUser } from './authors';
 import { getBlockReference, getBlocks } from './collections';
 
-export async function blockMember(blockerId: string, blockedId: string, now: number): Promise<void> {
+export async function blockMember(
+  blockerId: string,
+  blockedId: string,
+  now: number,
+): Promise<void> {
   if (blockedId === blockerId) throw new AppError('invalidInput', 'userId is the caller.');
   const reference = getBlockReference(blockerId, blockedId);
   await runSerializedTransaction(getUserReference(blockerId), async (transaction) => {

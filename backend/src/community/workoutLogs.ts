@@ -1,7 +1,11 @@
 import { isCurrentLocalDate, type LocalDate } from '@fuelmark/domain/dates';
 import { AppError } from '@fuelmark/domain/errors';
 import { summarizeWorkout, type WorkoutSummary } from '@fuelmark/domain/feed';
-import { overlaySummaries, type StoredSummary, SUMMARIES_COLLECTION_NAME } from '@fuelmark/domain/workoutProgress';
+import {
+  overlaySummaries,
+  type StoredSummary,
+  SUMMARIES_COLLECTION_NAME,
+} from '@fuelmark/domain/workoutProgress';
 import { workoutLogSchema } from '@fuelmark/domain/workouts';
 import { getUserCollection } from '../platform/firestore';
 import { findTextViolation } from './contentFilter';
@@ -26,7 +30,10 @@ export async function readWorkoutSummary(userId: string, logId: string): Promise
   const { data: log } = workoutLogSchema.safeParse(snapshot.data());
   if (!log) throw new AppError('notFound', 'workoutLogId names a missing, deleted or invalid log.');
   if (findTextViolation(log.title)) {
-    throw new AppError('workoutTitleRefused', 'The title of workoutLogId fails the content filter.');
+    throw new AppError(
+      'workoutTitleRefused',
+      'The title of workoutLogId fails the content filter.',
+    );
   }
   const collection = getUserCollection<StoredSummary>(userId, SUMMARIES_COLLECTION_NAME);
   const snapshots = await Promise.all(log.exerciseIds.map((id) => collection.doc(id).get()));

@@ -65,8 +65,7 @@ export const community = {
   },
   blocks: {
     title: 'Blocked members',
-    message:
-      'You don’t see their posts or comments, and they can’t comment on your posts.',
+    message: 'You don’t see their posts or comments, and they can’t comment on your posts.',
     emptyTitle: 'No blocked members',
     emptyMessage: 'To block someone, open the menu on their post or comment.',
     since: 'Since {{date}}',

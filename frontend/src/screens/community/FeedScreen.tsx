@@ -76,7 +76,11 @@ export function FeedScreen(): ReactElement {
         skeleton={<PostSkeleton count={3} />}
         empty={
           isOnline ? (
-            <EmptyState icon="people" title={t('feed.emptyTitle')} message={t('feed.emptyMessage')} />
+            <EmptyState
+              icon="people"
+              title={t('feed.emptyTitle')}
+              message={t('feed.emptyMessage')}
+            />
           ) : (
             <OfflineState />
           )

@@ -45,9 +45,7 @@ export function LinkedWorkoutField({ logs, value, onChange }: LinkedWorkoutField
               ))}
             </Row>
           )}
-          <WorkoutSummaryPanel
-            workout={summarizeWorkout(linkedLog, exerciseSummaries)}
-          />
+          <WorkoutSummaryPanel workout={summarizeWorkout(linkedLog, exerciseSummaries)} />
         </Stack>
       )}
     </Card>

@@ -18,7 +18,13 @@ interface PostCardProps {
   onOpenMenu: () => void;
 }
 
-export function PostCard({ post, now, onOpen, onComment, onOpenMenu }: PostCardProps): ReactElement {
+export function PostCard({
+  post,
+  now,
+  onOpen,
+  onComment,
+  onOpenMenu,
+}: PostCardProps): ReactElement {
   const { t } = useTranslation('community', { keyPrefix: 'post' });
   const username = post.authorUsername;
   const body = (

@@ -8,7 +8,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StoredPhoto } from '../../components/StoredPhoto';
-import { Avatar, Badge, Button, Card, Columns, Icon, Inset, Row, Stack, Text } from '../../components/ui';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Card,
+  Columns,
+  Icon,
+  Inset,
+  Row,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { useIsSuspended } from '../../hooks/community/useModeration';
 import { formatRelativeTime } from '../../i18n/format';
 

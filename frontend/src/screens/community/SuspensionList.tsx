@@ -22,7 +22,9 @@ export function SuspensionList(): ReactElement {
   return (
     <PagedList
       query={suspensions}
-      header={Boolean(suspensions.data?.length) && <Text color="secondaryText">{t('message')}</Text>}
+      header={
+        Boolean(suspensions.data?.length) && <Text color="secondaryText">{t('message')}</Text>
+      }
       renderItem={(suspension) => (
         <MemberRow
           username={suspension.username}

@@ -20,7 +20,11 @@ export function WorkoutSummaryPanel({ workout }: { workout: WorkoutSummary }): R
         {workout.hasRecord && <Badge label={t('post.record')} icon="trophy" color="gold" />}
         {!hasSets && <Text variant="caption">{formatMinutes(workout.minutes)}</Text>}
       </Row>
-      {hasSets && <View style={styles.stats}><WorkoutStats totals={workout} /></View>}
+      {hasSets && (
+        <View style={styles.stats}>
+          <WorkoutStats totals={workout} />
+        </View>
+      )}
     </Inset>
   );
 }

@@ -1,6 +1,11 @@
 import type { Like, Post } from '@fuelmark/domain/feed';
 import { onSnapshotsInSync, query, where } from 'firebase/firestore';
-import { type Firestore, getCollection, type Observer, watchDocuments } from '../firebase/firestore';
+import {
+  type Firestore,
+  getCollection,
+  type Observer,
+  watchDocuments,
+} from '../firebase/firestore';
 
 export interface Viewer {
   firestore: Firestore;

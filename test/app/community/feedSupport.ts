@@ -1,0 +1,32 @@
+import { launchApp, pressControl } from '../../support/app';
+import { buildTestPost } from '../../support/feed';
+import { createUser, writeDocument } from '../../support/server';
+import { buildTestLog } from '../../support/workouts';
+
+export async function seedPost(author, overrides = {}) {
+  const post = buildTestPost(author, overrides);
+  await writeDocument(`posts/${post.id}`, post);
+  return post;
+}
+
+/** Creates a user who has logged a workout today. */
+export async function createAuthor() {
+  const user = await createUser();
+  const log = buildTestLog({ title: `Walk ${user.username}` });
+  await writeDocument(`users/${user.id}/workoutLogs/${log.id}`, log);
+  return user;
+}
+
+/** Starts the app as `user` and returns the device. */
+export async function openFeed(user) {
+  const device = await launchApp(undefined, user);
+  await pressControl('Feed', 'tab');
+  return device;
+}
+
+/** Opens the feed as a new member, after another new member has posted. */
+export async function openFeedWithPost(overrides = {}) {
+  const [user, author] = [await createUser(), await createUser()];
+  const post = await seedPost(author, overrides);
+  return { user, author, post, device: await openFeed(user) };
+}

@@ -67,7 +67,7 @@ const HERMES_MISSING_SYNTAX = [
 const addHermesMessage = (restriction) => ({ ...restriction, message: 'Hermes lacks this.' });
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'dev/.emulators']),
+  globalIgnores(['**/dist', '**/.expo', 'dev/emulator-state']),
   expoConfig,
   {
     rules: {

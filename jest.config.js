@@ -1,7 +1,7 @@
 // Keeps Node's fetch: otherwise jest-expo installs expo/fetch over a stub native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const BUILD_OUTPUT = ['<rootDir>/(backend|frontend|dev)/dist', '<rootDir>/dev/.emulators'];
+const BUILD_OUTPUT = ['<rootDir>/(backend|frontend|dev)/dist', '<rootDir>/dev/emulator-state'];
 
 const nodeProject = {
   displayName: 'node',

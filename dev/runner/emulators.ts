@@ -18,9 +18,12 @@ interface EmulatorOptions {
   shouldPersistData?: boolean;
 }
 
-/** Holds the generated configuration, the functions bundle, the log and the saved data. */
+/**
+ * Holds the generated configuration, the functions bundle, the log and the saved data.
+ * The Functions emulator does not watch a directory whose name starts with a dot.
+ */
 export function getEmulatorDirectory(): string {
-  return path.join(__dirname, '../.emulators', String(getBasePort()));
+  return path.join(__dirname, '../emulator-state', String(getBasePort()));
 }
 
 function writeFirebaseConfig(directory: string, host: string): void {
@@ -46,7 +49,8 @@ function writeFirebaseConfig(directory: string, host: string): void {
 function watchRules(directory: string): void {
   const copyRules = (): void => writeFileSync(path.join(directory, 'firestore.rules'), readRules());
   copyRules();
-  watch(RULES_PATH, () => setTimeout(copyRules, 1000));
+  const timer = setTimeout(copyRules, 1000);
+  watch(RULES_PATH, () => timer.refresh());
 }
 
 async function watchFunctions(directory: string): Promise<void> {

@@ -33,7 +33,7 @@ export async function writeCameraFrame(ean13: string | null): Promise<string> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="720" height="1280">
     <radialGradient id="light" cy="0.42"><stop stop-color="#7a6650"/><stop offset="1" stop-color="#241e17"/></radialGradient>
     <rect width="720" height="1280" fill="url(#light)"/>
-    <g transform="translate(218 420) scale(3)">
+    <g transform="translate(241 415) scale(2.5)">
       <rect x="-12" y="-12" width="119" height="74" rx="4" fill="#eeeae0"/>${drawBars(ean13 ?? UNREADABLE_BARCODE)}
     </g></svg>`;
   const file = path.join(getEmulatorDirectory(), 'camera.mjpeg');

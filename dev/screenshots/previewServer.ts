@@ -27,6 +27,8 @@ export async function routeRequests(context: BrowserContext): Promise<void> {
     (url) => url.protocol.startsWith('http') && url.hostname !== '127.0.0.1',
     (route) => route.abort(),
   );
+  // A development bundle reloads the page when it finds its hot-reload socket closed.
+  await context.routeWebSocket(/./, () => {});
   await context.route('**/zxing_reader.wasm', (route) =>
     route.fulfill({ path: require.resolve('zxing-wasm/reader/zxing_reader.wasm') }),
   );

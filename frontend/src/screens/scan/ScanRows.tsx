@@ -35,8 +35,9 @@ export function ScanEventRow({
       title={name}
       subtitle={joinDetails(
         brand,
-        flagCount > 0 && t('history.flagCount', { count: flagCount }),
-        formatRelativeTime(scanEvent.at, now),
+        flagCount > 0
+          ? t('history.flagCount', { count: flagCount })
+          : formatRelativeTime(scanEvent.at, now),
       )}
       leading={<ProductIcon kind={kind} />}
       detail={

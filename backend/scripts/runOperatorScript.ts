@@ -10,6 +10,7 @@ export function runOperatorScript(runScript: () => Promise<void>): void {
   initializeApp({ projectId });
   runScript().catch((error: Error) => {
     console.error(error.message);
-    process.exit(1);
+    // process.exit would cut off a failed transaction's rollback and leave its documents locked.
+    process.exitCode = 1;
   });
 }

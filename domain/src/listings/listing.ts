@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { isMinor, type User } from '../accounts';
-import { amountSchema, currencySchema, priceTextSchema, toPriceText } from '../money';
-import { createDecimalTextSchema } from '../numbers';
+import { amountSchema, currencySchema } from '../money';
 import { getTierRank, type Product } from '../products';
 import { websiteAddressSchema } from '../website';
 
@@ -51,22 +50,4 @@ export function findPurchaseRestriction(
 ): 'adultsOnly' | 'soldOut' | null {
   if (listing.kind === 'supplement' && isMinor(user.birthYear, now)) return 'adultsOnly';
   return listing.stock === 0 ? 'soldOut' : null;
-}
-
-export const offerFormSchema = offerSchema.extend({
-  price: priceTextSchema,
-  stock: createDecimalTextSchema(offerSchema.shape.stock),
-});
-type OfferForm = z.input<typeof offerFormSchema>;
-
-export function getDefaultCheckoutUrl(productId: string): string {
-  return `/checkout/${productId}`;
-}
-
-export function toOfferForm(productId: string, offer: Offer | null): OfferForm {
-  if (!offer) {
-    return { price: '', currency: 'USD', stock: '', checkoutUrl: getDefaultCheckoutUrl(productId) };
-  }
-  const { price, currency, stock, checkoutUrl } = offer;
-  return { price: toPriceText(price), currency, stock: String(stock), checkoutUrl };
 }

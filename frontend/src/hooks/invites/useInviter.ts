@@ -5,7 +5,10 @@ import {
   setInviteCodeContract,
 } from '@fuelmark/domain/invites';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { callFunction } from '../../services/firebase/callFunction';
+import { showErrorToast, showToast } from '../../store/toast';
+import { useUser } from '../accounts/useUser';
 import { useServices } from '../app/useServices';
 import { INLINE_ERROR } from '../data/createQueryClient';
 import type { Loadable } from '../data/loadable';
@@ -33,4 +36,31 @@ export function useSetInviteCodeMutation(): CallableMutation<typeof setInviteCod
     meta: INLINE_ERROR,
     onSuccess: ({ inviter }, { code }) => queryClient.setQueryData(getInviterKey(code), inviter),
   });
+}
+
+interface InviteCodeReplacer {
+  /** Null removes the code. The caller handles a rejection. */
+  replaceCode: (code: string | null) => Promise<void>;
+  isReplacing: boolean;
+}
+
+/** Replaces the account's invite code, and offers to undo that in a toast. */
+export function useReplaceInviteCode(): InviteCodeReplacer {
+  const { t } = useTranslation(['market', 'common']);
+  const { referredByCode: previousCode } = useUser();
+  const { mutateAsync: setInviteCode, isPending } = useSetInviteCodeMutation();
+
+  async function replaceCode(code: string | null): Promise<void> {
+    if (code === previousCode) return;
+    const { inviter } = await setInviteCode({ code });
+    showToast({
+      message: inviter ? t('invite.applied', { username: inviter.username }) : t('invite.removed'),
+      action: {
+        label: t('common:undo'),
+        onPress: () => void setInviteCode({ code: previousCode }).catch(showErrorToast),
+      },
+    });
+  }
+
+  return { replaceCode, isReplacing: isPending };
 }

@@ -1,0 +1,92 @@
+import {
+  type Listing,
+  removeListingContract,
+  saveListingContract,
+  type SaveListingRequest,
+} from '@fuelmark/domain/listings';
+import { createAdminProductContract, type Product } from '@fuelmark/domain/products';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { callFunction } from '../../services/firebase/callFunction';
+import {
+  buildListingsQuery,
+  buildRecentListingsQuery,
+  fetchListing,
+  type ListingFilter,
+} from '../../services/market/listingQueries';
+import { fetchProduct } from '../../services/products/productQueries';
+import { useSession } from '../app/useSession';
+import { INLINE_ERROR } from '../data/createQueryClient';
+import type { Loadable, Paged } from '../data/loadable';
+import { type CallableMutation, useCallableMutation } from '../data/useCallable';
+import { usePagedQuery } from '../data/usePagedQuery';
+import { type Photo, usePhotoStore } from '../media/usePhotos';
+import { productKeys } from '../products/useProducts';
+
+export const LISTINGS_KEY = ['listings'];
+
+export function useListingsQuery(filter: ListingFilter): Paged<Listing> {
+  return usePagedQuery({
+    queryKey: [...LISTINGS_KEY, filter],
+    buildQuery: (firestore) => buildListingsQuery(firestore, filter),
+  });
+}
+
+export function useRecentListingsQuery(): Paged<Listing> {
+  return usePagedQuery({
+    queryKey: [...LISTINGS_KEY, 'recent'],
+    buildQuery: buildRecentListingsQuery,
+  });
+}
+
+/** Reads a product and its listing. It is not cached, because price and stock must be current. */
+export function useMarketItemQuery(
+  productId: string,
+): Loadable<{ product: Product | null; listing: Listing | null }> {
+  const { firestore } = useSession();
+  return useQuery({
+    queryKey: ['marketItem', productId],
+    queryFn: async () => {
+      const [product, listing] = await Promise.all([
+        fetchProduct(firestore, productId),
+        fetchListing(firestore, productId),
+      ]);
+      return { product, listing };
+    },
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+/** `photo` is a newly picked photo, or the media key of the listing's current one. */
+type ListingDraft = Omit<SaveListingRequest, 'photoKey'> & { photo: Photo | string | null };
+
+export function useSaveListingMutation(): UseMutationResult<void, Error, ListingDraft> {
+  const { functions } = useSession();
+  const { uploadPhoto } = usePhotoStore();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async ({ photo, ...request }) => {
+      const photoKey = typeof photo === 'string' || !photo ? photo : await uploadPhoto(photo);
+      await callFunction(functions, saveListingContract, { ...request, photoKey });
+      await queryClient.invalidateQueries({ queryKey: LISTINGS_KEY });
+    },
+  });
+}
+
+export function useRemoveListingMutation(): CallableMutation<typeof removeListingContract> {
+  return useCallableMutation(removeListingContract, { invalidatedKeys: [LISTINGS_KEY] });
+}
+
+export function useCreateAdminProductMutation(): CallableMutation<
+  typeof createAdminProductContract
+> {
+  return useCallableMutation(createAdminProductContract, {
+    meta: INLINE_ERROR,
+    invalidatedKeys: [productKeys.searches],
+  });
+}

@@ -1,0 +1,139 @@
+import { type Listing, offerFormSchema, toOfferForm } from '@fuelmark/domain/listings';
+import { CURRENCIES } from '@fuelmark/domain/money';
+import type { Product } from '@fuelmark/domain/products';
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PhotoField, type PhotoValue } from '../../../components/PhotoField';
+import { ProductIcon } from '../../../components/products/ProductIcon';
+import { TierBadge } from '../../../components/products/TierBadge';
+import {
+  Button,
+  Columns,
+  FormTextField,
+  Header,
+  ListCard,
+  ListRow,
+  Screen,
+  Section,
+  SegmentedControl,
+} from '../../../components/ui';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
+import { useHaptics } from '../../../hooks/app/useHaptics';
+import { useZodForm } from '../../../hooks/app/useZodForm';
+import { useSaveListingMutation } from '../../../hooks/market/useListings';
+import { useAppNavigation } from '../../../navigation/routes';
+import { showToast } from '../../../store/toast';
+import { RemoveListingButton } from './RemoveListingButton';
+
+interface ListingFormProps {
+  product: Product;
+  /** Null while the product is not listed. */
+  listing: Listing | null;
+}
+
+export function ListingForm({ product, listing }: ListingFormProps): ReactElement {
+  const { t } = useTranslation('market', { keyPrefix: 'adminListings' });
+  const navigation = useAppNavigation();
+  const playHaptic = useHaptics();
+  const saveListing = useSaveListingMutation();
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty, dirtyFields },
+  } = useZodForm(offerFormSchema, toOfferForm(product.id, listing));
+  const { field: currency } = useController({ control, name: 'currency' });
+  const storedPhotoKey = listing?.photoKey ?? null;
+  const [photo, setPhoto] = useState<PhotoValue>(storedPhotoKey);
+  const { discardSheet, allowExit } = useDiscardGuard(isDirty || photo !== storedPhotoKey);
+
+  function closeForm(message: string): void {
+    showToast({ message });
+    allowExit();
+    navigation.goBack();
+  }
+
+  const submitForm = handleSubmit((offer) => {
+    const stock = dirtyFields.stock ? offer.stock : null;
+    saveListing.mutate(
+      { ...offer, productId: product.id, stock, photo },
+      {
+        onSuccess: () => {
+          playHaptic('success');
+          closeForm(t('saved'));
+        },
+      },
+    );
+  });
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t(listing ? 'edit' : 'create')}
+          trailing={
+            listing && (
+              <RemoveListingButton listing={listing} onRemove={() => closeForm(t('removed'))} />
+            )
+          }
+        />
+      }
+      footer={
+        <Button
+          label={t(listing ? 'save' : 'publish')}
+          isLoading={saveListing.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ListCard>
+        <ListRow
+          title={product.name}
+          subtitle={product.brand}
+          leading={<ProductIcon kind={product.kind} />}
+          detail={<TierBadge tier={product.tier} />}
+        />
+      </ListCard>
+      <PhotoField
+        label={t('addPhoto')}
+        hint={t('photoHint')}
+        kind="picture"
+        value={photo}
+        onChange={setPhoto}
+      />
+      <Columns gap="md">
+        <FormTextField
+          control={control}
+          name="price"
+          label={t('price')}
+          unit={currency.value}
+          keyboardType="decimal-pad"
+        />
+        <FormTextField
+          control={control}
+          name="stock"
+          label={t('stock')}
+          keyboardType="number-pad"
+        />
+      </Columns>
+      <Section title={t('currency')}>
+        <SegmentedControl
+          options={CURRENCIES}
+          getLabel={(option) => option}
+          value={currency.value}
+          onChange={currency.onChange}
+        />
+      </Section>
+      <FormTextField
+        control={control}
+        name="checkoutUrl"
+        label={t('checkoutUrl')}
+        hint={t('checkoutUrlHint')}
+        keyboardType="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -24,6 +24,11 @@ export function getGenericFood(id: string): GenericFood | null {
   return { ...food, name, portions };
 }
 
+/** Returns the first `count` staples, which are the most commonly logged ones. */
+export function listCommonFoods(count: number): GenericFood[] {
+  return STAPLES.slice(0, count).flatMap(([id]) => getGenericFood(id) ?? []);
+}
+
 export function listFoods(): FoodListing[] {
   const staples = STAPLES.map(([id, name, , keywords = '']) => ({
     id,

@@ -1,3 +1,3 @@
-export { getGenericFood } from './catalog';
+export { getGenericFood, listCommonFoods } from './catalog';
 export type { FoodPortion, GenericFood } from './genericFood';
 export * from './searchGenericFoods';

@@ -1,10 +1,9 @@
 import type { KnownMacros } from '../mealPlans';
 import { mapMacroKeys, type MealSlot } from '../nutrition';
+import { MIN_KCAL_FOR_MINORS } from '../targets';
 
 export const PLAN_KCAL_LIMITS = { minKcal: 1200, maxKcal: 4500 };
 
-/** The US Daily Value. The planner knows no body weight, so it treats less as a deficit. */
-const MIN_KCAL_FOR_MINORS = 2000;
 const KCAL_TOLERANCE = 0.05;
 const PROTEIN_TOLERANCE = 0.15;
 

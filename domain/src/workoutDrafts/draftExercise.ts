@@ -68,6 +68,15 @@ export function createDraftExercise(
   };
 }
 
+/** Its sets count as completed, so that editing one is not carried to the others. */
+export function createDraftFromLog(
+  exercise: LoggedExercise,
+  defaults: ExerciseDefaults,
+): DraftExercise {
+  const draft = createDraftExercise(exercise, defaults, exercise.sets);
+  return { ...draft, sets: draft.sets.map((set) => ({ ...set, isCompleted: true })) };
+}
+
 /** Prefills what `block` prescribes, and last time's values where it prescribes nothing. */
 export function createDraftFromBlock(
   block: WorkoutBlock,
@@ -126,4 +135,15 @@ export function selectCompletedSets(drafts: readonly DraftExercise[]): DraftExer
 /** Returns the number of the set at `index`, counting from 1 and without warm-up sets. */
 export function getSetNumber(sets: readonly LoggedSet[], index: number): number {
   return sets.slice(0, index + 1).filter((set) => !isWarmUpSet(set)).length;
+}
+
+export function countSets(drafts: readonly DraftExercise[]): {
+  completedCount: number;
+  totalCount: number;
+} {
+  const sets = drafts.flatMap((draft) => draft.sets);
+  return {
+    completedCount: sets.filter(({ isCompleted }) => isCompleted).length,
+    totalCount: sets.length,
+  };
 }

@@ -25,7 +25,7 @@ export interface DraftSet {
   isCompleted: boolean;
   /** The prefilled or stored values. A field that is not typed over keeps its original unit. */
   initial: LoggedSet;
-  /** Typed in an earlier set and carried down to this one. */
+  /** Valid texts that were typed in an earlier set and carried down to this one. */
   carriedTexts: SetTexts;
   typedTexts: SetTexts;
 }
@@ -89,7 +89,7 @@ export function getSetText(set: DraftSet, field: SetField, unit: LoadUnit): stri
 /** Returns the first invalid field, with the translation key of its error. */
 export function findSetError(set: DraftSet): { field: SetField; message: string } | null {
   for (const field of SET_FIELDS) {
-    const text = findEnteredText(set, field);
+    const text = set.typedTexts[field];
     const issue = text && SET_TEXT_SCHEMAS[field].safeParse(text).error?.issues[0];
     if (issue) return { field, message: issue.message };
   }

@@ -2,7 +2,14 @@
 import { type LoadUnit, type SetField, type SetType } from '../workouts';
 import { maskClockText } from './clockText';
 import type { DraftExercise } from './draftExercise';
-import { createDraftSet, type DraftSet, EMPTY_SET, formatSetField, resolveSet } from './draftSet';
+import {
+  createDraftSet,
+  type DraftSet,
+  EMPTY_SET,
+  formatSetField,
+  resolveSet,
+  SET_TEXT_SCHEMAS,
+} from './draftSet';
 
 interface Keyed {
   key: number;
@@ -88,6 +95,7 @@ export function enterSetText(
   input: string,
 ): DraftExercise {
   const text = field === 'seconds' ? maskClockText(input) : input;
+  const isValid = SET_TEXT_SCHEMAS[field].safeParse(text).success;
   const editedIndex = exercise.sets.findIndex(({ key }) => key === setKey);
   const prefills = exercise.sets.map(
     ({ initial }) => `${initial.type} ${formatSetField(initial, field, exercise.unit)}`,
@@ -95,7 +103,10 @@ export function enterSetText(
   const sets = exercise.sets.map((set, index) => {
     if (index === editedIndex) return { ...set, typedTexts: { ...set.typedTexts, [field]: text } };
     const shouldCarry =
-      index > editedIndex && !set.isCompleted && prefills[index] === prefills[editedIndex];
+      isValid &&
+      index > editedIndex &&
+      !set.isCompleted &&
+      prefills[index] === prefills[editedIndex];
     return shouldCarry ? { ...set, carriedTexts: { ...set.carriedTexts, [field]: text } } : set;
   });
   return { ...exercise, sets };

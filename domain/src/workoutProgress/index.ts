@@ -1,4 +1,6 @@
+export * from './heldRecords';
 export * from './plates';
+export * from './progressPoints';
 export * from './records';
 export * from './sessions';
 export * from './summaries';

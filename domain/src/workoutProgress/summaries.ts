@@ -1,11 +1,5 @@
 import { isTombstone, type Tombstone } from '../sync';
-import {
-  type ExerciseRecord,
-  type ExerciseSummary,
-  RECORD_TYPES,
-  type RecordType,
-  type WorkoutLog,
-} from '../workouts';
+import { type ExerciseSummary, RECORD_TYPES, type WorkoutLog } from '../workouts';
 import { rankBestSets } from './records';
 import { type ExerciseSession, listExerciseSessions, sortSessions } from './sessions';
 
@@ -125,26 +119,4 @@ export function listRecentSummaries(summaries: SummaryMap): DetailedSummary[] {
   return [...summaries.values()].sort(
     (first, second) => second.lastPerformedAt - first.lastPerformedAt,
   );
-}
-
-export interface HeldRecord extends ExerciseRecord {
-  exerciseId: string;
-  exerciseName: string;
-  type: RecordType;
-  /** `value` minus the best result of any other log. */
-  margin: number;
-}
-
-/** Returns the records that `log` holds. An exercise that was performed only once has none. */
-export function listHeldRecords(log: WorkoutLog, summaries: SummaryMap): HeldRecord[] {
-  return log.exerciseIds
-    .flatMap((exerciseId) => summaries.get(exerciseId) ?? [])
-    .flatMap(({ id, name, keySessions }) =>
-      RECORD_TYPES.flatMap((type) => {
-        const [best, runnerUp] = rankBestSets(keySessions, type);
-        if (best?.logId !== log.id || !runnerUp) return [];
-        const margin = best.value - runnerUp.value;
-        return { ...best, exerciseId: id, exerciseName: name, type, margin };
-      }),
-    );
 }

@@ -88,6 +88,11 @@ export function formatRecordValue(type: RecordType, value: number, unit: LoadUni
   }
 }
 
+/** "+2.5 kg" or "−2 reps". */
+export function formatRecordChange(type: RecordType, change: number, unit: LoadUnit): string {
+  return `${change < 0 ? '−' : '+'}${formatRecordValue(type, Math.abs(change), unit)}`;
+}
+
 export function formatMuscles(muscles: readonly Muscle[]): string {
   return muscles.map((muscle) => t(`muscles.${muscle}`)).join(', ');
 }

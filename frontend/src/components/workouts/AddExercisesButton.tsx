@@ -2,10 +2,10 @@ import { type ExerciseReference, MAX_EXERCISES_PER_WORKOUT } from '@fuelmark/dom
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../store/toast';
-import { Button, type ButtonProps } from '../ui';
+import { Button } from '../ui';
 import { ExercisePicker } from './ExercisePicker';
 
-interface AddExercisesButtonProps extends Pick<ButtonProps, 'variant'> {
+interface AddExercisesButtonProps {
   /** How many exercises the workout has already. */
   exerciseCount: number;
   onAdd: (exercises: ExerciseReference[]) => void;
@@ -14,7 +14,6 @@ interface AddExercisesButtonProps extends Pick<ButtonProps, 'variant'> {
 export function AddExercisesButton({
   exerciseCount,
   onAdd,
-  variant = 'secondary',
 }: AddExercisesButtonProps): ReactElement {
   const { t } = useTranslation('workouts');
   const [isPicking, setIsPicking] = useState(false);
@@ -33,7 +32,7 @@ export function AddExercisesButton({
   return (
     <>
       <Button
-        variant={variant}
+        variant="secondary"
         icon="add"
         label={t('addExercises')}
         onPress={() => setIsPicking(true)}

@@ -1,6 +1,8 @@
 import { useSummaryListener } from './useExerciseSummaries';
+import { useWorkoutTimer } from './useWorkoutTimer';
 
 /** The background work that workouts need while an account is signed in. */
 export function useWorkoutTasks(): void {
   useSummaryListener();
+  useWorkoutTimer();
 }

@@ -1,0 +1,34 @@
+import type { RecordType } from '@fuelmark/domain/workouts';
+import type { ReactElement } from 'react';
+import { ListRow, type ListRowProps, RowIcon, Stack, Text } from '../../components/ui';
+import { useIsCompact } from '../../hooks/app/useIsCompact';
+import { useWeightUnit } from '../../hooks/workouts/useWeightUnit';
+import { formatRecordChange, formatRecordValue } from '../../i18n/formatWorkout';
+
+interface RecordRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'onPress'> {
+  type: RecordType;
+  value: number;
+  /** The lead over the next best result. */
+  margin?: number;
+}
+
+export function RecordRow({ type, value, margin = 0, ...rowProps }: RecordRowProps): ReactElement {
+  const unit = useWeightUnit();
+  const isCompact = useIsCompact();
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<RowIcon icon="trophy" color="gold" />}
+      detail={
+        <Stack gap="none" align={isCompact ? 'flex-start' : 'flex-end'}>
+          <Text variant="bodyStrong">{formatRecordValue(type, value, unit)}</Text>
+          {margin > 0 && (
+            <Text variant="captionStrong" color="success">
+              {formatRecordChange(type, margin, unit)}
+            </Text>
+          )}
+        </Stack>
+      }
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Columns, LinkRow, ListCard } from '../../components/ui';
+import { useAccountStore } from '../../hooks/app/useAccountStore';
+import { useStartPlan } from '../../hooks/workouts/useStartWorkout';
+import { useAppNavigation } from '../../navigation/routes';
+import { getActiveWorkoutStore } from '../../store/activeWorkout';
+
+export function TrainActions(): ReactElement {
+  const { t } = useTranslation('workouts');
+  const navigation = useAppNavigation();
+  const activeWorkoutStore = useAccountStore(getActiveWorkoutStore);
+  const startPlan = useStartPlan();
+
+  function startOrResumeWorkout(): void {
+    if (activeWorkoutStore.getState().workout) navigation.navigate('ActiveWorkout');
+    else startPlan({ title: t('defaultTitle'), workoutId: null, exercises: [] });
+  }
+
+  return (
+    <>
+      <Columns>
+        <Button
+          variant="secondary"
+          icon="play"
+          label={t('train.start')}
+          onPress={startOrResumeWorkout}
+        />
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label={t('form.createTitle')}
+          onPress={() => navigation.navigate('LogWorkout')}
+        />
+      </Columns>
+      <ListCard>
+        <LinkRow
+          icon="bookmark"
+          color="accentText"
+          title={t('saved.title')}
+          onPress={() => navigation.navigate('SavedWorkouts')}
+        />
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { workoutLogsCollection } from '@fuelmark/domain/workouts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { Button, Header, IconTile, Screen, Stack, Text } from '../../../components/ui';
+import { durations } from '../../../constants/theme';
+import { useSyncedRecord } from '../../../hooks/sync/useSyncedRecords';
+import type { ScreenProps } from '../../../navigation/routes';
+import { WorkoutQueryView } from '../WorkoutQueryView';
+import { LogDetails } from './LogDetails';
+import { LogMenuButton } from './LogMenuButton';
+
+export function WorkoutSummaryScreen({
+  navigation,
+  route,
+}: ScreenProps<'WorkoutSummary'>): ReactElement {
+  const { t } = useTranslation(['workouts', 'common']);
+  const query = useSyncedRecord(workoutLogsCollection, route.params.logId);
+  const returnToTabs = (): void => navigation.popToTop();
+  return (
+    <Screen
+      header={
+        <Header
+          backAction="close"
+          onBack={returnToTabs}
+          trailing={query.data && <LogMenuButton log={query.data} />}
+        />
+      }
+      footer={<Button label={t('common:done')} onPress={returnToTabs} />}
+    >
+      <WorkoutQueryView query={query}>
+        {(log) => (
+          <>
+            <Stack align="center">
+              <Animated.View entering={ZoomIn.duration(durations.fill)}>
+                <IconTile icon="checkmark" color="success" size={72} isRound />
+              </Animated.View>
+              <Stack gap="xxs">
+                <Text variant="title" role="heading" align="center">
+                  {t('log.complete')}
+                </Text>
+                <Text color="secondaryText" align="center">
+                  {log.title}
+                </Text>
+              </Stack>
+            </Stack>
+            <LogDetails log={log} />
+          </>
+        )}
+      </WorkoutQueryView>
+    </Screen>
+  );
+}

@@ -1,6 +1,7 @@
 export const PRO_ERROR_CODES = {
   storeUnavailable: 'unavailable',
   purchaseFailed: 'aborted',
+  purchaseUnverified: 'unavailable',
   purchaseNotFound: 'not-found',
   receiptInvalid: 'invalid-argument',
   receiptExpired: 'failed-precondition',

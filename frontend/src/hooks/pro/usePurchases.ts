@@ -1,5 +1,5 @@
 import type { User } from '@fuelmark/domain/accounts';
-import { AppError } from '@fuelmark/domain/errors';
+import { AppError, type ErrorReason } from '@fuelmark/domain/errors';
 import { extendsProPlan, verifyPurchaseContract } from '@fuelmark/domain/pro';
 import {
   useMutation,
@@ -17,6 +17,8 @@ import { useServices } from '../app/useServices';
 import { useSession } from '../app/useSession';
 import { INLINE_ERROR } from '../data/createQueryClient';
 
+const TRANSIENT_REASONS: ErrorReason[] = ['offline', 'timeout', 'rateLimited', 'internal'];
+
 /** Finds a purchase or renewal that the store has charged to `user` and the server lacks. */
 async function findUnverifiedPurchase(
   billing: Billing,
@@ -25,6 +27,12 @@ async function findUnverifiedPurchase(
   const entitlement = await billing.getEntitlement();
   if (entitlement?.userId !== user.id) return null;
   return extendsProPlan(entitlement, user, Date.now()) ? entitlement : null;
+}
+
+/** The store has charged by now, so a transient failure must not read as a failed purchase. */
+function throwVerificationError(error: AppError): never {
+  if (!TRANSIENT_REASONS.includes(error.reason)) throw error;
+  throw new AppError('purchaseUnverified', `verifyPurchase failed with reason=${error.reason}.`);
 }
 
 function useVerifyPurchase(): (entitlement: StoreEntitlement) => Promise<unknown> {
@@ -48,7 +56,7 @@ export function usePurchaseProMutation(): UseMutationResult<void, Error, void> {
       const entitlement =
         (await findUnverifiedPurchase(billing, user)) ??
         (await billing.purchasePlan('pro', user.id));
-      if (entitlement) await verifyPurchase(entitlement);
+      if (entitlement) await verifyPurchase(entitlement).catch(throwVerificationError);
     },
   });
 }

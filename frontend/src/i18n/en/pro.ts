@@ -18,11 +18,11 @@ export const pro = {
   consent: {
     title: 'Share with an AI model?',
     message:
-      'Fuelmark can ask a third-party AI model for help. It gets only what the feature you use needs, never your username or email.',
+      'Fuelmark can ask a third-party AI model for help. It gets only what each feature needs, and never your username or email.',
     sharedData: {
       workout: {
         title: 'Workouts',
-        detail: 'Age, goals, your request and the exercises that fit it',
+        detail: 'Age, goals, time, equipment and sore areas',
       },
       plan: { title: 'Meal plans', detail: 'Goals, targets, food preferences and restrictions' },
       photo: { title: 'Plate photos', detail: 'The photo you choose to analyze' },
@@ -77,8 +77,10 @@ export const pro = {
     savedMessage: 'Saved to your workouts',
   },
   errors: {
-    storeUnavailable: 'The store isn’t available, so Pro can’t be bought right now.',
-    purchaseFailed: 'The store couldn’t complete the purchase. Try again.',
+    storeUnavailable: 'The store isn’t available, so Pro can’t be bought or restored right now.',
+    purchaseFailed: 'The store couldn’t complete the purchase.',
+    purchaseUnverified:
+      'Your purchase went through, but Pro isn’t active yet. Try again: you won’t be charged twice.',
     purchaseNotFound: 'This store account has no Pro subscription to restore.',
     receiptInvalid: 'We couldn’t confirm that purchase. Contact support if you were charged.',
     receiptExpired: 'That subscription has ended.',

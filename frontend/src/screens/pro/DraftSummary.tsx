@@ -1,3 +1,5 @@
+import { EQUIPMENT } from '@fuelmark/domain/accounts';
+import { findExerciseById } from '@fuelmark/domain/exercises';
 import type { GeneratedWorkout } from '@fuelmark/domain/workouts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +8,9 @@ import { formatMinutes } from '../../i18n/formatWorkout';
 
 export function DraftSummary({ workout }: { workout: GeneratedWorkout }): ReactElement {
   const { t } = useTranslation(['pro', 'common']);
-  const { equipment, soreAreas } = workout.inputs;
-  const [firstItem, ...otherItems] = equipment;
-  const equipmentName = firstItem ? t(`common:equipment.${firstItem}`) : t('workout.bodyweight');
+  const usedEquipment = EQUIPMENT.filter((item) =>
+    workout.blocks.some(({ exerciseId }) => findExerciseById(exerciseId)?.equipment.includes(item)),
+  );
   return (
     <Stack gap="sm">
       <Text variant="title" role="heading">
@@ -16,11 +18,11 @@ export function DraftSummary({ workout }: { workout: GeneratedWorkout }): ReactE
       </Text>
       <Row gap="sm" isWrapping>
         <Badge icon="time-outline" label={formatMinutes(workout.minutes)} />
-        <Badge
-          icon="barbell"
-          label={otherItems.length > 0 ? `${equipmentName} +${otherItems.length}` : equipmentName}
-        />
-        {soreAreas.map((area) => (
+        {usedEquipment.length === 0 && <Badge icon="body" label={t('workout.bodyweight')} />}
+        {usedEquipment.map((item) => (
+          <Badge key={item} icon="barbell" label={t(`common:equipment.${item}`)} />
+        ))}
+        {workout.inputs.soreAreas.map((area) => (
           <Badge key={area} label={t(`workout.sparedAreas.${area}`)} />
         ))}
       </Row>

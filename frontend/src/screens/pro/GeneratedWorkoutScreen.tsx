@@ -2,6 +2,7 @@ import type { GeneratedDraft } from '@fuelmark/domain/pro';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Badge,
   Button,
   Columns,
   Header,
@@ -58,20 +59,21 @@ export function GeneratedWorkoutScreen({ route }: ScreenProps<'GeneratedWorkout'
     runWithPro(() => save.mutate({ draftId: draft.id }, { onSuccess: confirmSave }));
   }
 
-  const saveButton = (
+  const saveControl = savedWorkoutId ? (
+    <Badge icon="checkmark" color="success" label={t('workout.saved')} />
+  ) : (
     <Button
       variant="link"
-      icon={savedWorkoutId ? 'checkmark' : undefined}
-      label={savedWorkoutId ? t('workout.saved') : t('common:save')}
+      label={t('common:save')}
       isLoading={save.isPending}
-      isDisabled={!canSendRequest || savedWorkoutId !== undefined}
+      isDisabled={!canSendRequest}
       onPress={saveWorkout}
     />
   );
 
   return (
     <Screen
-      header={<Header title={t('workout.title')} trailing={saveButton} />}
+      header={<Header title={t('workout.title')} trailing={saveControl} />}
       footer={
         <>
           <GenerationNotice error={generation.error} onUseMinutes={regenerateWorkout} />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, IconButton, Row, Text } from '../../components/ui';
-import { colors, heights } from '../../constants/theme';
+import { colors, heights, spacing } from '../../constants/theme';
 import { formatMinutes } from '../../i18n/formatWorkout';
 
 const STEP_MINUTES = 5;
@@ -18,7 +18,7 @@ interface MinutesCardProps {
 export function MinutesCard({ value, onChange }: MinutesCardProps): ReactElement {
   const { t } = useTranslation('pro');
   return (
-    <Card gap="none">
+    <Card gap="none" style={styles.card}>
       <Row justify="space-between">
         <IconButton
           icon="remove"
@@ -43,30 +43,35 @@ export function MinutesCard({ value, onChange }: MinutesCardProps): ReactElement
           onPress={() => onChange(value + STEP_MINUTES)}
         />
       </Row>
-      <Slider
-        accessibilityLabel={t('generate.minutes')}
-        accessibilityValue={{ text: formatMinutes(value) }}
-        value={value}
-        onValueChange={onChange}
-        minimumValue={MIN_WORKOUT_MINUTES}
-        maximumValue={MAX_WORKOUT_MINUTES}
-        step={STEP_MINUTES}
-        tapToSeek
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={colors.text}
-        thumbSize={THUMB_SIZE}
-        style={styles.slider}
-      />
-      <Row justify="space-between" aria-hidden>
-        <Text variant="caption">{MIN_WORKOUT_MINUTES}</Text>
-        <Text variant="caption">{MAX_WORKOUT_MINUTES}</Text>
+      <Row>
+        <Text variant="caption" aria-hidden>
+          {MIN_WORKOUT_MINUTES}
+        </Text>
+        <Slider
+          accessibilityLabel={t('generate.minutes')}
+          accessibilityValue={{ text: formatMinutes(value) }}
+          value={value}
+          onValueChange={onChange}
+          minimumValue={MIN_WORKOUT_MINUTES}
+          maximumValue={MAX_WORKOUT_MINUTES}
+          step={STEP_MINUTES}
+          tapToSeek
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.track}
+          thumbTintColor={colors.text}
+          thumbSize={THUMB_SIZE}
+          style={styles.slider}
+        />
+        <Text variant="caption" aria-hidden>
+          {MAX_WORKOUT_MINUTES}
+        </Text>
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
   unit: { letterSpacing: 0 },
-  slider: { height: heights.touchTarget },
+  slider: { flex: 1, height: heights.touchTarget },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { Button, ErrorNotice, IconTile, Row, Sheet, Stack, Text } from '../../components/ui';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { INLINE_ERROR } from '../../hooks/data/createQueryClient';
@@ -10,7 +11,6 @@ import {
 } from '../../hooks/pro/usePurchases';
 import { useAppNavigation } from '../../navigation/routes';
 import { FeatureList } from './FeatureList';
-import { OfflineNotice } from './OfflineNotice';
 
 export function UpgradeSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('pro');
@@ -23,7 +23,7 @@ export function UpgradeSheet({ onClose }: { onClose: () => void }): ReactElement
   const price = priceQuery.data;
 
   return (
-    <Sheet onClose={onClose}>
+    <Sheet onClose={onClose} hasUnsavedInput={lastAttempt.isPending}>
       <Stack gap="sm" align="center">
         <IconTile icon="sparkles" size={72} isRound />
         <Text variant="title" role="heading" align="center">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/ui';
+import { Notice } from './ui';
 
 export function OfflineNotice(): ReactElement {
   const { t } = useTranslation('errors');

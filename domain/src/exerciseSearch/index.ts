@@ -1,5 +1,5 @@
 import { EQUIPMENT } from '../accounts';
-import { type Exercise, EXERCISES } from '../exercises';
+import { type Exercise, EXERCISES, findExerciseByName } from '../exercises';
 import { createSearchIndex, type SearchIndex } from '../search';
 import type { CustomExercise, Muscle } from '../workouts';
 
@@ -53,6 +53,12 @@ function matchesEquipment({ equipment }: LibraryExercise, filter: ExerciseFilter
     : equipment.includes(filter.equipment);
 }
 
+/** Besides the aliases, lets "pushup" and "push ups" find "Knee push-up". */
+function getKeywords(exercise: LibraryExercise): string {
+  const aliases = isCatalogExercise(exercise) ? exercise.aliases : [];
+  return [...aliases, exercise.name.replaceAll('-', ''), `${exercise.name}s`].join(' ');
+}
+
 /**
  * Returns a search over the catalog and `customExercises`. `recentIds` come first, in their order;
  * the others follow by name, or by relevance when the filter has a query.
@@ -73,16 +79,10 @@ export function createExerciseSearch(
 
   function findMatches(query: string): LibraryExercise[] {
     if (query.trim() === '') return exercises;
-    index ??= createSearchIndex(exercises, {
-      isPreferred: isRecent,
-      getKeywords: (exercise) =>
-        [
-          ...(isCatalogExercise(exercise) ? exercise.aliases : []),
-          // Lets "pushup" find "Push-up".
-          exercise.name.replaceAll('-', ''),
-        ].join(' '),
-    });
-    return index.search(query, exercises.length);
+    index ??= createSearchIndex(exercises, { isPreferred: isRecent, getKeywords });
+    const matches = index.search(query, exercises.length);
+    const exactMatch = findExerciseByName(query);
+    return exactMatch ? [...new Set([exactMatch, ...matches])] : matches;
   }
 
   return (filter) =>

@@ -22,7 +22,7 @@ const COSTS = {
 const KCAL_PER_GRAM = { carbs: 4, fat: 9 };
 /** A quarter above the recommended 14 g per 1,000 kcal. Much more is hard to digest. */
 const MAX_FIBER_GRAMS_PER_KCAL = 0.0175;
-const MIN_IMPROVEMENT = 1e-6;
+const MIN_IMPROVEMENT = 0.001;
 
 /** Returns 0 in the middle of `range` and 1 at either end. */
 function getDeviation(value: number, { min, max }: Range): number {
@@ -67,11 +67,10 @@ function improveSelection(
   for (const [mealIndex, currentOption] of selection.entries()) {
     const others = selection.filter((_option, index) => index !== mealIndex);
     const otherMacros = sumPlannedMacros(others.map(({ meal }) => meal));
-    const otherIngredientIds = new Set(others.flatMap((other) => other.mainIngredientIds));
-    const getCost = ({ meal, mainIngredientIds, cost }: MealOption): number =>
-      cost +
-      getDayCost(meal.macros, otherMacros, targets, missWeight) +
-      (mainIngredientIds.some((id) => otherIngredientIds.has(id)) ? COSTS.repeatedIngredient : 0);
+    const getCost = (option: MealOption): number =>
+      option.cost +
+      getDayCost(option.meal.macros, otherMacros, targets, missWeight) +
+      COSTS.repeatedIngredient * countSimilarMeals(others, option);
     const currentCost = getCost(currentOption);
     for (const option of optionsByMeal[mealIndex] ?? []) {
       const improvement = currentCost - getCost(option);
@@ -81,6 +80,18 @@ function improveSelection(
     }
   }
   return bestSelection;
+}
+
+/**
+ * Counts each pair of meals alike from both sides. Every improvement of one meal then lowers the
+ * whole day's cost, so the search cannot cycle.
+ */
+function countSimilarMeals(selection: readonly MealOption[], option: MealOption): number {
+  let count = 0;
+  for (const { mainIngredientIds } of selection) {
+    if (mainIngredientIds.some((id) => option.mainIngredientIds.includes(id))) count += 1;
+  }
+  return count;
 }
 
 function hasRecipe(selection: readonly MealOption[], option: MealOption): boolean {

@@ -73,6 +73,18 @@ describe('planMeals with an impossible request', () => {
     expect(result.failure).toEqual({ cause: 'tooFewRecipes' });
   });
 
+  it('terminates when the remaining recipes share their main ingredients', () => {
+    const { request } = buildMealPlanInput({
+      dayCount: 3,
+      preferences: ['plantForward'],
+      dislikes: 'cilantro, banana',
+      restrictions: ['vegetarian', 'gluten', 'dairy', 'egg', 'peanut', 'treeNut', 'soy', 'sesame'],
+      targets: buildTargets(4008, 351),
+    });
+    const profile = { goals: ['muscle', 'fatLoss'], isMinor: false } as const;
+    expect(planMeals({ request, profile, seed: 2107782024 }).failure?.cause).toBe('proteinTooHigh');
+  });
+
   describe.each([
     ['proteinTooHigh', ['vegan', 'soy'], 1600, 200],
     ['proteinTooHigh', [], 2000, 1000],

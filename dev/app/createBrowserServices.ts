@@ -4,6 +4,7 @@ import { createFirestoreMediaStore } from '@fuelmark/frontend/src/services/media
 import { devicePhotoPicker } from '@fuelmark/frontend/src/services/media/photoPicker';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
+import { TextInput } from 'react-native';
 import { browserDocuments } from '../fakes/browserDocuments';
 import { browserNetworkMonitor } from '../fakes/browserNetworkMonitor';
 import { createFakeHealthStore } from '../fakes/healthStore';
@@ -15,6 +16,8 @@ import { createStorageFileStore } from '../fakes/storageFileStore';
 import { connectEmulators, getEmulatorAppSettings } from './emulatorConnection';
 
 export function createBrowserServices(): AppServices {
+  // Inputs in a sheet call this, which react-native-web has only under its former name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
   const settings = getEmulatorAppSettings(location.hostname);
   const firebase = createFirebaseClients(settings.firebase, browserLocalPersistence);
   connectEmulators(firebase, location.hostname);

@@ -7,6 +7,10 @@ import type { WebsiteEventBody } from '@fuelmark/domain/website';
 import { getPort, PROJECT_ID } from '../emulatorSettings';
 import { DEVELOPMENT_WEBHOOK_SECRET } from './webhookSecret';
 
+export function getWebhookUrl(): string {
+  return `http://127.0.0.1:${getPort('functions')}/${PROJECT_ID}/us-central1/websiteWebhook`;
+}
+
 export function buildSignedRequest(event: object, signedAt = Date.now()): RequestInit {
   const body = JSON.stringify(event);
   const timestamp = String(signedAt);
@@ -23,8 +27,7 @@ export function buildSignedRequest(event: object, signedAt = Date.now()): Reques
 
 /** Delivers `event` to the webhook in the Functions emulator. */
 export async function sendEvent(event: WebsiteEventBody): Promise<void> {
-  const url = `http://127.0.0.1:${getPort('functions')}/${PROJECT_ID}/us-central1/websiteWebhook`;
-  const response = await fetch(url, buildSignedRequest(event));
+  const response = await fetch(getWebhookUrl(), buildSignedRequest(event));
   if (!response.ok) {
     throw new Error(`The webhook returned status=${response.status}: ${await response.text()}`);
   }

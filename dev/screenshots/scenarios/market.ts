@@ -3,7 +3,6 @@ import { getPort } from '../../emulatorSettings';
 import { seedUser } from '../../seed/accounts';
 import { startWebsite } from '../../website/startWebsite';
 import type { AppDriver, Scenarios } from '../AppDriver';
-import { getPreviewUrl } from '../previewServer';
 
 const TRAINER_CODE = 'MAYAK222';
 

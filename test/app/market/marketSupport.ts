@@ -1,0 +1,23 @@
+import { deleteDoc, doc } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+import { buildTestListing } from '../../support/market';
+import { ownerFirestore, writeDocument } from '../../support/server';
+import { createProduct, publishFlaggedList } from '../../support/serverProducts';
+
+const createdPaths = [];
+
+beforeAll(publishFlaggedList);
+// Every test sees the same Market, which must stay short enough to render without scrolling.
+afterEach(() => Promise.all(createdPaths.splice(0).map((path) => deleteDocument(path))));
+
+export const deleteDocument = (path) => deleteDoc(doc(ownerFirestore, path));
+
+export const buildUniqueName = () => `Bar${randomUUID().slice(0, 7)}`;
+
+export async function createListing(offerOverrides = {}, productOverrides = {}) {
+  const product = await createProduct({ name: buildUniqueName(), ...productOverrides });
+  const listing = buildTestListing(product, offerOverrides);
+  createdPaths.push(`listings/${listing.id}`);
+  await writeDocument(`listings/${listing.id}`, listing);
+  return listing;
+}

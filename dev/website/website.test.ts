@@ -19,7 +19,8 @@ afterAll(() => {
   return getFirestore().terminate();
 });
 
-const readReferral = async (orderId) => (await getFirestore().doc(`referrals/${orderId}`).get()).data();
+const readReferral = async (orderId) =>
+  (await getFirestore().doc(`referrals/${orderId}`).get()).data();
 
 /** Returns the HTML of the page that follows. */
 async function submitForm(path, fields) {
@@ -31,7 +32,10 @@ test("paying at the checkout gives the code's trainer a share", async () => {
   const listing = buildTestListing(buildTestProduct());
   await getFirestore().doc(`listings/${listing.id}`).set(listing);
   const orderId = randomUUID();
-  await submitForm(`/checkout/${listing.id}`, { orderId, ref: (await createUser(TRAINER)).referralCode });
+  await submitForm(`/checkout/${listing.id}`, {
+    orderId,
+    ref: (await createUser(TRAINER)).referralCode,
+  });
   expect(await readReferral(orderId)).toMatchObject({ share: 200, state: 'pending' });
 });
 
@@ -42,9 +46,12 @@ test('the Refund button voids the share', async () => {
   expect(await readReferral(payment.orderId)).toMatchObject({ state: 'void' });
 });
 
-test.each(['/trainer-plan', '/subscribe/{trainerId}'])('%s starts and ends its subscription', async (route) => {
-  const [trainer, member] = [await createUser(TRAINER), await createUser()];
-  const path = `${route.replace('{trainerId}', trainer.id)}?user=${member.id}`;
-  expect(await submitForm(path, { action: 'start' })).toContain('is subscribed');
-  expect(await submitForm(path, { action: 'end' })).toContain('is not subscribed');
-});
+test.each(['/trainer-plan', '/subscribe/{trainerId}'])(
+  '%s starts and ends its subscription',
+  async (route) => {
+    const [trainer, member] = [await createUser(TRAINER), await createUser()];
+    const path = `${route.replace('{trainerId}', trainer.id)}?user=${member.id}`;
+    expect(await submitForm(path, { action: 'start' })).toContain('is subscribed');
+    expect(await submitForm(path, { action: 'end' })).toContain('is not subscribed');
+  },
+);

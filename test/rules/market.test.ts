@@ -1,6 +1,14 @@
 import { fetchPage } from '@fuelmark/frontend/src/services/firebase/firestore';
 import { buildListingsQuery } from '@fuelmark/frontend/src/services/market/listingQueries';
-import { ADMIN, createClient, expectAllowed, expectDenied, getSignedOutFirestore, seedDocument, TRAINER } from '../support/rules';
+import {
+  ADMIN,
+  createClient,
+  expectAllowed,
+  expectDenied,
+  getSignedOutFirestore,
+  seedDocument,
+  TRAINER,
+} from '../support/rules';
 
 test('only an active member reads listings', async () => {
   await expectAllowed((await createClient()).firestore.collection('listings').get());
@@ -30,11 +38,16 @@ test.each([
   expect(ids).toEqual(expectedIds);
 });
 
-test.each(['referrals', 'clientSubscriptions'])('a trainer lists only their own %s', async (path) => {
-  const [trainer, other] = [await createClient(TRAINER), await createClient(TRAINER)];
-  await expectAllowed(trainer.firestore.collection(path).where('trainerId', '==', trainer.id).get());
-  await expectDenied(other.firestore.collection(path).where('trainerId', '==', trainer.id).get());
-});
+test.each(['referrals', 'clientSubscriptions'])(
+  'a trainer lists only their own %s',
+  async (path) => {
+    const [trainer, other] = [await createClient(TRAINER), await createClient(TRAINER)];
+    await expectAllowed(
+      trainer.firestore.collection(path).where('trainerId', '==', trainer.id).get(),
+    );
+    await expectDenied(other.firestore.collection(path).where('trainerId', '==', trainer.id).get());
+  },
+);
 
 test('only an admin lists all referrals', async () => {
   await expectAllowed((await createClient(ADMIN)).firestore.collection('referrals').get());
@@ -70,5 +83,7 @@ test.each([
   'users/market/media/1',
 ])('no client writes %s', async (path) => {
   const admin = await createClient(ADMIN);
-  await expectDenied(admin.firestore.doc(path.replace('{uid}', admin.id)).set({ trainerId: admin.id }));
+  await expectDenied(
+    admin.firestore.doc(path.replace('{uid}', admin.id)).set({ trainerId: admin.id }),
+  );
 });

@@ -3,8 +3,8 @@ import {
   compareChanges,
   getClientSubscriptionId,
 } from '@fuelmark/domain/website';
+import { requireActiveUser } from '../platform/activeUsers';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
-import { requireActiveUser } from './activeUsers';
 import { getClientSubscriptions } from './collections';
 
 /** Stores `change` unless a later one has already arrived. */

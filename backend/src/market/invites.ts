@@ -2,8 +2,16 @@ import { hasTrainerAccess, type User } from '@fuelmark/domain/accounts';
 import { AppError } from '@fuelmark/domain/errors';
 import type { Inviter } from '@fuelmark/domain/invites';
 import type { CallContext } from '../platform/callable';
-import { getUserReference } from '../platform/firestore';
-import { findCodeOwner } from './activeUsers';
+import { getCollection, getUserReference } from '../platform/firestore';
+
+export async function findCodeOwner(code: string): Promise<User | null> {
+  const owners = await getCollection<User>('users')
+    .where('referralCode', '==', code)
+    .limit(1)
+    .get();
+  const owner = owners.docs[0]?.data();
+  return owner?.isActive ? owner : null;
+}
 
 export async function findInviter(code: string, now: number): Promise<Inviter | null> {
   const owner = await findCodeOwner(code);

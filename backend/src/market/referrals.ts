@@ -3,10 +3,10 @@ import type { User } from '@fuelmark/domain/accounts';
 import { AppError } from '@fuelmark/domain/errors';
 import { getReferralShare, type Referral, type ReferralState } from '@fuelmark/domain/referrals';
 import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { readActiveUser } from '../platform/activeUsers';
 import { recordAuditEntry } from '../platform/auditLog';
 import type { CallContext } from '../platform/callable';
 import { requireData } from '../platform/firestore';
-import { readActiveUser } from './activeUsers';
 import { getEarnings, getReferrals, type Order } from './collections';
 
 interface StateChange {

@@ -1,10 +1,10 @@
 import type { User } from '@fuelmark/domain/accounts';
 import { addChange, type SubscriptionChange, wasSubscribedAt } from '@fuelmark/domain/website';
 import type { Transaction } from 'firebase-admin/firestore';
+import { readActiveUser, requireActiveUser } from '../platform/activeUsers';
 import { writeEntitlement } from '../platform/entitlements';
 import { getUserCollection, type TypedDocument } from '../platform/firestore';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
-import { readActiveUser, requireActiveUser } from './activeUsers';
 import { getOrders, getReferrals, type Order } from './collections';
 import { createReferral, deleteReferral } from './referrals';
 

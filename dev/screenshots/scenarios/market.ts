@@ -9,7 +9,7 @@ const TRAINER_CODE = 'MAYAK222';
 async function openMarket(app: AppDriver, loginName: string): Promise<void> {
   await app.signIn(loginName);
   await app.pressControl('Market', 'tab');
-  await app.waitForText('Whey isolate');
+  await app.findControl('Photo of Whey isolate', 'img').locator('img').waitFor();
 }
 
 async function openFromProfile(app: AppDriver, loginName: string, row: string): Promise<void> {
@@ -27,7 +27,7 @@ export const scenarios: Scenarios = {
     await app.saveScreenshot('market-scrolled');
     await app.pressControl('Sort: Tier');
     await app.saveScreenshot('sort');
-    await app.pressControl('Price, high to low');
+    await app.pressControl('Price, high to low', 'radio');
     await app.pressControl(/^Whey isolate/);
     await app.waitForText('Buy for $40.00');
     await app.saveScreenshot('item');

@@ -11,9 +11,12 @@ test.each([
   expect(priceTextSchema.parse(text)).toBe(expected);
 });
 
-test.each(['', '0', '-5', '4.999', '1/3', 'free', '100001'])('the price "%s" is refused', (text) => {
-  expect(priceTextSchema.safeParse(text).success).toBe(false);
-});
+test.each(['', '0', '-5', '4.999', '1/3', 'free', '100001'])(
+  'the price "%s" is refused',
+  (text) => {
+    expect(priceTextSchema.safeParse(text).success).toBe(false);
+  },
+);
 
 test('a price survives being shown in the form and saved again', () => {
   fc.assert(

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { sendEvent } from '../../../dev/website/sendEvent';
-import { expectNoText, expectText, fillField, launchAsNewUser, pressControl } from '../../support/app';
+import {
+  expectNoText,
+  expectText,
+  fillField,
+  launchAsNewUser,
+  pressControl,
+} from '../../support/app';
 import { buildPayment } from '../../support/market';
 import { ADMIN, createUser, readDocument, TRAINER, updateDocument } from '../../support/server';
 import { createProduct } from '../../support/serverProducts';

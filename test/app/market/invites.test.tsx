@@ -15,11 +15,14 @@ beforeEach(() => {
 });
 
 const getLink = ({ referralCode }) => `fuelmark://invite/${referralCode}`;
-const openLink = (inviter) => linkListeners.forEach((listener) => listener({ url: getLink(inviter) }));
+const openLink = (inviter) =>
+  linkListeners.forEach((listener) => listener({ url: getLink(inviter) }));
 const expectAppliedToast = ({ username }) => expectText(`You’re using ${username}’s invite code`);
 
 function expectStoredCode(user, expectedCode) {
-  return waitFor(async () => expect((await readDocument(`users/${user.id}`)).referredByCode).toBe(expectedCode));
+  return waitFor(async () =>
+    expect((await readDocument(`users/${user.id}`)).referredByCode).toBe(expectedCode),
+  );
 }
 
 async function launchSignedOutFromLink(inviter) {

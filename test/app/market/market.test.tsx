@@ -1,10 +1,22 @@
 import { TIERS } from '@fuelmark/domain/products';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { expectNoText, expectText, findControl, launchAsNewUser, pressControl } from '../../support/app';
+import {
+  expectNoText,
+  expectText,
+  findControl,
+  launchAsNewUser,
+  pressControl,
+} from '../../support/app';
 import { buildTestListing } from '../../support/market';
 import { buildTestProduct } from '../../support/products';
-import { createUser, readDocument, TRAINER, updateDocument, writeDocument } from '../../support/server';
+import {
+  createUser,
+  readDocument,
+  TRAINER,
+  updateDocument,
+  writeDocument,
+} from '../../support/server';
 import { createListing, deleteDocument } from './marketSupport';
 
 const MINOR = { birthYear: new Date().getFullYear() - 15 };
@@ -46,14 +58,16 @@ describe('a Market of two pages', () => {
   test('acceptance check 8: sorted by tier, Gold comes first and Unverified last across pages', async () => {
     await openMarket();
     await findControl('Sort: Tier');
-    const expectedTiers = ['Gold', 'Silver', 'Bronze', 'Unverified'].flatMap((tier) => Array(6).fill(tier));
+    const expectedTiers = ['Gold', 'Silver', 'Bronze', 'Unverified'].flatMap((tier) =>
+      Array(6).fill(tier),
+    );
     await waitFor(() => expect(listCards().map(({ tier }) => tier)).toEqual(expectedTiers));
   });
 
   test('sorted by price, the lowest comes first across pages', async () => {
     await openMarket();
     await pressControl('Sort: Tier');
-    await pressControl('Price, low to high');
+    await pressControl('Price, low to high', 'radio');
     const expectedPrices = Array.from({ length: LISTING_COUNT }, (_, index) => `$${67 + index}.00`);
     await waitFor(() => expect(listCards().map(({ price }) => price)).toEqual(expectedPrices));
   });
@@ -61,7 +75,9 @@ describe('a Market of two pages', () => {
   test('the tier filter shows every item of that tier and no other', async () => {
     await openMarket();
     await pressControl('Unverified', 'radio');
-    await waitFor(() => expect(listCards().map(({ tier }) => tier)).toEqual(Array(6).fill('Unverified')));
+    await waitFor(() =>
+      expect(listCards().map(({ tier }) => tier)).toEqual(Array(6).fill('Unverified')),
+    );
   });
 });
 
@@ -118,13 +134,16 @@ test('offline, the Market says "Needs connection" until the connection returns',
   await expectText(listing.name);
 });
 
-test('an item that was removed since the list loaded says so', async () => {
+test('an item that was removed since the list loaded says so, and leaves the list', async () => {
   const listing = await createListing();
   await openMarket();
   await expectText(listing.name);
   await deleteDocument(`listings/${listing.id}`);
   await pressControl(new RegExp(listing.name));
   await expectText('This item is no longer for sale');
+  await pressControl('Go back');
+  await findControl('Sort: Tier');
+  await expectNoText(listing.name);
 });
 
 test('a member reports a listing to the admins', async () => {
@@ -133,5 +152,7 @@ test('a member reports a listing to the admins', async () => {
   await pressControl('Report this listing');
   await pressControl(/misleading/i, 'radio');
   await pressControl('Send report');
-  await waitFor(async () => expect(await readDocument(`reports/listing:${listing.id}`)).toMatchObject({ status: 'open' }));
+  await waitFor(async () =>
+    expect(await readDocument(`reports/listing:${listing.id}`)).toMatchObject({ status: 'open' }),
+  );
 });

@@ -3,7 +3,14 @@ import { applyWebsiteEvent } from '@fuelmark/backend/src/market/applyWebsiteEven
 import { recordClientSubscription } from '@fuelmark/backend/src/market/clientSubscriptions';
 import { saveListing } from '@fuelmark/backend/src/market/listings';
 import { getMediaDocumentPath } from '@fuelmark/domain/media';
-import { ADMIN, createUser, readCollection, readDocument, TRAINER, writeDocument } from '../../support/functions';
+import {
+  ADMIN,
+  createUser,
+  readCollection,
+  readDocument,
+  TRAINER,
+  writeDocument,
+} from '../../support/functions';
 import { buildPayment, buildRefund, TEST_OFFER } from '../../support/market';
 import { buildTestProduct } from '../../support/products';
 
@@ -23,7 +30,9 @@ describe("after a trainer's deletion", () => {
   });
 
   test('the payout records stay without the trainer', async () => {
-    expect(await readCollection('referrals')).toMatchObject([{ share: 200, trainerId: null, trainerUsername: null }]);
+    expect(await readCollection('referrals')).toMatchObject([
+      { share: 200, trainerId: null, trainerUsername: null },
+    ]);
     expect(await readCollection('orders')).toMatchObject([{ trainerId: null }]);
   });
 
@@ -34,18 +43,27 @@ describe("after a trainer's deletion", () => {
   });
 });
 
-test.each(['trainerId', 'clientId'])('a client subscription is deleted with its %s', async (party) => {
-  const parties = { trainerId: (await createUser(TRAINER)).id, clientId: (await createUser()).id };
-  await recordClientSubscription({ ...parties, changedAt: 1, expiresAt: 2 });
-  await deleteAccount({ id: parties[party] });
-  expect(await readCollection('clientSubscriptions')).toEqual([]);
-});
+test.each(['trainerId', 'clientId'])(
+  'a client subscription is deleted with its %s',
+  async (party) => {
+    const parties = {
+      trainerId: (await createUser(TRAINER)).id,
+      clientId: (await createUser()).id,
+    };
+    await recordClientSubscription({ ...parties, changedAt: 1, expiresAt: 2 });
+    await deleteAccount({ id: parties[party] });
+    expect(await readCollection('clientSubscriptions')).toEqual([]);
+  },
+);
 
 test("a listing and its photo survive their admin's deletion", async () => {
   const [admin, product] = [await createUser(ADMIN), buildTestProduct()];
   const uploadKey = `${admin.id}/photo`;
   await writeDocument(`products/${product.id}`, product);
-  await writeDocument(getMediaDocumentPath(uploadKey), { jpeg: Buffer.from('jpeg'), audience: 'owner' });
+  await writeDocument(getMediaDocumentPath(uploadKey), {
+    jpeg: Buffer.from('jpeg'),
+    audience: 'owner',
+  });
   const input = { ...TEST_OFFER, productId: product.id, photoKey: uploadKey };
   await saveListing({ input, user: admin, now: Date.now() });
   await deleteAccount(admin);

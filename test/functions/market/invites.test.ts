@@ -1,6 +1,12 @@
 import { createMarketFunctions } from '@fuelmark/backend/src/market';
 import { findInviterContract, setInviteCodeContract } from '@fuelmark/domain/invites';
-import { createInvoker, createUser, expectRefusal, readDocument, TRAINER } from '../../support/functions';
+import {
+  createInvoker,
+  createUser,
+  expectRefusal,
+  readDocument,
+  TRAINER,
+} from '../../support/functions';
 
 const invokeCallable = createInvoker(createMarketFunctions());
 const setInviteCode = (user, code) => invokeCallable(setInviteCodeContract, user, { code });
@@ -9,12 +15,15 @@ const readInviteCode = async ({ id }) => (await readDocument(`users/${id}`)).ref
 test.each([
   ['a trainer', TRAINER, true],
   ['a member', {}, false],
-])('a signed-out visitor learns only the username of %s and whether they earn', async (_description, overrides, isEarningShare) => {
-  const { referralCode: code, username } = await createUser(overrides);
-  expect(await invokeCallable(findInviterContract, null, { code })).toEqual({
-    inviter: { username, isEarningShare },
-  });
-});
+])(
+  'a signed-out visitor learns only the username of %s and whether they earn',
+  async (_description, overrides, isEarningShare) => {
+    const { referralCode: code, username } = await createUser(overrides);
+    expect(await invokeCallable(findInviterContract, null, { code })).toEqual({
+      inviter: { username, isEarningShare },
+    });
+  },
+);
 
 test("a member can use another member's code", async () => {
   const [inviter, member] = [await createUser(), await createUser()];

@@ -2,7 +2,15 @@ import { createMarketFunctions } from '@fuelmark/backend/src/market';
 import { removeListingContract, saveListingContract } from '@fuelmark/domain/listings';
 import { getMediaDocumentPath } from '@fuelmark/domain/media';
 import { getFirestore } from 'firebase-admin/firestore';
-import { ADMIN, createInvoker, createUser, expectRefusal, readCollection, readDocument, writeDocument } from '../../support/functions';
+import {
+  ADMIN,
+  createInvoker,
+  createUser,
+  expectRefusal,
+  readCollection,
+  readDocument,
+  writeDocument,
+} from '../../support/functions';
 import { TEST_OFFER } from '../../support/market';
 import { buildTestProduct } from '../../support/products';
 
@@ -25,7 +33,10 @@ const removeListing = (caller = admin) =>
 
 async function uploadPhoto(owner, mediaId = 'photo') {
   const mediaKey = `${owner.id}/${mediaId}`;
-  await writeDocument(getMediaDocumentPath(mediaKey), { jpeg: Buffer.from(mediaId), audience: 'owner' });
+  await writeDocument(getMediaDocumentPath(mediaKey), {
+    jpeg: Buffer.from(mediaId),
+    audience: 'owner',
+  });
   return mediaKey;
 }
 
@@ -45,9 +56,13 @@ test('a member can neither save nor remove a listing', async () => {
   await expectRefusal(removeListing(member), 'adminRoleRequired');
 });
 
-test.each([{ checkoutUrl: 'http://shop.example.com' }, { price: 0 }, { price: 9.5 }, { stock: -1 }])(
-  'a listing with %j is refused',
-  (overrides) => expectRefusal(saveListing(overrides), 'invalidInput'),
+test.each([
+  { checkoutUrl: 'http://shop.example.com' },
+  { price: 0 },
+  { price: 9.5 },
+  { stock: -1 },
+])('a listing with %j is refused', (overrides) =>
+  expectRefusal(saveListing(overrides), 'invalidInput'),
 );
 
 test('a listing of an unknown product is refused', async () => {
@@ -72,7 +87,9 @@ test('removing a listing deletes its photo and its report', async () => {
   await saveListing({ photoKey: await uploadPhoto(admin) });
   await writeDocument(`reports/listing:${productId}`, { status: 'open' });
   await removeListing();
-  const remaining = await Promise.all(['listings', 'users/market/media', 'reports'].map(readCollection));
+  const remaining = await Promise.all(
+    ['listings', 'users/market/media', 'reports'].map(readCollection),
+  );
   expect(remaining.flat()).toEqual([]);
 });
 
@@ -81,7 +98,9 @@ describe('photos', () => {
     await saveListing({ photoKey: await uploadPhoto(admin) });
     const { photoKey } = await readListing();
     await saveListing({ photoKey, price: 999 }, await createUser(ADMIN));
-    expect(await readDocument(getMediaDocumentPath(photoKey))).toMatchObject({ audience: 'members' });
+    expect(await readDocument(getMediaDocumentPath(photoKey))).toMatchObject({
+      audience: 'members',
+    });
   });
 
   test('a new photo replaces the previous one', async () => {

@@ -1,7 +1,17 @@
 import { createMarketFunctions } from '@fuelmark/backend/src/market';
 import { applyWebsiteEvent } from '@fuelmark/backend/src/market/applyWebsiteEvent';
 import { markReferralsPaidContract } from '@fuelmark/domain/referrals';
-import { ADMIN, createInvoker, createUser, expectRefusal, PRO, readCollection, readDocument, TRAINER, writeDocument } from '../../support/functions';
+import {
+  ADMIN,
+  createInvoker,
+  createUser,
+  expectRefusal,
+  PRO,
+  readCollection,
+  readDocument,
+  TRAINER,
+  writeDocument,
+} from '../../support/functions';
 import { buildPayment, buildRefund, buildTestListing } from '../../support/market';
 import { buildTestProduct } from '../../support/products';
 
@@ -17,7 +27,9 @@ async function payOrder(referrer, overrides = {}) {
 
 async function markPaid(payments, callerOverrides = ADMIN) {
   const referralIds = payments.map(({ orderId }) => orderId);
-  return invokeCallable(markReferralsPaidContract, await createUser(callerOverrides), { referralIds });
+  return invokeCallable(markReferralsPaidContract, await createUser(callerOverrides), {
+    referralIds,
+  });
 }
 
 describe('who earns', () => {
@@ -32,10 +44,13 @@ describe('who earns', () => {
     expect(await readCollection('referrals')).toEqual([]);
   });
 
-  test.each([null, '', 'ZZZZ9999', 'not a code'])('the code %j earns nothing', async (referralCode) => {
-    await payOrder(await createUser(TRAINER), { referralCode });
-    expect(await readCollection('referrals')).toEqual([]);
-  });
+  test.each([null, '', 'ZZZZ9999', 'not a code'])(
+    'the code %j earns nothing',
+    async (referralCode) => {
+      await payOrder(await createUser(TRAINER), { referralCode });
+      expect(await readCollection('referrals')).toEqual([]);
+    },
+  );
 
   test.each([
     ['buyerId', 'id'],
@@ -54,7 +69,10 @@ describe('who earns', () => {
 });
 
 test('neither the order nor the referral names the buyer', async () => {
-  await payOrder(await createUser(TRAINER), { buyerId: 'buyer-1', buyerEmail: 'buyer@example.com' });
+  await payOrder(await createUser(TRAINER), {
+    buyerId: 'buyer-1',
+    buyerEmail: 'buyer@example.com',
+  });
   const documents = [await readCollection('orders'), await readCollection('referrals')];
   expect(JSON.stringify(documents)).not.toContain('buyer');
 });
@@ -74,13 +92,16 @@ test.each([
   [[2], 10],
   [[2, 3], 7],
   [[50], 0],
-])('a repeated order with quantities %j lowers a stock of 12 to %d', async (quantities, expected) => {
-  const listing = buildTestListing(buildTestProduct(), { stock: 12 });
-  await writeDocument(`listings/${listing.id}`, listing);
-  const items = quantities.map((quantity) => ({ listingId: listing.id, quantity }));
-  await applyEvent(await payOrder(await createUser(), { items }));
-  expect(await readDocument(`listings/${listing.id}`)).toMatchObject({ stock: expected });
-});
+])(
+  'a repeated order with quantities %j lowers a stock of 12 to %d',
+  async (quantities, expected) => {
+    const listing = buildTestListing(buildTestProduct(), { stock: 12 });
+    await writeDocument(`listings/${listing.id}`, listing);
+    const items = quantities.map((quantity) => ({ listingId: listing.id, quantity }));
+    await applyEvent(await payOrder(await createUser(), { items }));
+    expect(await readDocument(`listings/${listing.id}`)).toMatchObject({ stock: expected });
+  },
+);
 
 test('an order of a removed listing still earns its share', async () => {
   await payOrder(await createUser(TRAINER), { items: [{ listingId: 'removed', quantity: 1 }] });
@@ -117,7 +138,9 @@ describe('payouts', () => {
     const payment = await payOrder(trainer);
     await markPaid([payment]);
     await applyEvent(buildRefund(payment));
-    expect(await readCollection('referrals')).toMatchObject([{ state: 'void', paidAt: expect.any(Number) }]);
+    expect(await readCollection('referrals')).toMatchObject([
+      { state: 'void', paidAt: expect.any(Number) },
+    ]);
     expect(await readEarnings(trainer)).toMatchObject([{ paid: 0, void: 200 }]);
   });
 

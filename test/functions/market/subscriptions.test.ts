@@ -34,7 +34,10 @@ test('a started Trainer plan lasts until its expiry', async () => {
 
 test('the end of the Trainer plan leaves a Pro subscription in place', async () => {
   const { id: userId } = await createUser(PRO);
-  await applyEvents(buildStart('trainerPlan', 1, { userId }), buildEnd('trainerPlan', 2, { userId }));
+  await applyEvents(
+    buildStart('trainerPlan', 1, { userId }),
+    buildEnd('trainerPlan', 2, { userId }),
+  );
   expect(await readDocument(`users/${userId}`)).toMatchObject(PRO);
 });
 
@@ -95,7 +98,9 @@ describe('order of arrival', () => {
       const { payments, events } = buildHistory(trainer, client);
       await applyEvents(...deliveries.map((index) => events[index]));
       expect({
-        referrals: await Promise.all(payments.map(({ orderId }) => readDocument(`referrals/${orderId}`))),
+        referrals: await Promise.all(
+          payments.map(({ orderId }) => readDocument(`referrals/${orderId}`)),
+        ),
         earnings: await readCollection(`users/${trainer.id}/earnings`),
         trainer: await readDocument(`users/${trainer.id}`),
         subscription: await readDocument(`clientSubscriptions/${trainer.id}:${client.id}`),

@@ -5,12 +5,14 @@ import {
   type SaveListingRequest,
 } from '@fuelmark/domain/listings';
 import { createAdminProductContract, type Product } from '@fuelmark/domain/products';
+import { useFocusEffect } from '@react-navigation/native';
 import {
   useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { callFunction } from '../../services/firebase/callFunction';
 import {
   buildListingsQuery,
@@ -27,9 +29,17 @@ import { usePagedQuery } from '../data/usePagedQuery';
 import { type Photo, usePhotoStore } from '../media/usePhotos';
 import { productKeys } from '../products/useProducts';
 
-export const LISTINGS_KEY = ['listings'];
+const LISTINGS_KEY = ['listings'];
 
 export function useListingsQuery(filter: ListingFilter): Paged<Listing> {
+  const queryClient = useQueryClient();
+  // A tab stays mounted, so returning to it does not refetch by itself.
+  useFocusEffect(
+    useCallback(() => {
+      const filters = { queryKey: LISTINGS_KEY, type: 'active', stale: true } as const;
+      void queryClient.refetchQueries(filters, { cancelRefetch: false });
+    }, [queryClient]),
+  );
   return usePagedQuery({
     queryKey: [...LISTINGS_KEY, filter],
     buildQuery: (firestore) => buildListingsQuery(firestore, filter),
@@ -48,6 +58,7 @@ export function useMarketItemQuery(
   productId: string,
 ): Loadable<{ product: Product | null; listing: Listing | null }> {
   const { firestore } = useSession();
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: ['marketItem', productId],
     queryFn: async () => {
@@ -55,6 +66,8 @@ export function useMarketItemQuery(
         fetchProduct(firestore, productId),
         fetchListing(firestore, productId),
       ]);
+      // A cached page may still show the removed listing.
+      if (!listing) void queryClient.invalidateQueries({ queryKey: LISTINGS_KEY });
       return { product, listing };
     },
     staleTime: 0,

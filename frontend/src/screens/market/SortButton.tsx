@@ -2,7 +2,8 @@ import { LISTING_SORTS, type ListingSort } from '@fuelmark/domain/listings';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/PillButton';
-import { ActionSheet, type IconName } from '../../components/ui';
+import { RadioGroup } from '../../components/RadioGroup';
+import { type IconName, Sheet } from '../../components/ui';
 
 const SORT_ICONS: Record<ListingSort, IconName> = {
   tier: 'swap-vertical',
@@ -26,15 +27,17 @@ export function SortButton({ value, onChange }: SortButtonProps): ReactElement {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ActionSheet
-          title={t('sort.title')}
-          actions={LISTING_SORTS.map((sort) => ({
-            label: t(`sort.options.${sort}`),
-            icon: sort === value ? 'checkmark' : SORT_ICONS[sort],
-            onPress: () => onChange(sort),
-          }))}
-          onClose={() => setIsOpen(false)}
-        />
+        <Sheet title={t('sort.title')} onClose={() => setIsOpen(false)}>
+          <RadioGroup
+            options={LISTING_SORTS}
+            getLabel={(sort) => t(`sort.options.${sort}`)}
+            value={value}
+            onChange={(sort) => {
+              setIsOpen(false);
+              onChange(sort);
+            }}
+          />
+        </Sheet>
       )}
     </>
   );

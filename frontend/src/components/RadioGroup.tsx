@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { heights, spacing } from '../constants/theme';
+import { Icon, Stack, Text, Touchable } from './ui';
+
+interface RadioGroupProps<Option> {
+  options: readonly Option[];
+  getLabel: (option: Option) => string;
+  value: Option | null;
+  onChange: (option: Option) => void;
+}
+
+/** Selects one option from a vertical list. */
+export function RadioGroup<Option extends string>({
+  options,
+  getLabel,
+  value,
+  onChange,
+}: RadioGroupProps<Option>): ReactElement {
+  return (
+    <Stack gap="none" role="radiogroup">
+      {options.map((option) => (
+        <Touchable
+          key={option}
+          role="radio"
+          label={getLabel(option)}
+          aria-checked={option === value}
+          haptic="selection"
+          onPress={() => onChange(option)}
+          style={styles.option}
+        >
+          {option === value ? (
+            <Icon name="radio-button-on" color="accentText" size={24} />
+          ) : (
+            <Icon name="radio-button-off" color="secondaryText" size={24} />
+          )}
+          <Text variant="row">{getLabel(option)}</Text>
+        </Touchable>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    minHeight: heights.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -20,6 +20,11 @@ const SERVICE_LIBRARY_IMPORTS = {
     '^(firebase/|@react-native-async-storage/|@react-native-community/netinfo|@kingstinct/|react-native-health-connect|expo-(file-system|haptics|location|notifications|sharing|image-picker|image-manipulator|document-picker))',
   message: 'Only frontend/src/services may import this library.',
 };
+const SERVER_SUBJECT_IMPORTS = {
+  regex: '^@fuelmark/domain/(recipes|mealPlanning|workoutGeneration|flaggedAdditives)$',
+  allowTypeImports: true,
+  message: 'Only the server uses this subject; it would enlarge the app bundle.',
+};
 const UNSTYLED_COMPONENT_IMPORTS = {
   regex: '^react-native$',
   importNames: ['Alert', 'Pressable', 'Text', 'TouchableOpacity'],
@@ -35,13 +40,14 @@ function restrictLayers(...layers) {
 }
 
 function restrictImports(directory, ...patterns) {
+  const appPatterns = directory.startsWith('frontend') ? [SERVER_SUBJECT_IMPORTS] : [];
   return {
     files: [`${directory}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [TOOLING_IMPORTS, BARREL_IMPORTS, ...patterns] },
+        { patterns: [TOOLING_IMPORTS, BARREL_IMPORTS, ...appPatterns, ...patterns] },
       ],
     },
   };

@@ -4,8 +4,13 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
 
-export function FlagCard({ additive }: { additive: FlaggedAdditive }): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(true);
+interface FlagCardProps {
+  additive: FlaggedAdditive;
+  isInitiallyExpanded?: boolean;
+}
+
+export function FlagCard({ additive, isInitiallyExpanded = true }: FlagCardProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [code] = additive.codes;
   return (
     <Card>

@@ -60,7 +60,9 @@ export function ProductDetails({
           {({ additives }) =>
             additives
               .filter(({ id }) => product.flaggedIngredientIds.includes(id))
-              .map((additive) => <FlagCard key={additive.id} additive={additive} />)
+              .map((additive, index) => (
+                <FlagCard key={additive.id} additive={additive} isInitiallyExpanded={index === 0} />
+              ))
           }
         </QueryView>
       )}

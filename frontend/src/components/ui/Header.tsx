@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: spacing.sm },
   side: { flex: 1, minWidth: heights.touchTarget },
   trailing: { marginRight: spacing.xs },
-  title: { maxWidth: '50%' },
+  title: { maxWidth: '56%' },
   tabHeader: {
     minHeight: 64,
     alignContent: 'center',

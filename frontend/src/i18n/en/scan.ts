@@ -92,8 +92,8 @@ export const scan = {
     flagged_one: '{{count}} flagged ingredient',
     flagged_other: '{{count}} flagged ingredients',
     noFlags: 'Ingredients read, none flagged',
-    labReport: 'Lab verified by {{issuer}}, {{date}}',
-    certification: 'Certified by {{issuer}}, {{date}}',
+    labReport: 'Lab verified by {{issuer}} on {{date}}',
+    certification: 'Certified by {{issuer}} on {{date}}',
     explanationTitle: 'What the tiers mean',
     explanations: {
       gold: 'No flagged ingredients, and a lab report is on file.',

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PhotoSourceSheet } from '../../components/PhotoSourceSheet';
-import { Button, Touchable } from '../../components/ui';
-import { colors, radii, spacing } from '../../constants/theme';
+import { Button, Row, Touchable } from '../../components/ui';
+import { colors, radii } from '../../constants/theme';
 import type { Photo, PhotoSource } from '../../hooks/media/usePhotos';
 
 interface LabelPhotoPreviewProps {
@@ -23,17 +23,18 @@ export function LabelPhotoPreview({
   const [isExpanded, setIsExpanded] = useState(false);
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   return (
-    <View>
+    <Row isWrapping justify="center">
       {photo && (
         <Touchable
           label={t('confirm.photo')}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
+          style={isExpanded ? styles.expanded : styles.thumbnail}
         >
           <Image
             source={photo.uri}
             contentFit={isExpanded ? 'contain' : 'cover'}
-            style={[styles.photo, isExpanded && styles.expanded]}
+            style={styles.photo}
           />
         </Touchable>
       )}
@@ -44,7 +45,6 @@ export function LabelPhotoPreview({
         label={t(photo ? 'confirm.retake' : 'labelPhoto.photograph')}
         isLoading={isReading}
         onPress={() => setIsChoosingSource(true)}
-        style={photo && styles.retakeButton}
       />
       {isChoosingSource && (
         <PhotoSourceSheet
@@ -53,17 +53,12 @@ export function LabelPhotoPreview({
           onClose={() => setIsChoosingSource(false)}
         />
       )}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { height: 112, borderRadius: radii.card, backgroundColor: colors.card },
-  expanded: { height: 380 },
-  retakeButton: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
-    borderRadius: radii.full,
-  },
+  thumbnail: { flex: 1, height: 92 },
+  expanded: { width: '100%', height: 380 },
+  photo: { flex: 1, borderRadius: radii.card, backgroundColor: colors.card },
 });

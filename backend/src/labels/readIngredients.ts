@@ -15,6 +15,8 @@ import { getAspectRatio, mergeLines, type TextLine } from './ocr/textLine';
 
 /** The word "Ingredients" in condensed type. */
 const MIN_HEADING_ASPECT_RATIO = 2.5;
+/** In line heights: several times the longest lists, and within the function's timeout. */
+const MAX_RECOGNIZED_LENGTH = 3000;
 
 function getMeanAspectRatio(paragraph: Paragraph): number {
   // The extra line in the divisor ranks a lone line below a paragraph of the same width.
@@ -65,7 +67,7 @@ async function readAllText(reader: PageReader, paragraphs: Paragraph[]): Promise
 
 /** Recognition takes most of the CPU time, so the whole page is read only as a last resort. */
 export async function readIngredients(page: Page): Promise<Omit<LabelReading, 'nutritionFacts'>> {
-  const reader = createPageReader(page);
+  const reader = createPageReader(page, MAX_RECOGNIZED_LENGTH);
   const paragraphs = groupParagraphs(page.lines);
   const lines = paragraphs
     .toSorted((first, second) => getMeanAspectRatio(second) - getMeanAspectRatio(first))

@@ -3,13 +3,17 @@ import {
   isNutritionPanelComplete,
   isNutritionText,
   startsWithNutrient,
+  startsWithOtherNutrient,
 } from '@fuelmark/domain/labelText';
 import type { Page } from './ocr/detectPage';
 import { createPageReader, type PageReader } from './ocr/pageReader';
 import { groupTableRows } from './ocr/rows';
 import { getAspectRatio, getMeanY, type TextLine } from './ocr/textLine';
 
+/** In line heights: about three panels. */
+const MAX_RECOGNIZED_LENGTH = 350;
 const MAX_NAME_ASPECT_RATIO = 10;
+const MIN_PROSE_ASPECT_RATIO = 12;
 const MAX_AMOUNT_ASPECT_RATIO = 4;
 /** Two amounts, or two column headings, that the detector joined. */
 const MAX_CELL_ASPECT_RATIO = 8;
@@ -39,15 +43,22 @@ function isInTable(line: TextLine, nutrientLine: TextLine): boolean {
   return distanceAbove < MAX_HEADER_HEIGHT && (Math.abs(indent) < MAX_INDENT || isCell);
 }
 
+async function readTableCell(reader: PageReader, line: TextLine): Promise<string> {
+  const isProse =
+    getAspectRatio(line) > MIN_PROSE_ASPECT_RATIO &&
+    !isNutritionText(await reader.readLineStart(line));
+  return isProse ? '' : reader.readLine(line);
+}
+
 /** Returns `rows` from the top to the end of the panel, with tabs between cells. */
 async function readRows(
   rows: TextLine[][],
-  readCell: (line: TextLine) => Promise<string>,
+  readCell: (line: TextLine, firstCell: string) => Promise<string>,
 ): Promise<string> {
   let text = '';
   for (const row of rows) {
     const cells: string[] = [];
-    for (const line of row) cells.push(await readCell(line));
+    for (const line of row) cells.push(await readCell(line, cells[0] ?? ''));
     if (cells.some(Boolean)) text += `${cells.join('\t')}\n`;
     if (isNutritionPanelComplete(text)) break;
   }
@@ -56,12 +67,14 @@ async function readRows(
 
 /** Reads the table around a nutrient's name. The rest of the page is read only if values are missing. */
 export async function readNutritionText(page: Page): Promise<string> {
-  const reader = createPageReader(page);
+  const reader = createPageReader(page, MAX_RECOGNIZED_LENGTH);
   const rows = groupTableRows(page.lines);
   const nutrientLine = await findNutrientLine(reader, rows);
   if (nutrientLine) {
     const tableRows = rows.map((row) => row.filter((line) => isInTable(line, nutrientLine)));
-    const tableText = await readRows(tableRows, reader.readLine);
+    const tableText = await readRows(tableRows, async (line, firstCell) =>
+      startsWithOtherNutrient(firstCell) ? '' : readTableCell(reader, line),
+    );
     if (hasEssentialFacts(tableText)) return tableText;
   }
   return readRows(rows, async (line) => {

@@ -10,5 +10,5 @@ export {
   isNutritionPanelComplete,
   parseNutritionPanel,
 } from './nutrition/parseNutritionPanel';
-export { isNutritionText, startsWithNutrient } from './nutrition/rows';
+export { isNutritionText, startsWithNutrient, startsWithOtherNutrient } from './nutrition/rows';
 export { isKnownWord, isKnownWordPrefix } from './words/vocabulary';

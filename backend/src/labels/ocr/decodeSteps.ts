@@ -8,10 +8,8 @@ const UNKNOWN_WORD_PENALTY = 3;
 /** For each letter of a known word. The recognizer drops letters far more often than it adds them. */
 const LETTER_BONUS = 0.8;
 // The recognizer, trained mostly on Chinese, underrates spaces and punctuation.
-const SPACE_BONUS = 2;
-const COMMA_BONUS = 2;
-const BRACKET_BONUS = 2;
-const TRAILING_COMMA_BONUS = 5;
+const PUNCTUATION_BONUS = 2;
+const LINE_END_BONUS = 5;
 
 export interface Recognition {
   text: string;
@@ -20,6 +18,8 @@ export interface Recognition {
   /** Ranks readings of the same line. Unlike `confidence`, it falls when letters are dropped. */
   score: number;
 }
+
+export const ILLEGIBLE: Recognition = { text: '', confidence: 0, score: -Infinity };
 
 interface Hypothesis {
   text: string;
@@ -36,9 +36,8 @@ function getScore({ logProbability, bonus }: Hypothesis): number {
 }
 
 function getPunctuationBonus(character: string, isAtLineEnd: boolean): number {
-  if (character === ' ') return SPACE_BONUS;
-  if (character === ',') return isAtLineEnd ? TRAILING_COMMA_BONUS : COMMA_BONUS;
-  return '()[]%'.includes(character) ? BRACKET_BONUS : 0;
+  if (isAtLineEnd && ',.'.includes(character)) return LINE_END_BONUS;
+  return ' ,()[]%'.includes(character) ? PUNCTUATION_BONUS : 0;
 }
 
 function markWordUnknown(hypothesis: Hypothesis): Hypothesis {
@@ -77,7 +76,7 @@ function extendHypothesis(
 
   extended.text += character;
   if (/[a-z]/.test(lowercase)) return appendLetter(extended, lowercase);
-  const isRepeated = hypothesis.text.slice(-2).replace(/.*\w/, '').includes(character);
+  const isRepeated = /[,.] ?[,.]$|(.) ?\1$/.test(extended.text);
   if (!isRepeated) extended.bonus += getPunctuationBonus(character, isAtLineEnd);
   return endWord(extended);
 }
@@ -112,6 +111,6 @@ export function decodeSteps(steps: Candidate[][]): Recognition {
   });
   const [best] = pruneHypotheses(beam.map(endWord));
   const text = best?.text.replace(/ +/g, ' ').replace(/^[ ,.]+| $/g, '');
-  if (!best || !text) return { text: '', confidence: 0, score: -Infinity };
+  if (!best || !text) return ILLEGIBLE;
   return { text, confidence: Math.exp(best.logProbability / text.length), score: getScore(best) };
 }

@@ -1,6 +1,13 @@
 import { sumBy } from '@fuelmark/domain/numbers';
 import { detectRegions, type Region, type Viewport } from './detectRegions';
-import { type Bounds, getBounds, getCentroid, getQuantile, rotatePoint } from './geometry';
+import {
+  type Bounds,
+  getBounds,
+  getCentroid,
+  getQuantile,
+  listCorners,
+  rotatePoint,
+} from './geometry';
 import type { RgbImage } from './image';
 
 const PREVIEW_PIXELS = 300_000;
@@ -64,8 +71,12 @@ function fitViewport({ viewport, regions }: Detection): Viewport {
     return { ...viewport, scale: getMaxScale(viewport.bounds, MAX_VIEWPORT_PIXELS) };
   }
   const rotation = getMeanAngle(axes);
-  const pagePoints = regions.flat().map((point) => rotatePoint(point, -rotation));
-  const bounds = getBounds(pagePoints, VIEWPORT_PADDING / viewport.scale);
+  // The detector misses whole paragraphs of tilted print, so only level print decides the crop.
+  const isLevel = Math.abs(rotation) < MAX_TILT_RADIANS;
+  const extent = isLevel
+    ? getBounds(regions.flat(), VIEWPORT_PADDING / viewport.scale)
+    : viewport.bounds;
+  const bounds = getBounds(listCorners(extent).map((corner) => rotatePoint(corner, -rotation)));
   const thicknesses = axes.map(({ thickness }) => thickness);
   const thickness = getQuantile(thicknesses, SMALL_PRINT_QUANTILE);
   // At the limit of its resolution, the detector overstates the print's size and misses some.

@@ -37,6 +37,10 @@ export function getBounds(points: readonly Point[], padding = 0): Bounds {
   return { left, top, width: right - left, height: bottom - top };
 }
 
+export function listCorners({ left, top, width, height }: Bounds): Point[] {
+  return [left, left + width].flatMap((x) => [top, top + height].map((y) => ({ x, y })));
+}
+
 /** `fraction` is in [0, 1); 0.5 gives the median. Returns 0 for no values. */
 export function getQuantile(values: readonly number[], fraction: number): number {
   const sorted = values.toSorted((first, second) => first - second);

@@ -1,4 +1,4 @@
-import type { Recognition } from './decodeSteps';
+import { ILLEGIBLE, type Recognition } from './decodeSteps';
 import { type OrientedImage, recognizeLine, type Rendition } from './recognizeLine';
 import { getAspectRatio, getMeanY, type TextLine, truncateLine } from './textLine';
 
@@ -22,14 +22,21 @@ function getLegibleText({ text, confidence }: Recognition): string {
   return confidence >= MIN_CONFIDENCE ? text : '';
 }
 
-export function createPageReader(source: OrientedImage): PageReader {
+/**
+ * `maxLength` bounds the CPU time: once the recognized lines add up to that many line heights,
+ * further lines count as illegible.
+ */
+export function createPageReader(source: OrientedImage, maxLength: number): PageReader {
+  let recognizedLength = 0;
   const recognitions = new Map<string, Recognition>();
 
   async function recognizeOnce(line: TextLine, rendition: Rendition): Promise<Recognition> {
     const key = [line.left, line.right, getMeanY(line), rendition].join();
-    const recognition = recognitions.get(key) ?? (await recognizeLine(source, line, rendition));
-    recognitions.set(key, recognition);
-    return recognition;
+    if (!recognitions.has(key) && recognizedLength < maxLength) {
+      recognizedLength += getAspectRatio(line);
+      recognitions.set(key, await recognizeLine(source, line, rendition));
+    }
+    return recognitions.get(key) ?? ILLEGIBLE;
   }
 
   async function readLine(line: TextLine): Promise<string> {

@@ -22,11 +22,10 @@ const INK_PADDING = 1.35;
 const MIN_CROP = 0.6;
 const MAX_CROP = 1.2;
 
-const ENHANCED_CROP = 0.9;
-const ENHANCED_STRETCH = 1.3;
+/** The ways to present a line. `enhanced` is for a second reading of a doubtful one. */
 const RENDITIONS = {
-  plain: { crop: 1, stretch: 1, filterStrip: (strip: PlanarImage) => strip },
-  enhanced: { crop: ENHANCED_CROP, stretch: ENHANCED_STRETCH, filterStrip: normalizeContrast },
+  plain: { crop: 1, stretch: { middle: 1, ends: 1 }, filterStrip: (strip: PlanarImage) => strip },
+  enhanced: { crop: 0.9, stretch: { middle: 1.3, ends: 1.625 }, filterStrip: normalizeContrast },
 };
 
 export type Rendition = keyof typeof RENDITIONS;

@@ -12,8 +12,14 @@ const TARGET_STROKE_PITCH = 14;
 const PITCH_WINDOW = 7;
 const MIN_STRETCH = 0.9;
 const MAX_STRETCH = 3;
-const END_STRETCH = 1.25;
+/** In strip heights. */
 const END_LENGTH = 2.5;
+
+/** Factors on the measured stretch, for print so blurred that its strokes run together. */
+export interface ExtraStretch {
+  middle: number;
+  ends: number;
+}
 
 /** Returns the column of each intensity peak along the middle row of a normalized strip. */
 function findStrokes({ values, width, height }: PlanarImage): number[] {
@@ -41,7 +47,7 @@ function findStrokes({ values, width, height }: PlanarImage): number[] {
  * Returns the positions (0 to 1) at which to sample the columns of `strip` so that its strokes are
  * evenly spaced. The recognizer drops letters that are condensed or foreshortened by a bottle.
  */
-export function spreadColumns(strip: PlanarImage, extraStretch: number): number[] {
+export function spreadColumns(strip: PlanarImage, extraStretch: ExtraStretch): number[] {
   const strokes = findStrokes(strip);
   const pitches = strokes.slice(1).map((column, index) => column - (strokes[index] ?? 0));
   const positions: number[] = [];
@@ -56,7 +62,7 @@ export function spreadColumns(strip: PlanarImage, extraStretch: number): number[
     while (column < endColumn) {
       positions.push(column / strip.width);
       const isNearEnd = Math.min(column, strip.width - column) < END_LENGTH * strip.height;
-      column += 1 / (stretch * extraStretch * (isNearEnd && extraStretch > 1 ? END_STRETCH : 1));
+      column += 1 / (stretch * (isNearEnd ? extraStretch.ends : extraStretch.middle));
     }
   });
   return positions;

@@ -1,14 +1,7 @@
-import { isKnownWord } from '../words/vocabulary';
 import { correctSpelling } from './correctSpelling';
 import { joinLines } from './joinLines';
-
-/** Letter-spaced print and lost hyphens leave spaces inside words. */
-function joinWordFragments(text: string): string {
-  return text.replace(/([a-z]+) (?=([a-z]+))/gi, (match, start: string, end: string) => {
-    const hasFragment = [start, end].some((part) => !isKnownWord(part.toLowerCase()));
-    return hasFragment && isKnownWord((start + end).toLowerCase()) ? start : match;
-  });
-}
+import { joinWordFragments } from './joinWordFragments';
+import { restoreCommas } from './lostCommas';
 
 function repairPunctuation(text: string): string {
   return (
@@ -17,7 +10,7 @@ function repairPunctuation(text: string): string {
       .replace(/%[6o](?=\))/g, '%')
       .replace(/[.,]*,[.,]*/g, ',')
       // A period inside the list is a misread comma, unless a part such as "Dough:" follows.
-      .replace(/(?<=[a-z]{3}|[)\]])(?<!\bvit)\.(?= ?\w)(?![\w ]{1,30}:)/gi, ',')
+      .replace(/(?<=[a-z]{3}|[)\]])(?<!\bvit)\.(?= ?[a-z])(?![\w ]{1,30}:)/gi, ',')
       .replace(/[,;:](?=[^\s\d])|(?<=\D)[,;:](?=\d)|(?<=\d{3}),(?=\d{3})|[)\]}](?=[\w(])/g, '$& ')
       .replace(/(?<=[a-z]{3})(?=[([{\d])|(?<=[\d%])(?=[a-z]{4})/gi, ' ')
       .replace(/,$/, '.')
@@ -36,5 +29,6 @@ function repairCase(text: string): string {
 
 /** Turns the recognized lines of an ingredient section into one corrected paragraph. */
 export function cleanIngredientsText(section: string): string {
-  return correctSpelling(repairCase(repairPunctuation(joinWordFragments(joinLines(section)))));
+  const paragraph = repairPunctuation(joinWordFragments(joinLines(section)));
+  return restoreCommas(correctSpelling(repairCase(paragraph)));
 }

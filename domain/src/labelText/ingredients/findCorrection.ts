@@ -1,11 +1,12 @@
 import { distance } from 'fastest-levenshtein';
-import { isIngredientName, isWordPair } from '../words/ingredientNames';
+import { isIngredientName, isWordPair, NAME_WORDS } from '../words/ingredientNames';
 import { FOOD_WORDS, isKnownWord } from '../words/vocabulary';
 
 const MIN_CORRECTED_LENGTH = 3;
 // Shorter words have too many real neighbors for an edit without context to be safe.
+const MIN_LENGTH_FOR_CONFUSION = 5;
 const MIN_LENGTH_FOR_ONE_EDIT = 7;
-const MIN_LENGTH_FOR_TWO_EDITS = 11;
+const MIN_LENGTH_FOR_TWO_EDITS = 12;
 const MIN_SPLIT_PART_LENGTH = 3;
 
 /** `misread>printed`. The recognizer also drops narrow letters, which is an empty `misread`. */
@@ -21,8 +22,9 @@ interface WordInContext {
   next: string;
 }
 
+/** Rare foods are left out: an unknown word near one is as likely to be another rare food. */
 function listNeighbors(word: string, maxDistance: number): string[] {
-  return [...FOOD_WORDS].filter(
+  return NAME_WORDS.filter(
     (candidate) =>
       Math.abs(candidate.length - word.length) <= maxDistance &&
       distance(word, candidate) <= maxDistance,
@@ -34,15 +36,15 @@ function listNameCompletions(
   maxDistance: number,
 ): string[] {
   if (word.length <= 2 * maxDistance) return [];
-  return listNeighbors(word, maxDistance).filter((candidate) =>
+  return [...listConfusedWords(word), ...listNeighbors(word, maxDistance)].filter((candidate) =>
     previous || next
       ? isWordPair(previous, candidate) || isWordPair(candidate, next)
       : maxDistance === 1 && isIngredientName(candidate),
   );
 }
 
-function listConfusedWords({ word }: WordInContext): string[] {
-  return Array.from({ length: word.length + 1 }, (_, index) => index)
+function listConfusedWords(word: string): string[] {
+  return Array.from(word, (_, index) => index)
     .flatMap((index) =>
       CONFUSIONS.flatMap(([misread = '', printed]) =>
         word.startsWith(misread, index)
@@ -64,7 +66,7 @@ function listSplits({ word }: WordInContext): string[] {
 /** The kinds of misreading, the most probable first. */
 const CANDIDATE_SOURCES: ((context: WordInContext) => string[])[] = [
   (context) => listNameCompletions(context, 1),
-  listConfusedWords,
+  ({ word }) => (word.length >= MIN_LENGTH_FOR_CONFUSION ? listConfusedWords(word) : []),
   listSplits,
   ({ word }) => (word.length >= MIN_LENGTH_FOR_ONE_EDIT ? listNeighbors(word, 1) : []),
   (context) => listNameCompletions(context, 2),

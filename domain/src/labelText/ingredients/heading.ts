@@ -3,21 +3,18 @@ import { distance } from 'fastest-levenshtein';
 const HEADING = 'ingredients';
 const MAX_HEADING_DISTANCE = 3;
 /** What remains of the heading when its start is around the edge of a bottle or out of frame. */
-const CROPPED_HEADING = /^[a-z]{0,4}dients$/;
+const CROPPED_HEADING = /^\W*(?:r?e?d?i?(?:ents|ets|nts)|[a-z]{0,4}dients) ?:/i;
 const OTHER_HEADING = /^\W*(?:made (?:from|with|of) ?:|composition ?:|ingr\.? ?:)/i;
 /** What follows "ingredients" when the word is part of a sentence. */
 const SENTENCE_CONTINUATION =
   /^ ?(?:[.,!]\s*$|,? ?(?:in|are|and|that|from|to|for|you|we|may|is|not|like|which)\b)/i;
 
-function isHeadingWord(word: string): boolean {
-  return distance(word, HEADING) <= MAX_HEADING_DISTANCE || CROPPED_HEADING.test(word);
-}
-
 /** Returns the text of `line` after its ingredient heading, or null when it has none. */
 export function getTextAfterHeading(line: string): string | null {
-  if (OTHER_HEADING.test(line)) return line.replace(OTHER_HEADING, '').trim();
+  const prefix = OTHER_HEADING.exec(line) ?? CROPPED_HEADING.exec(line);
+  if (prefix) return line.slice(prefix[0].length).trim();
   for (const match of line.matchAll(/ingredients|\p{L}[\p{L}\d]+/giu)) {
-    if (!isHeadingWord(match[0].toLowerCase())) continue;
+    if (distance(match[0].toLowerCase(), HEADING) > MAX_HEADING_DISTANCE) continue;
     const before = line.slice(0, match.index);
     const after = line.slice(match.index + match[0].length);
     const hasColon = /^ ?[:;]/.test(after);

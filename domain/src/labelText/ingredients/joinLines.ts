@@ -3,8 +3,6 @@ import { canEndName, isIngredientName, isWordPair } from '../words/ingredientNam
 import { isKnownWord } from '../words/vocabulary';
 
 const ITEM_SEPARATOR = /[,.;:()[\]{}]/;
-/** Single words that do not describe a following ingredient, as "honey" does in "honey mustard". */
-const STANDALONE_WORD = /(?:s|ose|in|salt|water|iron)$/;
 
 function joinHyphenated(text: string, line: string, lastWord: string, nextWord: string): string {
   const isCompound =
@@ -26,16 +24,14 @@ function appendLine(text: string, line: string): string {
     const isOneName = !isIngredientName(lastItem) && isIngredientName(`${lastItem} ${nextItem}`);
     return `${isOneName || !canEndName(lastWord) ? unpunctuated : text} ${line}`;
   }
-  const endsWithName =
-    isIngredientName(lastItem.split(' ').slice(-2).join(' ')) &&
-    (lastItem !== lastWord || STANDALONE_WORD.test(lastWord));
-  const isCommaLost =
-    text === unpunctuated && (endsWithName || /[)\]]$/.test(text)) && isIngredientName(nextItem);
+  const isCommaLost = /[)\]]$/.test(text) && isIngredientName(nextItem);
   return `${text}${isCommaLost ? ',' : ''} ${line}`;
 }
 
 export function joinLines(section: string): string {
+  // The rule of a box around the list reads as a bar or as a bracket that never closes.
   return section
+    .replace(/\||^\[(?![^\]]*\])/gm, '')
     .split('\n')
     .map((line) => line.trim())
     .reduce(appendLine);

@@ -59,5 +59,8 @@ export function readRow(key: MacroKey, amounts: Amount[], layout: ColumnLayout):
       (percent !== null && matchesDailyValue(key, value, percent)),
   );
   if (confirmedValues.length > 0) return { values: confirmedValues, isConfirmed: true };
-  return { values: [...printed, ...scaled], isConfirmed: false };
+  // The energy is no check on fiber, so a contradiction within its row cannot be settled.
+  const isContradicted =
+    key === 'fiber' && printed.length > 0 && (scaled.length > 0 || percent !== null);
+  return { values: isContradicted ? [] : [...printed, ...scaled], isConfirmed: false };
 }

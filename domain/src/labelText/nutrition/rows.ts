@@ -28,6 +28,9 @@ const NUTRIENT_NAMES: Record<Macronutrient, string> = {
 const AMOUNT =
   /[\s(/|*^#,:;=)-]*(?:(?<zero>trace|nil)\b|(?<bound><|less than)? ?(?<digits>\d+(?:\.\d+)?)\s?(?<unit>%(?: ?dv)?|(?:kcal|cal|kj|mc?g|gms?|g)(?![a-z]))?)/gy;
 
+/** The line break of a linear panel that falls between a name and its amount. */
+const WRAPPED_AMOUNT = /(?<=[,:] ?[a-z. ]+)\n(?=\d)/g;
+
 export interface Amount {
   /** null for a bound such as "<1 g". */
   value: number | null;
@@ -49,6 +52,7 @@ export function normalizePanelText(text: string): string {
     .replace(/\p{M}/gu, '')
     .toLowerCase()
     .replace(/[a-z]{4,}/g, correctKeyword)
+    .replace(WRAPPED_AMOUNT, ' ')
     .replace(/\bo(?= ?m?g\b|[.,]\d)|(?<=\d[.,]?)o(?![a-fh-z])/g, '0')
     .replace(/\b[il](?=\d|g\b|\.\d)/g, '1')
     .replace(/(?<=\d ?)k ?ca[a-z1]?\b/g, 'kcal')
@@ -94,6 +98,13 @@ export function findNutrientAmounts(panelText: string, nutrient: Macronutrient):
 export function startsWithNutrient(text: string): boolean {
   return /^\W*(?:total ?)?(?:calories|energy|fat|carb|protein|sodium)/.test(
     normalizePanelText(text),
+  );
+}
+
+/** Whether `text` names a row whose amounts the app does not use. */
+export function startsWithOtherNutrient(text: string): boolean {
+  return /^\W*(?:of which|(?:total|added) sugar|sugars|saturate|trans|cholesterol|sodium|potassium)/i.test(
+    text,
   );
 }
 

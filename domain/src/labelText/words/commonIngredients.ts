@@ -45,10 +45,10 @@ water: carbonated, filtered, purified
 
 export const OTHER_INGREDIENTS = `
 almonds, baking soda, butter, buttermilk, calcium carbonate, chocolate chips, chocolate liquor,
-cinnamon, cocoa, cocoa mass, cornstarch, cream, cream of tartar, dextrose, dried garlic,
-dried onion, egg whites, egg yolks, eggs, enzymes, ferrous sulfate, flavouring substances, garlic,
-gelatin, honey, iron, lactose, maltodextrin, milk, molasses, niacin, onions, paprika, peanuts,
-processed with alkali, pyridoxine hydrochloride, raising agent, reduced iron, riboflavin, salt,
-spices, sugar, thiamin, thiamin mononitrate, thiamine mononitrate, tomatoes, vinegar, water,
-wheat gluten, whey, yeast, zinc oxide
+cinnamon, cocoa, cocoa mass, cocoa processed with alkali, cornstarch, cream, cream of tartar,
+dextrose, dried garlic, dried onion, egg whites, egg yolks, eggs, enzymes, ferrous sulfate,
+flavouring substances, garlic, gelatin, honey, iron, lactic acid starter culture, lactose,
+maltodextrin, milk, molasses, niacin, onions, paprika, peanuts, pyridoxine hydrochloride,
+raising agent, reduced iron, riboflavin, salt, spices, sugar, thiamin, thiamin mononitrate,
+thiamine mononitrate, tomatoes, vinegar, water, wheat gluten, whey, yeast, zinc oxide
 `;

@@ -2,6 +2,7 @@ import { ADDITIVES } from '../../additives';
 import { DEFAULT_FLAGGED_ADDITIVES } from '../../flaggedAdditives';
 import { normalizeSearchText } from '../../text';
 import { COMPOUND_INGREDIENTS, OTHER_INGREDIENTS } from './commonIngredients';
+import { FOOD_WORDS } from './vocabulary';
 
 function expandCompounds(line: string): string[] {
   const [ending, beginnings = ''] = line.split(':');
@@ -21,6 +22,9 @@ const lastWords = new Set(wordLists.map((words) => words.at(-1)));
 const wordPairs = new Set(
   wordLists.flatMap((words) => words.slice(1).map((word, index) => `${words[index]} ${word}`)),
 );
+
+/** The words of common ingredients and of additives. */
+export const NAME_WORDS = [...new Set(wordLists.flat())].filter((word) => FOOD_WORDS.has(word));
 
 export function isIngredientName(text: string): boolean {
   return names.has(normalizeSearchText(text));

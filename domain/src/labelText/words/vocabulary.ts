@@ -8,7 +8,8 @@ const MIN_INFLECTED_LENGTH = 3;
 function addInflections(words: string[]): Set<string> {
   return new Set(
     words.flatMap((word) => {
-      if (word.length < MIN_INFLECTED_LENGTH || /(ss|us|is|ies|oes|ed|y)$/.test(word)) return word;
+      if (word.length < MIN_INFLECTED_LENGTH || /(ss|us|is|ies|oes|[^e]ed|y)$/.test(word))
+        return word;
       return [word, word.endsWith('s') ? word.slice(0, -1) : `${word}s`];
     }),
   );

@@ -1,0 +1,36 @@
+import { groupParagraphs } from './paragraphs';
+import { groupTableRows } from './rows';
+
+function buildLine(left, right, y, slope = 0) {
+  return {
+    left,
+    right,
+    height: 20,
+    centerline: [left, right].map((x) => ({ x, y: y + slope * x })),
+  };
+}
+
+const listExtents = (paragraph) => paragraph.map(({ left, right }) => [left, right]);
+
+test('two columns with a narrow gutter are two paragraphs', () => {
+  const lines = [0, 22, 44].flatMap((y) => [buildLine(0, 200, y), buildLine(215, 400, y)]);
+  expect(groupParagraphs(lines).map(listExtents)).toEqual([
+    Array(3).fill([0, 200]),
+    Array(3).fill([215, 400]),
+  ]);
+});
+
+test('a wide space in justified text does not split its line', () => {
+  const lines = [
+    buildLine(0, 400, 0),
+    buildLine(0, 150, 22),
+    buildLine(230, 400, 22),
+    buildLine(0, 400, 44),
+  ];
+  expect(groupParagraphs(lines).map(listExtents)).toEqual([Array(3).fill([0, 400])]);
+});
+
+test('the cells of a slanted table stay in their rows', () => {
+  const rows = [0, 24, 48].map((y) => [buildLine(0, 100, y, 0.1), buildLine(340, 380, y, 0.1)]);
+  expect(groupTableRows(rows.flat())).toEqual(rows);
+});

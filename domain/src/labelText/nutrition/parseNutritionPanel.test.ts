@@ -1,0 +1,132 @@
+import fc from 'fast-check';
+import { nutritionFactsSchema } from '../../nutrition';
+import { isNutritionPanelComplete, parseNutritionPanel } from './parseNutritionPanel';
+
+const MACROS = { kcal: 170, protein: 4, carbs: 25, fat: 6, fiber: 2 };
+
+const US_PANEL = `Nutrition Facts
+8 servings per container
+Serving size\t1 bar (40g)
+Amount per serving
+Calories 170\tCalories from Fat 50
+Total Fat 6g\t8%
+Saturated Fat 1g\t5%
+Trans Fat 0g
+Sodium 95mg\t4%
+Total Carbohydrate 25g\t9%
+Dietary Fiber 2g\t7%
+Protein 4g`;
+
+const UK_PANEL = `Typical values\tPer 100g\tPer bar (40g)\t%RI
+Energy\t1778kJ\t711kJ
+425kcal\t170kcal\t9%
+Fat\t15.0g\t6.0g\t9%
+of which saturates\t2.5g\t1.0g\t5%
+Carbohydrate\t62.5g\t25.0g
+Fibre\t5.0g\t2.0g
+Protein\t10.0g\t4.0g`;
+
+const PANELS = {
+  US: US_PANEL,
+  UK: UK_PANEL,
+  'US with a daily values table': `${US_PANEL}\nCalories: 2,000 2,500\nTotal Fat Less than 65g 80g`,
+  'US with large calories': US_PANEL.replace(/\nCalories.*/, '\t170\nCalories'),
+  'US dual-column': `Serving size 1 bar (40g)\nPer serving\tPer container\nCalories\t170\t340
+Total Fat\t6g\t8%\t12g\t15%\nTotal Carb.\t25g\t9%\t50g\t18%\nDietary Fiber\t2g\t7%\t4g\t14%\nProtein\t4g\t8g`,
+  linear: `Nutrition Facts Serv. Size: 1 bar (40g), Amount Per Serving: Calories 170, Total Fat
+6g (8% DV), Sat. Fat 1g (5% DV), Total Carb. 25g (9% DV), Fiber 2g, Protein 4g.`,
+  Canadian: `Per 1 bar (40 g) / pour 1 barre (40 g)\nCalories / Calories 170\nFat / Lipides 6 g\t8 %
+Carbohydrate / Glucides 25 g\nFibre / Fibres 2 g\t7 %\nProtein / Protéines 4 g`,
+  Australian: `Serving size: 40g\nPer serve\tPer 100g\nEnergy\t711kJ\t1778kJ\nProtein\t4.0g\t10.0g
+Fat, total\t6.0g\t15.0g\nCarbohydrate\t25.0g\t62.5g\nDietary fibre\t2.0g\t5.0g`,
+  'EU with decimal commas': `Per 100 g\tPer portion (40 g)\nEnergy 1778 kJ / 425 kcal\t711 kJ / 170 kcal
+Fat\t15,0 g\t6,0 g\nCarbohydrate\t62,5 g\t25,0 g\nFibre\t5,0 g\t2,0 g\nProtein\t10,0 g\t4,0 g`,
+  'EU with paired energy': UK_PANEL.replace(/Energy.*\n.*/, 'Energy (kJ/kcal)\t1778/425\t711/170'),
+  'per 100 g with a percent column': `Per 100g\t%RDA per serve\nEnergy (kcal)\t425\t8.5\nProtein (g)\t10
+Carbohydrate (g)\t62.5\nDietary fibre (g)\t5\nTotal fat (g)\t15\t9.0\nServe size = 40 g`,
+};
+
+const parseMacros = (text) => parseNutritionPanel(text)?.macrosPerServing;
+
+test.each(Object.entries(PANELS))('a %s panel gives the values of one serving', (_, panel) => {
+  expect(parseNutritionPanel(panel)).toMatchObject({ servingGrams: 40, macrosPerServing: MACROS });
+});
+
+test('the serving keeps its printed description', () => {
+  expect(parseNutritionPanel(US_PANEL).servingSize).toBe('1 bar (40g)');
+});
+
+test('a panel without a serving is read for 100 g', () => {
+  expect(parseNutritionPanel('Per 100 g\nEnergy 1046 kJ')).toMatchObject({
+    servingSize: '100 g',
+    macrosPerServing: { kcal: 250 },
+  });
+});
+
+test('values that supplement facts omit are unknown', () => {
+  expect(
+    parseMacros(
+      'Supplement Facts\nServing Size 2 Gummies\nCalories\t15\nTotal Carbohydrate\t4 g\t1%',
+    ),
+  ).toEqual({
+    kcal: 15,
+    protein: null,
+    carbs: 4,
+    fat: null,
+    fiber: null,
+  });
+});
+
+test.each([
+  ['a g read as 9', US_PANEL.replace('Fat 6g', 'Fat 69')],
+  ['a misspelled name', US_PANEL.replace('Protein', 'Proteln')],
+  ['a lost decimal point', UK_PANEL.replace('6.0g', '60g')],
+  ['a lost serving cell', UK_PANEL.replace('\t25.0g', '')],
+])('%s is repaired', (_, panel) => {
+  expect(parseMacros(panel)).toEqual(MACROS);
+});
+
+test('a value that contradicts the energy is unknown', () => {
+  expect(parseMacros(US_PANEL.replace('25g', '85g')).carbs).toBeNull();
+});
+
+test('fiber that contradicts its daily value is unknown', () => {
+  expect(parseMacros(US_PANEL.replace('Fiber 2g', 'Fiber 8g')).fiber).toBeNull();
+});
+
+test('an upper bound is unknown', () => {
+  expect(parseMacros(US_PANEL.replace('Fiber 2g\t7%', 'Fiber <1g\t3%')).fiber).toBeNull();
+});
+
+test('text without a panel gives no facts', () => {
+  expect(parseNutritionPanel('Ingredients: milk fat, soy protein, salt.')).toBeNull();
+});
+
+test('a panel is complete after its last value', () => {
+  expect(isNutritionPanelComplete(US_PANEL)).toBe(true);
+});
+
+test('a panel is incomplete while a value may still follow', () => {
+  expect(isNutritionPanelComplete(US_PANEL.replace('Protein 4g', ''))).toBe(false);
+});
+
+test('every consistent panel is read exactly', () => {
+  const grams = fc.nat(60);
+  fc.assert(
+    fc.property(grams, grams, grams, (protein, carbs, fat) => {
+      const kcal = 4 * protein + 4 * carbs + 9 * fat;
+      const panel = `Serving size 1 bowl (250g)\nCalories ${kcal}\nTotal Fat ${fat}g\nTotal Carbohydrate ${carbs}g\nProtein ${protein}g`;
+      expect(parseMacros(panel)).toEqual({ kcal, protein, carbs, fat, fiber: null });
+    }),
+  );
+});
+
+test('any arrangement of panel text gives valid facts or none', () => {
+  const fragment = fc.constantFrom(...Object.values(PANELS).join(' ').split(' '));
+  fc.assert(
+    fc.property(fc.array(fragment, { maxLength: 40 }), (fragments) => {
+      const facts = parseNutritionPanel(fragments.join(' '));
+      expect(nutritionFactsSchema.nullable().safeParse(facts).success).toBe(true);
+    }),
+  );
+});

@@ -1,0 +1,105 @@
+import '../../support/ocrEngine';
+import { createLabelFunctions } from '@fuelmark/backend/src/labels';
+import { readLabelImage } from '@fuelmark/backend/src/labels/readLabelImage';
+import { LABEL_IMAGE_LIMITS, readLabelContract } from '@fuelmark/domain/labels';
+import sharp from 'sharp';
+import { createInvoker, createUser, expectRefusal } from '../../support/functions';
+import { renderLabelImage } from '../../support/renderLabelImage';
+
+const INGREDIENTS =
+  'Rolled oats, cane sugar, chocolate chips (cocoa mass, soy lecithin), Red 40, sea salt.';
+const PACKAGE_TEXT = `Harbor Mill Oat Bar\nINGREDIENTS: ${INGREDIENTS}\nCONTAINS: SOY.\nStore in a cool, dry place.`;
+
+const invoke = createInvoker(createLabelFunctions({ labelReader: { readLabel: readLabelImage } }));
+
+async function readLabel(imageBytes, panel = 'ingredients') {
+  return invoke(readLabelContract, await createUser(), {
+    imageBase64: imageBytes.toString('base64'),
+    panel,
+  });
+}
+
+function renderBlankImage(width, height) {
+  return sharp({ create: { width, height, channels: 3, background: 'white' } })
+    .jpeg()
+    .toBuffer();
+}
+
+test.each([0, 20, 90, 180])(
+  'the ingredient section is read from a photo rotated by %d degrees',
+  async (rotationDegrees) => {
+    expect(await readLabel(await renderLabelImage(PACKAGE_TEXT, { rotationDegrees }))).toEqual({
+      ingredientsText: INGREDIENTS,
+      isSectionFound: true,
+      nutritionFacts: null,
+    });
+  },
+);
+
+test('a neighboring column stays out of the ingredient section', async () => {
+  const columns = await Promise.all([
+    renderLabelImage(
+      'Our family has made these bars since 1952. We hope that you enjoy them as much as we do, at home or away.',
+    ),
+    renderLabelImage(PACKAGE_TEXT),
+  ]);
+  const photo = await sharp(columns, { join: { across: 2, background: 'white' } })
+    .jpeg()
+    .toBuffer();
+  expect((await readLabel(photo)).ingredientsText).toBe(INGREDIENTS);
+});
+
+test('all the text is returned when the photo has no ingredient section', async () => {
+  const text = 'Best before May 2031\nKeep away from direct sunlight';
+  expect(await readLabel(await renderLabelImage(text))).toMatchObject({
+    ingredientsText: text,
+    isSectionFound: false,
+  });
+});
+
+test('a nutrition panel is read', async () => {
+  const photo = await renderLabelImage(
+    'Nutrition Facts\nServing size 1 bar (40g)\nCalories 170\nTotal Fat 6g\nTotal Carbohydrate 25g\nProtein 4g',
+  );
+  expect((await readLabel(photo, 'nutrition')).nutritionFacts).toEqual({
+    servingSize: '1 bar (40g)',
+    servingGrams: 40,
+    macrosPerServing: { kcal: 170, protein: 4, carbs: 25, fat: 6, fiber: null },
+  });
+});
+
+test('a photo with text but no panel gives no nutrition facts', async () => {
+  const reading = await readLabel(await renderLabelImage(PACKAGE_TEXT), 'nutrition');
+  expect(reading.nutritionFacts).toBeNull();
+});
+
+test.each([
+  [800, 600],
+  [1, 1],
+  [5000, 2],
+])('a blank image of %d by %d pixels is refused', async (width, height) => {
+  await expectRefusal(readLabel(await renderBlankImage(width, height)), 'labelImageBlank');
+});
+
+test.each(['', 'not an image', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'])(
+  'the upload %j is refused as corrupt',
+  async (content) => {
+    await expectRefusal(readLabel(Buffer.from(content)), 'labelImageCorrupt');
+  },
+);
+
+test('a truncated JPEG is refused as corrupt', async () => {
+  const photo = await renderLabelImage(PACKAGE_TEXT);
+  await expectRefusal(readLabel(photo.subarray(0, photo.length / 2)), 'labelImageCorrupt');
+});
+
+test('an image of more than 25 megapixels is refused', async () => {
+  await expectRefusal(readLabel(await renderBlankImage(5001, 5000)), 'labelImageTooLarge');
+});
+
+test('an upload of more than 5 MB is refused', async () => {
+  await expectRefusal(
+    readLabel(Buffer.alloc(LABEL_IMAGE_LIMITS.maxBytes + 1)),
+    'labelImageTooLarge',
+  );
+});

@@ -1,5 +1,8 @@
 export type DirectoryParams = {
   Directory: undefined;
+  DirectoryProfile: { userId: string };
+  EditDirectoryProfile: undefined;
   ContactRequests: undefined;
   Verification: undefined;
+  VerificationApplication: undefined;
 };

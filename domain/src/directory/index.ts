@@ -1,0 +1,4 @@
+export * from './contactRequests';
+export * from './location';
+export * from './profile';
+export * from './verification';

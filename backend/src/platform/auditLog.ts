@@ -4,7 +4,8 @@ import type { AccountDataSource } from './accountDataSource';
 import { type DocumentWriter, getCollection, type TypedCollection } from './firestore';
 
 interface AdminAction {
-  actor: Pick<User, 'id' | 'username'>;
+  /** Null for an operator script. */
+  actor: Pick<User, 'id' | 'username'> | null;
   action: AuditAction;
   target: AuditTarget;
   at: number;
@@ -19,7 +20,7 @@ export function recordAuditEntry(writer: DocumentWriter, { actor, ...action }: A
   const reference = getAuditLog().doc();
   const entry: AuditEntry = {
     id: reference.id,
-    actor: { id: actor.id, username: actor.username },
+    actor: actor && { id: actor.id, username: actor.username },
     ...action,
   };
   writer.create(reference, entry);

@@ -3,6 +3,7 @@ import {
   approveCorrectionContract,
   createAdminProductContract,
   createProductContract,
+  getCorrectionMembersContract,
   rejectCorrectionContract,
   removeFlaggedAdditiveContract,
   removeProductContract,
@@ -15,6 +16,7 @@ import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { defineCallable, type FunctionMap } from '../platform/callable';
 import { TRIGGER_OPTIONS } from '../platform/runtimeOptions';
 import { addProductNutrition } from './addProductNutrition';
+import { getCorrectionMembers } from './correctionMembers';
 import { approveCorrection, rejectCorrection, reportProductError } from './corrections';
 import { createProduct } from './createProduct';
 import { removeFlaggedAdditive, saveFlaggedAdditive } from './editFlaggedList';
@@ -48,6 +50,9 @@ export function createProductFunctions(): FunctionMap {
     })),
     shareLabelPhotos: defineCallable(shareLabelPhotosContract, ADMIN, ({ input }) =>
       shareLabelPhotos(input.correctionId),
+    ),
+    getCorrectionMembers: defineCallable(getCorrectionMembersContract, ADMIN, ({ input }) =>
+      getCorrectionMembers(input.correctionId),
     ),
     approveCorrection: defineCallable(approveCorrectionContract, ADMIN, async (call) => ({
       product: await approveCorrection(call),

@@ -1,8 +1,9 @@
 import { AppError } from '@fuelmark/domain/errors';
-import { getMediaDocumentPath, isMediaOwner } from '@fuelmark/domain/media';
+import { isMediaOwner } from '@fuelmark/domain/media';
 import { getFirestore } from 'firebase-admin/firestore';
 import { requireData } from '../platform/firestore';
 import { setMediaAudience } from '../platform/media';
+import { readMediaAudience } from '../platform/readMediaAudience';
 import { getCorrections, getProductCreators } from './collections';
 
 /** Checks the key only: the offline queue may upload the photo after the request that names it. */
@@ -15,11 +16,10 @@ export function assertOwnPhotoKey(userId: string, labelPhotoKey: string | null):
 /** Returns `mediaKey`, or null if its photo has not been uploaded. */
 async function shareWithAdmins(mediaKey: string | null): Promise<string | null> {
   if (!mediaKey) return null;
-  const reference = getFirestore().doc(getMediaDocumentPath(mediaKey));
   return getFirestore().runTransaction(async (transaction) => {
-    const [snapshot] = await transaction.getAll(reference, { fieldMask: ['audience'] });
-    if (!snapshot?.exists) return null;
-    if (snapshot.get('audience') === 'owner') setMediaAudience(transaction, mediaKey, 'admins');
+    const audience = await readMediaAudience(transaction, mediaKey);
+    if (!audience) return null;
+    if (audience === 'owner') setMediaAudience(transaction, mediaKey, 'admins');
     return mediaKey;
   });
 }

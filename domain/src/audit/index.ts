@@ -18,7 +18,9 @@ export type AuditAction =
   | 'saveListing'
   | 'removeListing'
   | 'markReferralPaid'
-  | 'closeTicket';
+  | 'closeTicket'
+  | 'grantAdminRole'
+  | 'revokeAdminRole';
 
 export interface AuditTarget {
   type:
@@ -39,7 +41,7 @@ export interface AuditTarget {
 /** The document `auditLog/{id}`: one action by an admin. Only admins read it. */
 export interface AuditEntry {
   id: string;
-  /** Null after the admin's account is deleted. */
+  /** Null for an operator script, and after the admin's account is deleted. */
   actor: { id: string; username: string } | null;
   action: AuditAction;
   /** Null after the targeted member's account is deleted. */

@@ -48,6 +48,16 @@ export const shareLabelPhotosContract = defineContract({
   }),
 });
 
+const memberSchema = z.object({ id: idSchema, username: z.string() }).nullable();
+
+/** `creator` is null unless a member added the product and still has an account. */
+export const getCorrectionMembersContract = defineContract({
+  name: 'getCorrectionMembers',
+  request: z.object({ correctionId: idSchema }),
+  response: z.object({ creator: memberSchema, reporter: memberSchema }),
+});
+export type CorrectionMembers = z.infer<typeof getCorrectionMembersContract.response>;
+
 /** Attaches Gold or Silver evidence; null removes it. */
 export const setTierEvidenceContract = defineContract({
   name: 'setTierEvidence',

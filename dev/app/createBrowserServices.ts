@@ -9,6 +9,7 @@ import { browserDocuments } from '../fakes/browserDocuments';
 import { browserNetworkMonitor } from '../fakes/browserNetworkMonitor';
 import { createFakeHealthStore } from '../fakes/healthStore';
 import { createFakeBilling } from '../fakes/fakeBilling';
+import { createFakeLocationProvider } from '../fakes/locationProvider';
 import { createMemoryNotifications } from '../fakes/memoryNotifications';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { chooseOutcomeInBrowser } from '../fakes/purchaseDialogs';
@@ -36,5 +37,8 @@ export function createBrowserServices(): AppServices {
     ),
     photoPicker: devicePhotoPicker,
     health: createFakeHealthStore(new URLSearchParams(location.search).get('health')),
+    locationProvider: createFakeLocationProvider(
+      new URLSearchParams(location.search).get('location'),
+    ),
   };
 }

@@ -4,6 +4,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
 import { createFakeHealthStore } from '../../dev/fakes/healthStore';
 import { createFakeBilling } from '../../dev/fakes/fakeBilling';
+import { createFakeLocationProvider } from '../../dev/fakes/locationProvider';
 import { createMemoryNotifications } from '../../dev/fakes/memoryNotifications';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import { createStorageFileStore } from '../../dev/fakes/storageFileStore';
@@ -43,6 +44,7 @@ export function createDevice(overrides: Partial<AppServices> = {}) {
     cacheFiles: createStorageFileStore(createMemoryStorage()),
     photoPicker: { pickPhoto: jest.fn(async () => buildPhoto()) },
     health: createFakeHealthStore(),
+    locationProvider: createFakeLocationProvider(),
     ...overrides,
   };
 }

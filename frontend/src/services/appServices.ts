@@ -3,6 +3,7 @@ import type { Documents } from './documents';
 import type { FileStore } from './files/fileStore';
 import type { FirebaseClients } from './firebase/clients';
 import type { HealthStore } from './health/healthStore';
+import type { LocationProvider } from './location';
 import type { MediaStore } from './media/mediaStore';
 import type { PhotoPicker } from './media/photoPicker';
 import type { NetworkMonitor } from './networkMonitor';
@@ -24,4 +25,5 @@ export interface AppServices {
   media: MediaStore;
   photoPicker: PhotoPicker;
   health: HealthStore;
+  locationProvider: LocationProvider;
 }

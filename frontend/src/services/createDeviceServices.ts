@@ -8,6 +8,7 @@ import { createDeviceFileStore } from './files/fileStore';
 import { createFirebaseClients } from './firebase/clients';
 import { healthConnectStore } from './health/healthConnectStore';
 import { healthKitStore } from './health/healthKitStore';
+import { deviceLocationProvider } from './location';
 import { createFirestoreMediaStore } from './media/mediaStore';
 import { devicePhotoPicker } from './media/photoPicker';
 import { deviceNetworkMonitor } from './networkMonitor';
@@ -31,5 +32,6 @@ export function createDeviceServices(settings: AppSettings): AppServices {
     media: createFirestoreMediaStore(firebase.firestore, createDeviceFileStore('cache')),
     photoPicker: devicePhotoPicker,
     health: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
+    locationProvider: deviceLocationProvider,
   };
 }

@@ -1,5 +1,6 @@
 import type { AccountDataSource } from '../platform/accountDataSource';
 import { AUDIT_ACCOUNT_DATA } from '../platform/auditLog';
+import { DIRECTORY_ACCOUNT_DATA } from '../directory/accountData';
 import { PRO_ACCOUNT_DATA } from '../pro/accountData';
 import { PRODUCTS_ACCOUNT_DATA } from '../products/accountData';
 import { SUPPORT_ACCOUNT_DATA } from '../support/accountData';
@@ -7,6 +8,7 @@ import { SUPPORT_ACCOUNT_DATA } from '../support/accountData';
 export const ACCOUNT_DATA_SOURCES: AccountDataSource[] = [
   ...PRODUCTS_ACCOUNT_DATA,
   ...PRO_ACCOUNT_DATA,
+  ...DIRECTORY_ACCOUNT_DATA,
   ...SUPPORT_ACCOUNT_DATA,
   ...AUDIT_ACCOUNT_DATA,
 ];

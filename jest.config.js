@@ -30,6 +30,12 @@ function createNativeProject(platform) {
     testMatch: ['<rootDir>/{frontend,test/app}/**/*.test.ts?(x)'],
     modulePathIgnorePatterns: BUILD_OUTPUT,
     resolver: '<rootDir>/test/support/jest/resolveModule.js',
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // The worklets plugin does not recognize the gestures in its CommonJS build. Metro loads src.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: [
       '<rootDir>/test/support/jest/setUpProperties.js',
       '<rootDir>/test/support/jest/setUpNativeModules.js',

@@ -1,6 +1,6 @@
 import { getAuth } from 'firebase-admin/auth';
 import { connectAdminSdk } from '../connectAdminSdk';
-import { seedAccounts } from './accounts';
+import { seedAccounts, type SeedUsers } from './accounts';
 import { seedAdmin } from './admin';
 import { seedCommunity } from './community';
 import { seedDirectory } from './directory';
@@ -12,11 +12,7 @@ import { seedSettings } from './settings';
 import { seedTrainers } from './trainers';
 import { seedWorkouts } from './workouts';
 
-/** Fills the emulators with sample data, unless they have accounts already. */
-export async function seedEmulators(): Promise<void> {
-  connectAdminSdk();
-  if ((await getAuth().listUsers(1)).users.length > 0) return;
-  console.log('Adding sample data');
+export async function seedSampleData(): Promise<SeedUsers> {
   const users = await seedAccounts();
   await seedProducts(users);
   await seedMeals(users);
@@ -28,4 +24,13 @@ export async function seedEmulators(): Promise<void> {
   await seedTrainers(users);
   await seedAdmin(users);
   await seedSettings(users);
+  return users;
+}
+
+/** Fills the emulators with sample data, unless they have accounts already. */
+export async function seedEmulators(): Promise<void> {
+  connectAdminSdk();
+  if ((await getAuth().listUsers(1)).users.length > 0) return;
+  console.log('Adding sample data');
+  await seedSampleData();
 }

@@ -48,15 +48,26 @@ export async function launchAsNewUser(userOverrides = {}, serviceOverrides = {})
   return { user, device: await launchApp(createDevice(serviceOverrides), user) };
 }
 
+function appendVisibleText(error) {
+  const texts = screen
+    .queryAllByText(/\w/)
+    .map(({ children }) => children.filter((child) => typeof child === 'string').join(''));
+  error.message += `\nOn screen: ${texts.join(' | ')}`;
+  return error;
+}
+
 /** Waits for a control. With several matches it takes the last, which is in the open sheet. */
 export function findControl(label, role = 'button') {
-  return waitFor(() => {
-    const control = screen
-      .queryAllByLabelText(label)
-      .findLast((element) => element.props.role === role);
-    if (!control) throw new Error(`No control has role=${role} and label=${label}.`);
-    return control;
-  });
+  return waitFor(
+    () => {
+      const control = screen
+        .queryAllByLabelText(label)
+        .findLast((element) => element.props.role === role);
+      if (!control) throw new Error(`No control has role=${role} and label=${label}.`);
+      return control;
+    },
+    { onTimeout: appendVisibleText },
+  );
 }
 
 export async function pressControl(label, role = 'button') {
@@ -73,7 +84,9 @@ export async function fillField(label, text) {
 }
 
 export async function expectText(text) {
-  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+  expect(
+    (await screen.findAllByText(text, {}, { onTimeout: appendVisibleText }))[0],
+  ).toBeOnTheScreen();
 }
 
 export async function expectNoText(text) {

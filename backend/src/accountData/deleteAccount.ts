@@ -4,21 +4,13 @@ import { getAuth } from 'firebase-admin/auth';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { getUsernameReference } from '../accounts/usernames';
 import { type PublicCallContext, requireAuth } from '../platform/callable';
-import { getCollection, getUserReference, type TypedDocument } from '../platform/firestore';
+import { getDeletionJobReference, scheduleDeletionPage } from '../platform/deletionJobs';
+import { getUserReference } from '../platform/firestore';
 import { ACCOUNT_DATA_SOURCES } from './sources';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 const SHARED_PAGE_SIZE = 25;
 const PRIVATE_PAGE_SIZE = 400;
-
-/** Each write to it triggers one more page. */
-interface DeletionJob {
-  pageCount: number;
-}
-
-function getJobReference(userId: string): TypedDocument<DeletionJob> {
-  return getCollection<DeletionJob>('accountDeletions').doc(userId);
-}
 
 export async function startAccountDeletion({
   auth,
@@ -31,7 +23,7 @@ export async function startAccountDeletion({
   await getFirestore().runTransaction(async (transaction) => {
     const user = await transaction.get(getUserReference(uid));
     if (user.exists) transaction.update(user.ref, { isActive: false });
-    transaction.set(getJobReference(uid), { pageCount: FieldValue.increment(1) }, { merge: true });
+    scheduleDeletionPage(transaction, uid);
   });
   return {};
 }
@@ -68,7 +60,7 @@ async function removePrivatePage(userId: string): Promise<number> {
  * catches the writes of requests that were in flight. Every step is safe to repeat.
  */
 export async function continueAccountDeletion(userId: string): Promise<void> {
-  const jobReference = getJobReference(userId);
+  const jobReference = getDeletionJobReference(userId);
   if (!(await jobReference.get()).exists) return;
   // Shared documents go first: their removal updates the photos under the user document.
   const removedCount = (await removeSharedPage(userId)) || (await removePrivatePage(userId));

@@ -1,3 +1,5 @@
+import { COMMUNITY_ACCOUNT_DATA } from '../community/accountData';
+import { MARKET_ACCOUNT_DATA } from '../market/accountData';
 import type { AccountDataSource } from '../platform/accountDataSource';
 import { AUDIT_ACCOUNT_DATA } from '../platform/auditLog';
 import { DIRECTORY_ACCOUNT_DATA } from '../directory/accountData';
@@ -7,6 +9,8 @@ import { SUPPORT_ACCOUNT_DATA } from '../support/accountData';
 
 export const ACCOUNT_DATA_SOURCES: AccountDataSource[] = [
   ...PRODUCTS_ACCOUNT_DATA,
+  ...COMMUNITY_ACCOUNT_DATA,
+  ...MARKET_ACCOUNT_DATA,
   ...PRO_ACCOUNT_DATA,
   ...DIRECTORY_ACCOUNT_DATA,
   ...SUPPORT_ACCOUNT_DATA,

@@ -1,6 +1,7 @@
 import type { User } from '@fuelmark/domain/accounts';
-import type { Contract } from '@fuelmark/domain/contracts';
+import { type Contract, DEFAULT_TIMEOUT_SECONDS } from '@fuelmark/domain/contracts';
 import { AppError, ERROR_CODES } from '@fuelmark/domain/errors';
+import { getFirestore } from 'firebase-admin/firestore';
 import {
   type CallableFunction,
   type CallableOptions,
@@ -10,6 +11,8 @@ import {
 } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 import { type AccessLevel, authorizeUser } from './access';
+import { scheduleDeletionPage } from './deletionJobs';
+import { getUserReference } from './firestore';
 import { logError } from './logError';
 import { RUNTIME_OPTIONS } from './runtimeOptions';
 
@@ -66,6 +69,14 @@ function createCallable(
   });
 }
 
+/** A long call can outlast the deletion of its account, and write to it afterwards. */
+async function repeatFinishedDeletion(userId: string): Promise<void> {
+  if ((await getUserReference(userId).get()).data()?.isActive) return;
+  await getFirestore().runTransaction(async (transaction) =>
+    scheduleDeletionPage(transaction, userId),
+  );
+}
+
 /** Implements `contract` for callers who have an active account and the given `access`. */
 export function defineCallable<Request extends z.ZodType, Response extends z.ZodType>(
   contract: Contract<Request, Response>,
@@ -75,7 +86,11 @@ export function defineCallable<Request extends z.ZodType, Response extends z.Zod
   return createCallable(contract, options, async ({ auth, data }) => {
     const now = Date.now();
     const user = await authorizeUser(requireAuth(auth).uid, access, now);
-    return handleCall({ input: parseInput(contract.request, data), user, now });
+    try {
+      return await handleCall({ input: parseInput(contract.request, data), user, now });
+    } finally {
+      if (contract.timeoutSeconds > DEFAULT_TIMEOUT_SECONDS) await repeatFinishedDeletion(user.id);
+    }
   });
 }
 

@@ -1,5 +1,9 @@
 // The React Native build of Firestore uses WebChannel over XMLHttpRequest, which Node does not provide.
+const { Agent } = require('node:http');
 const NodeXMLHttpRequest = require('xhr2');
+
+// Node's default agent reuses sockets that the emulator has closed; Firestore takes that for offline.
+NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 const requests = new Set();
 globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {

@@ -1,3 +1,4 @@
+import { isVerifiedRole } from '@fuelmark/domain/directory';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow, ListCard, Section } from '../../components/ui';
@@ -49,7 +50,7 @@ export function CommunitySection(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useAppNavigation();
   const { role } = useUser();
-  const isVerified = role === 'trainer' || role === 'studio';
+  const isVerified = isVerifiedRole(role);
   return (
     <Section title={t('sections.community')}>
       <ListCard>

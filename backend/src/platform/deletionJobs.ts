@@ -1,0 +1,19 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { getCollection, type TypedDocument } from './firestore';
+
+/** The document `accountDeletions/{userId}`. Each write to it triggers one more page. */
+interface DeletionJob {
+  pageCount: number;
+}
+
+export function getDeletionJobReference(userId: string): TypedDocument<DeletionJob> {
+  return getCollection<DeletionJob>('accountDeletions').doc(userId);
+}
+
+export function scheduleDeletionPage(transaction: Transaction, userId: string): void {
+  transaction.set(
+    getDeletionJobReference(userId),
+    { pageCount: FieldValue.increment(1) },
+    { merge: true },
+  );
+}

@@ -54,3 +54,16 @@ export function countStreakDays(ranges: readonly DateRange[], today: LocalDate):
   const range = findRange(ranges, lastDate);
   return range ? countDaysBetween(range.start, lastDate) + 1 : 0;
 }
+
+/**
+ * Applies what a device knows to the server's `ranges`. Each of `entryDates` is logged. Any other
+ * of `loadedDates`, whose entries the device has, is not.
+ */
+export function overlayLoggedDates(
+  ranges: DateRange[],
+  entryDates: ReadonlySet<LocalDate>,
+  loadedDates: ReadonlySet<LocalDate>,
+): DateRange[] {
+  const emptyDates = [...loadedDates].filter((date) => !entryDates.has(date));
+  return [...entryDates].reduce(addDate, emptyDates.reduce(removeDate, ranges));
+}

@@ -1,1 +1,3 @@
+export * from './calculator';
+export * from './calculatorForm';
 export * from './targets';

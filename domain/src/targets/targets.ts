@@ -5,9 +5,10 @@ import { type MacroKey, mapMacroKeys } from '../nutrition';
 import { type SyncedCollection, syncedRecordSchema } from '../sync';
 
 export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
+export const MAX_TARGET_KCAL = 10_000;
 
 const targetsSchema = z.object({
-  kcal: z.number().min(800).max(10_000),
+  kcal: z.number().min(800).max(MAX_TARGET_KCAL),
   protein: z.number().min(0).max(600),
   carbs: z.number().min(0).max(2000),
   fat: z.number().min(0).max(600),
@@ -54,4 +55,8 @@ export function createTargetsFormSchema(isMinor: boolean): z.ZodType<Targets, Ta
 
 export function toTargetsForm(targets: Targets): TargetsForm {
   return mapMacroKeys((key) => String(targets[key]));
+}
+
+export function getMacronutrientKcal({ protein, carbs, fat }: typeof KCAL_PER_GRAM): number {
+  return protein * KCAL_PER_GRAM.protein + carbs * KCAL_PER_GRAM.carbs + fat * KCAL_PER_GRAM.fat;
 }

@@ -4,8 +4,10 @@ import { i18n } from '.';
 import type { MealTarget } from '../navigation/params/meals';
 import { formatDate, formatNumber } from './format';
 
-/** Matches a serving of one whose unit has no plural, and captures the unit. */
+// Each matches a serving size of one, and captures its unit.
 const INVARIANT_UNIT = /^1 (small|medium|large|oz|fl oz|tbsp|tsp)$/;
+const REGULAR_PLURAL_UNIT =
+  /^1 (bag|bar|bottle|bowl|breast|can|container|cookie|cup|egg|fillet|piece|scoop|serving|slice|stick)$/;
 
 const t = i18n.getFixedT(null, 'meals');
 
@@ -13,14 +15,17 @@ export function formatKcal(kcal: number | null): string {
   return t('kcal', { value: formatNumber(kcal) });
 }
 
-/** "150 g", "1 cup", "2 large", "2 × 1 cup" or "2 servings". */
+/** "150 g", "1 cup", "2 large", "2 cups", "2 × 3 oz" or "2 servings". */
 export function formatPortion({ grams, servings, servingSize }: Portion): string {
   if (grams !== null) return t('grams', { value: formatNumber(grams, 1) });
   const value = formatNumber(servings, 2);
   if (servingSize === '') return t('servings', { count: servings, value });
   if (servings === 1) return servingSize;
-  const unit = INVARIANT_UNIT.exec(servingSize)?.[1];
-  return unit ? `${value} ${unit}` : `${value} × ${servingSize}`;
+  const [, invariantUnit] = INVARIANT_UNIT.exec(servingSize) ?? [];
+  if (invariantUnit) return `${value} ${invariantUnit}`;
+  const [, unit] = REGULAR_PLURAL_UNIT.exec(servingSize) ?? [];
+  if (!unit) return `${value} × ${servingSize}`;
+  return servings > 1 ? `${value} ${unit}s` : `${value} ${unit}`;
 }
 
 /** "lunch" for today, and otherwise "lunch on Jan 4". */

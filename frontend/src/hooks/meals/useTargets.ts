@@ -6,10 +6,14 @@ import {
   type Targets,
   targetsCollection,
 } from '@fuelmark/domain/targets';
+import { useTranslation } from 'react-i18next';
+import { playHaptic } from '../../services/haptics';
+import { showToast } from '../../store/toast';
 import { useUser } from '../accounts/useUser';
-import { useNow } from '../app/useClock';
+import { useNow, useToday } from '../app/useClock';
 import type { Loadable } from '../data/loadable';
 import { useSyncedRecords } from '../sync/useSyncedRecords';
+import { useSyncedWriter } from '../sync/useSyncedWriter';
 
 export function useIsMinor(): boolean {
   return isMinor(useUser().birthYear, useNow(HOUR_MS));
@@ -25,4 +29,17 @@ export function useTargetsQuery(date: LocalDate): Loadable<Targets> {
 /** Returns the defaults while the device has no targets and their first request is running. */
 export function useTargets(date: LocalDate): Targets {
   return useTargetsQuery(date).data ?? DEFAULT_TARGETS;
+}
+
+/** Saves targets from today onward. Resolves to true once they are on the device. */
+export function useSaveTargets(): (targets: Targets) => Promise<boolean> {
+  const { t } = useTranslation('meals');
+  const today = useToday();
+  const { saveRecord } = useSyncedWriter(targetsCollection);
+  return async (targets) => {
+    if (!(await saveRecord({ id: today, date: today, targets }))) return false;
+    playHaptic('success');
+    showToast({ message: t('targets.saved') });
+    return true;
+  };
 }

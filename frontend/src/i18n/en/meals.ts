@@ -27,11 +27,6 @@ export const meals = {
     logSlot: 'Log {{slot}}',
     copyMeal: 'Copy {{slot}} to another day',
   },
-  calendar: {
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
-    logged: '{{date}}, logged',
-  },
   steps: {
     label: 'Steps',
     connect: 'Connect health',
@@ -50,7 +45,7 @@ export const meals = {
     source: 'In {{names}}',
     occurrences: '× {{count}}',
     emptyTitle: 'No additives listed',
-    scope: 'Counted from the labels of scanned products, once for each entry.',
+    scope: 'Counted from product labels, once for each entry.',
   },
   processing: {
     title: 'Processing levels',
@@ -102,7 +97,6 @@ export const meals = {
     amount: 'Amount',
     decrease: 'Decrease amount',
     increase: 'Increase amount',
-    serving: '1 serving',
     grams: 'Grams',
     servingUnit_one: 'serving',
     servingUnit_other: 'servings',
@@ -148,7 +142,7 @@ export const meals = {
   targets: {
     title: 'Daily targets',
     linkHint: 'Edit or calculate them',
-    hint: 'They apply from today. Past days keep theirs.',
+    hint: 'Changes apply from today. Past days keep their targets.',
     macroKcal: 'Protein, carbs and fat add up to {{value}} kcal.',
     reset: 'Use the US Daily Values',
     save: 'Save targets',

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@fuelmark/domain/dates';
+import type { OwnFood } from '@fuelmark/domain/meals';
 import type { MealSlot } from '@fuelmark/domain/nutrition';
 import type { Photo } from '../../services/media/photoPicker';
 
@@ -8,8 +9,12 @@ export interface MealTarget {
 }
 
 export type MealsParams = {
-  /** With `productId`, opens that product's portion sheet. */
-  LogMeal: Partial<MealTarget> & { productId?: string };
+  /** With `productId` or `ownFoodId`, opens that food's portion sheet. */
+  LogMeal: Partial<MealTarget> & { productId?: string; ownFoodId?: string };
+  /** Edits `food`, or else creates one whose name starts as `name`. */
+  OwnFood: { food?: OwnFood; name?: string };
   QuickAdd: MealTarget & { photo?: Photo };
   Targets: undefined;
+  TargetCalculator: undefined;
+  Trends: undefined;
 };

@@ -1,0 +1,3 @@
+export * from './foodResult';
+export * from './foodSearch';
+export * from './listServings';

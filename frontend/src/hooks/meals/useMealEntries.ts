@@ -1,0 +1,39 @@
+import type { LocalDate } from '@fuelmark/domain/dates';
+import { mealEntriesCollection, type MealEntry } from '@fuelmark/domain/meals';
+import { isTombstone } from '@fuelmark/domain/sync';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { RecordMap } from '../../services/sync/RecordCache';
+import { useSession } from '../app/useSession';
+import { type SyncedRecords, useLocalRecords, useSyncedRecords } from '../sync/useSyncedRecords';
+
+const PAGE_SIZE = 500;
+
+/** Returns every entry from `from` to `to`. Totals need all of them, so it loads each page. */
+export function useMealEntries(from: LocalDate, to: LocalDate): SyncedRecords<MealEntry> {
+  const query = useSyncedRecords(mealEntriesCollection, { from, to, pageSize: PAGE_SIZE });
+  const shouldFetchMore = query.hasNextPage && !query.isFetchingNextPage && !query.error;
+  const entryCount = query.data?.length;
+  const fetchNextPage = useEffectEvent(query.fetchNextPage);
+  useEffect(() => {
+    if (shouldFetchMore) fetchNextPage();
+  }, [shouldFetchMore, entryCount]);
+  return query;
+}
+
+function useEntryList(records: RecordMap): MealEntry[] {
+  return useMemo(
+    () => [...records.values()].filter((record) => !isTombstone(record)) as MealEntry[],
+    [records],
+  );
+}
+
+/** Returns every entry on the device, with unsent changes applied. It makes no request. */
+export function useLocalEntries(): MealEntry[] {
+  return useEntryList(useLocalRecords(mealEntriesCollection.name));
+}
+
+/** Returns the device's copies of the server's entries, without unsent changes. */
+export function useCachedEntries(): MealEntry[] {
+  return useEntryList(useStore(useSession().sync.cache.getStore(mealEntriesCollection.name)));
+}

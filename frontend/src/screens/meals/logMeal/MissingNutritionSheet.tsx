@@ -1,0 +1,59 @@
+import { type Portion, toServing } from '@fuelmark/domain/meals';
+import {
+  type NutritionFacts,
+  nutritionFormSchema,
+  toNutritionForm,
+} from '@fuelmark/domain/nutrition';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NutritionFields } from '../../../components/NutritionFields';
+import { NutritionPanelReader } from '../../../components/products/NutritionPanelReader';
+import { Button, Sheet, Text } from '../../../components/ui';
+import { useIsOnline } from '../../../hooks/app/useIsOnline';
+import { useZodForm } from '../../../hooks/app/useZodForm';
+import { useAddProductNutritionMutation } from '../../../hooks/products/useProducts';
+
+interface MissingNutritionSheetProps {
+  portion: Portion;
+  onContinue: (portion: Portion) => void;
+  onClose: () => void;
+}
+
+export function MissingNutritionSheet({
+  portion,
+  onContinue,
+  onClose,
+}: MissingNutritionSheetProps): ReactElement {
+  const { t } = useTranslation('meals');
+  const isOnline = useIsOnline();
+  const addNutrition = useAddProductNutritionMutation();
+  const { control, formState, handleSubmit, reset } = useZodForm(
+    nutritionFormSchema,
+    toNutritionForm(null),
+  );
+
+  /** The entry keeps the values itself, so logging does not wait for the shared product's update. */
+  function submitNutrition(nutrition: NutritionFacts): void {
+    if (isOnline && portion.productId)
+      addNutrition.mutate({ productId: portion.productId, nutrition });
+    onContinue({ ...portion, ...toServing(nutrition) });
+  }
+
+  return (
+    <Sheet title={portion.name} hasUnsavedInput={formState.isDirty} onClose={onClose}>
+      <Text color="secondaryText">{t('missingNutrition.message')}</Text>
+      {isOnline && (
+        <NutritionPanelReader
+          onRead={(facts) => reset(toNutritionForm(facts), { keepDefaultValues: true })}
+        />
+      )}
+      <NutritionFields control={control} />
+      <Button label={t('missingNutrition.submit')} onPress={handleSubmit(submitNutrition)} />
+      <Button
+        variant="link"
+        label={t('missingNutrition.skip')}
+        onPress={() => onContinue(portion)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { getPortionMacros, type Portion } from '@fuelmark/domain/meals';
+import { type MealSlot, UNKNOWN_MACROS } from '@fuelmark/domain/nutrition';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { MacroStrip } from '../../../components/MacroStrip';
+import { Button, Inset } from '../../../components/ui';
+import { hideToast } from '../../../store/toast';
+import { AmountField } from './AmountField';
+import { SlotControl } from './SlotControl';
+import { usePortionDraft } from './usePortionDraft';
+
+interface PortionFormProps {
+  initialPortion: Portion;
+  initialSlot: MealSlot;
+  getSubmitLabel: (slot: MealSlot) => string;
+  onSubmit: (portion: Portion, slot: MealSlot) => unknown;
+  /** Shown above the submit button. */
+  children?: ReactNode;
+}
+
+/** The content of a portion sheet, for a new entry or an existing one. */
+export function PortionForm({
+  initialPortion,
+  initialSlot,
+  getSubmitLabel,
+  onSubmit,
+  children,
+}: PortionFormProps): ReactElement {
+  const [slot, setSlot] = useState(initialSlot);
+  const draft = usePortionDraft(initialPortion);
+  const { portion } = draft;
+  // The previous food's toast would cover the controls, with its Undo over Delete.
+  useEffect(() => hideToast(), []);
+  return (
+    <>
+      <SlotControl value={slot} onChange={setSlot} />
+      <AmountField draft={draft} />
+      <Inset>
+        <MacroStrip macros={portion ? getPortionMacros(portion) : UNKNOWN_MACROS} />
+      </Inset>
+      {children}
+      <Button
+        label={getSubmitLabel(slot)}
+        isDisabled={!portion}
+        onPress={() => portion && onSubmit(portion, slot)}
+      />
+    </>
+  );
+}

@@ -1,7 +1,7 @@
     // Directory. Functions make every write.
 
     match /directoryProfiles/{userId} {
-      allow get: if isOwner(userId) || isAdmin();
+      allow get: if isOwner(userId) || isAdmin() || (isMember() && resource.data.verified == true);
       allow list: if isMember() && request.query.limit <= 50 && resource.data.verified == true;
     }
 

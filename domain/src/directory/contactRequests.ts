@@ -15,13 +15,11 @@ export interface ContactRequest {
   createdAt: number;
 }
 
-const messageSchema = z.string().trim().min(1).max(500);
-
-export const contactMessageSchema = z.object({ message: messageSchema });
+export const contactMessageSchema = z.string().trim().min(1).max(500);
 
 export const sendContactRequestContract = defineContract({
   name: 'sendContactRequest',
-  request: contactMessageSchema.extend({ id: idSchema, recipientId: idSchema }),
+  request: z.object({ id: idSchema, recipientId: idSchema, message: contactMessageSchema }),
   response: emptySchema,
 });
 export type NewContactRequest = z.infer<typeof sendContactRequestContract.request>;
@@ -29,7 +27,7 @@ export type NewContactRequest = z.infer<typeof sendContactRequestContract.reques
 /** A null `reply` declines the request. */
 export const answerContactRequestContract = defineContract({
   name: 'answerContactRequest',
-  request: z.object({ requestId: idSchema, reply: messageSchema.nullable() }),
+  request: z.object({ requestId: idSchema, reply: contactMessageSchema.nullable() }),
   response: emptySchema,
 });
 export type ContactAnswer = z.infer<typeof answerContactRequestContract.request>;

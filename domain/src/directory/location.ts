@@ -1,4 +1,4 @@
-import { distanceBetween, geohashForLocation, geohashQueryBounds } from 'geofire-common';
+import { geohashForLocation } from 'geofire-common';
 import { z } from 'zod';
 import { roundTo } from '../numbers';
 import { normalizeSearchText } from '../text';
@@ -30,17 +30,8 @@ export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
   };
 }
 
-export function getDistanceKm(first: Coordinates, second: Coordinates): number {
-  return distanceBetween([first.lat, first.lng], [second.lat, second.lng]);
-}
-
 export function getGeohash({ lat, lng }: Coordinates): string {
   return geohashForLocation([lat, lng]);
-}
-
-/** Returns at most nine inclusive ranges that together cover the circle, and some area around it. */
-export function listGeohashRanges({ lat, lng }: Coordinates, radiusKm: number): [string, string][] {
-  return geohashQueryBounds([lat, lng], radiusKm * 1000);
 }
 
 /** Ignores case, accents, punctuation and a region after a comma. */

@@ -37,7 +37,7 @@ export const applyForVerificationContract = defineContract({
 });
 export type ApplicationRequest = z.infer<typeof applyForVerificationContract.request>;
 
-export const rejectionSchema = z.object({ reason: z.string().trim().min(1).max(300) });
+export const rejectionReasonSchema = z.string().trim().min(1).max(300);
 
 /** `submittedAt` names the version that the admin saw. A newer application refuses the review. */
 const reviewedVersionSchema = z.object({ userId: idSchema, submittedAt: timestampSchema });
@@ -48,7 +48,7 @@ export const reviewVerificationContract = defineContract({
     reviewedVersionSchema.extend({ decision: z.literal('approve') }),
     reviewedVersionSchema.extend({
       decision: z.enum(['reject', 'revoke']),
-      ...rejectionSchema.shape,
+      reason: rejectionReasonSchema,
     }),
   ]),
   response: emptySchema,

@@ -1,6 +1,5 @@
 export const directory = {
   types: { trainer: 'Trainer', studio: 'Studio' },
-  states: { pending: 'Pending', approved: 'Approved', rejected: 'Rejected' },
   specialties: {
     strength: 'Strength',
     muscle: 'Muscle building',
@@ -24,6 +23,7 @@ export const directory = {
     title: 'Trainers and studios',
     city: 'Search by city',
     nearby: 'Nearby',
+    stopNearby: 'Turn off Nearby',
     filters: { all: 'All', trainer: 'Trainers', studio: 'Studios' },
     nearbyCaption: 'Closest first, from your approximate location.',
     emptyTitle: 'Nobody is listed yet',
@@ -97,7 +97,12 @@ export const directory = {
       requests: { title: 'Contact requests', message: 'They write to you, and you answer here.' },
     },
     requirement: 'You’ll need a photo of a certificate, a license or a business registration.',
-    start: 'Start application',
+    actions: {
+      none: 'Start application',
+      pending: 'Edit application',
+      approved: 'Edit profile',
+      rejected: 'Apply again',
+    },
     pendingTitle: 'In review',
     pendingMessage: 'Sent on {{date}}. The decision will appear here.',
     approvedTitle: 'You’re verified',
@@ -108,8 +113,6 @@ export const directory = {
     rejectedMessage: 'You can update your application and send it again.',
     reason: 'Moderator’s reason',
     yourProfile: 'Your profile',
-    editApplication: 'Edit application',
-    reapply: 'Apply again',
   },
   form: {
     title: 'Application',
@@ -117,6 +120,7 @@ export const directory = {
     publicMessage: 'Members see this once you’re approved.',
     privateTitle: 'Your credentials',
     privateMessage: 'Only moderators see these.',
+    type: { trainer: 'I’m a trainer', studio: 'I run a studio' },
     name: { trainer: 'Full name', studio: 'Studio name' },
     nameHint: 'As on your document. It can’t be changed after approval.',
     city: 'City',
@@ -134,6 +138,7 @@ export const directory = {
     evidence: 'Add a photo of your document',
     evidenceHint: 'The name and the dates must be readable.',
     submit: 'Send application',
+    sent: 'Application sent',
   },
   errors: {
     locationPermissionDenied: 'Location access is off for Fuelmark.',
@@ -146,6 +151,7 @@ export const directory = {
     contactRequestAnswered: 'This request has already been answered.',
   },
   validation: {
+    fieldsInvalid: 'Check the fields marked above.',
     cityRequired: 'Enter your city.',
     specialtyRequired: 'Choose at least one specialty.',
     evidenceRequired: 'Add a photo, so that a moderator can check your credentials.',

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SpecialtyTags } from '../../components/directory/SpecialtyTags';
+import { Avatar, Icon, Row, Stack, Text, TouchableCard } from '../../components/ui';
+import { VerifiedBadge } from '../../components/VerifiedBadge';
+import type { DirectoryResult } from '../../hooks/directory/useDirectory';
+import { joinDetails } from '../../i18n/format';
+import { formatDistance } from '../../i18n/formatDistance';
+
+interface ProfileCardProps {
+  profile: DirectoryResult;
+  onPress: () => void;
+}
+
+export function ProfileCard({ profile, onPress }: ProfileCardProps): ReactElement {
+  const { t } = useTranslation('directory');
+  const { name, type, city, bio, specialties, verified, distanceKm } = profile;
+  const details = joinDetails(t(`types.${type}`), city);
+  const distance = distanceKm === undefined ? null : formatDistance(distanceKm);
+  return (
+    <TouchableCard
+      label={name}
+      accessibilityHint={joinDetails(details, distance)}
+      onPress={onPress}
+    >
+      <Row>
+        <Avatar username={name} size={48} />
+        <Stack gap="xxs" isFlexible>
+          <Row gap="xs">
+            <Text variant="cardTitle" numberOfLines={2}>
+              {name}
+            </Text>
+            {verified && <VerifiedBadge role={type} />}
+          </Row>
+          <Text variant="caption">{details}</Text>
+        </Stack>
+        {distance ? (
+          <Stack gap="xxs" align="center">
+            <Icon name="navigate" size={16} color="accentText" />
+            <Text variant="captionStrong">{distance}</Text>
+          </Stack>
+        ) : (
+          <Icon name="chevron-forward" size={18} color="secondaryText" />
+        )}
+      </Row>
+      <Text color="secondaryText" numberOfLines={2}>
+        {bio}
+      </Text>
+      <SpecialtyTags specialties={specialties} />
+    </TouchableCard>
+  );
+}

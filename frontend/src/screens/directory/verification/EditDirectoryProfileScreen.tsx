@@ -1,0 +1,54 @@
+import { type DirectoryProfile, profileDetailsSchema } from '@fuelmark/domain/directory';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormFooter } from '../../../components/FormFooter';
+import { QueryScreen } from '../../../components/QueryScreen';
+import { Header, Screen } from '../../../components/ui';
+import { useFormExit } from '../../../components/useFormExit';
+import { useZodForm } from '../../../hooks/app/useZodForm';
+import {
+  useOwnVerificationQuery,
+  useUpdateDetailsMutation,
+} from '../../../hooks/directory/useVerification';
+import { ProfileDetailsFields } from './ProfileDetailsFields';
+
+export function EditDirectoryProfileScreen(): ReactElement {
+  const { t } = useTranslation('directory');
+  const verificationQuery = useOwnVerificationQuery();
+  return (
+    <QueryScreen title={t('profile.edit')} query={verificationQuery}>
+      {({ profile }) => <ProfileForm profile={profile} />}
+    </QueryScreen>
+  );
+}
+
+function ProfileForm({ profile }: { profile: DirectoryProfile }): ReactElement {
+  const { t } = useTranslation(['directory', 'common']);
+  const { bio, specialties, city, location } = profile;
+  const form = useZodForm(profileDetailsSchema, { bio, specialties, city, location });
+  const { discardSheet, closeForm } = useFormExit(form.formState.isDirty);
+  const updateDetails = useUpdateDetailsMutation();
+  const submitForm = form.handleSubmit((details) =>
+    updateDetails.mutate(details, { onSuccess: () => closeForm(t('profile.saved')) }),
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('profile.edit')} />}
+      footer={
+        <FormFooter
+          label={t('common:save')}
+          fieldErrors={form.formState.errors}
+          submission={updateDetails}
+          onSubmit={submitForm}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <ProfileDetailsFields />
+      </FormProvider>
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../contracts';
 
 export const REGULATORS = ['EU', 'CFIA', 'FDA'] as const;
+export const MAX_SOURCE_COUNT = 6;
 
 const regulatorySourceSchema = z.object({
   body: z.enum(REGULATORS),
@@ -26,7 +27,7 @@ export const flaggedAdditiveSchema = z.object({
   aliases: z.array(ingredientNameSchema).max(100),
   /** Longer names that contain an alias but mean another substance, such as `citrus red 2`. */
   exclusions: z.array(ingredientNameSchema).max(30),
-  sources: z.array(regulatorySourceSchema).min(1).max(6),
+  sources: z.array(regulatorySourceSchema).min(1).max(MAX_SOURCE_COUNT),
   note: z.string().trim().min(1).max(200),
 });
 export type FlaggedAdditive = z.infer<typeof flaggedAdditiveSchema>;

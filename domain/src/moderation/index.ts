@@ -1,0 +1,2 @@
+export * from './additiveForm';
+export * from './comparePhrases';

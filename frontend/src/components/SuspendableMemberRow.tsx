@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsSuspended, useSetSuspensionMutation } from '../hooks/community/useModeration';
+import { showToast } from '../store/toast';
+import { Avatar, Badge, Button, Row, Stack, Text } from './ui';
+
+interface SuspendableMemberRowProps {
+  member: { id: string; username: string };
+  caption?: string;
+}
+
+/** For admins: a member's name with a Suspend action, which a toast can undo. */
+export function SuspendableMemberRow({
+  member: { id: userId, username },
+  caption,
+}: SuspendableMemberRowProps): ReactElement {
+  const { t } = useTranslation(['community', 'common']);
+  const isSuspended = useIsSuspended(userId);
+  const setSuspension = useSetSuspensionMutation();
+
+  function showUndoToast(): void {
+    const reinstateMember = (): void => setSuspension.mutate({ userId, isSuspended: false });
+    showToast({
+      message: t('suspensions.suspended', { username }),
+      action: { label: t('common:undo'), onPress: reinstateMember },
+    });
+  }
+
+  return (
+    <Row gap="sm">
+      <Avatar username={username} size={32} />
+      <Stack gap="none" isFlexible>
+        <Text variant="row">{username}</Text>
+        {caption ? <Text variant="caption">{caption}</Text> : null}
+      </Stack>
+      {isSuspended ? (
+        <Badge label={t('suspensions.badge')} color="danger" />
+      ) : (
+        <Button
+          variant="link"
+          label={t('suspensions.suspend')}
+          accessibilityLabel={t('suspensions.suspendMember', { username })}
+          isDisabled={setSuspension.isPending}
+          onPress={() =>
+            setSuspension.mutate({ userId, isSuspended: true }, { onSuccess: showUndoToast })
+          }
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,3 +1,4 @@
+import { getListings } from '@fuelmark/backend/src/market/collections';
 import { getUserReference } from '@fuelmark/backend/src/platform/firestore';
 import { getPort } from '../../emulatorSettings';
 import { seedUser } from '../../seed/accounts';
@@ -31,6 +32,8 @@ export const scenarios: Scenarios = {
     await app.pressControl(/^Whey isolate/);
     await app.waitForText('Buy for $40.00');
     await app.saveScreenshot('item');
+    await app.scrollToText('Add to meal log');
+    await app.saveScreenshot('item-scrolled');
     await app.pressControl('Report this listing');
     await app.saveScreenshot('item-report');
     await app.pressControl('Dismiss');
@@ -49,6 +52,32 @@ export const scenarios: Scenarios = {
     await app.saveScreenshot('market-offline');
     await app.pressControl('All', 'radio');
     await app.saveScreenshot('market-offline-loaded');
+  },
+
+  async empty(app) {
+    const { docs } = await getListings().get();
+    await Promise.all(docs.map(({ ref }) => ref.delete()));
+    try {
+      await app.signIn('empty');
+      await app.pressControl('Market', 'tab');
+      await app.waitForText('Nothing for sale yet');
+      await app.saveScreenshot('market-empty');
+      await app.pressControl('Gold', 'radio');
+      await app.waitForText('Show all tiers');
+      await app.saveScreenshot('market-empty-tier');
+    } finally {
+      await Promise.all(docs.map((snapshot) => snapshot.ref.set(snapshot.data())));
+    }
+  },
+
+  async earnings(app) {
+    await openFromProfile(app, 'trainer', 'Trainer dashboard');
+    await app.pressControl('Earnings', 'radio');
+    await app.waitForText('$128.00 order');
+    await app.saveScreenshot('earnings');
+    await app.pressControl('See all');
+    await app.waitForText('$214.50 order');
+    await app.saveScreenshot('referred-orders');
   },
 
   async minor(app) {

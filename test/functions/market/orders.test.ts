@@ -118,6 +118,15 @@ describe('payouts', () => {
     expect(await readCollection('auditLog')).toMatchObject([{ action: 'markReferralPaid' }]);
   });
 
+  test("one payout moves several trainers' shares to their own totals", async () => {
+    const [first, second] = [await createUser(TRAINER), await createUser(TRAINER)];
+    await markPaid([await payOrder(first), await payOrder(first), await payOrder(second)]);
+    expect([await readEarnings(first), await readEarnings(second)]).toMatchObject([
+      [{ pending: 0, paid: 400 }],
+      [{ pending: 0, paid: 200 }],
+    ]);
+  });
+
   test('a repeated payment event leaves a paid share paid', async () => {
     const payment = await payOrder(await createUser(TRAINER));
     await markPaid([payment]);

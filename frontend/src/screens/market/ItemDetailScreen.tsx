@@ -8,6 +8,8 @@ import {
   EmptyState,
   Header,
   IconButton,
+  LinkRow,
+  ListCard,
   QueryView,
   Row,
   Screen,
@@ -16,7 +18,7 @@ import {
 } from '../../components/ui';
 import { useMarketItemQuery } from '../../hooks/market/useListings';
 import { formatMoney } from '../../i18n/formatMoney';
-import type { ScreenProps } from '../../navigation/routes';
+import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { BuyButton } from './BuyButton';
 import { formatStock } from './formatStock';
 import { ListingImage } from './ListingImage';
@@ -55,6 +57,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
               <ProductDetails product={product}>
                 <PriceAndStock listing={listing} />
               </ProductDetails>
+              <ProductActions productId={product.id} />
             </>
           ) : (
             <EmptyState
@@ -83,5 +86,24 @@ function PriceAndStock({ listing }: { listing: Listing }): ReactElement {
       <Text variant="heading">{formatMoney(price, currency)}</Text>
       <Badge label={formatStock(stock)} color={stock === 0 ? 'silver' : 'success'} />
     </Row>
+  );
+}
+
+function ProductActions({ productId }: { productId: string }): ReactElement {
+  const { t } = useTranslation('scan');
+  const navigation = useAppNavigation();
+  return (
+    <ListCard>
+      <LinkRow
+        icon="restaurant"
+        title={t('detail.addToLog')}
+        onPress={() => navigation.navigate('LogMeal', { productId })}
+      />
+      <LinkRow
+        icon="create"
+        title={t('report.title')}
+        onPress={() => navigation.navigate('ReportProductError', { productId })}
+      />
+    </ListCard>
   );
 }

@@ -4,11 +4,11 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import {
   ChipBar,
   EmptyState,
   FixedScreen,
-  Notice,
   PagedList,
   TabHeader,
   Toolbar,
@@ -25,7 +25,7 @@ import { SortButton } from './SortButton';
 const TIER_FILTERS = ['all', ...TIERS] as const;
 
 export function MarketScreen(): ReactElement {
-  const { t } = useTranslation(['market', 'common', 'errors']);
+  const { t } = useTranslation(['market', 'common']);
   const navigation = useAppNavigation();
   const isCompact = useIsCompact();
   const isOnline = useIsOnline();
@@ -53,9 +53,7 @@ export function MarketScreen(): ReactElement {
           onChange={setTier}
         />
         {isOnline && <ShareDisclosure />}
-        {!isOnline && listingsQuery.data && (
-          <Notice icon="cloud-offline-outline" color="warning" message={t('errors:offline')} />
-        )}
+        {!isOnline && listingsQuery.data && <OfflineNotice />}
       </Toolbar>
       <PagedList
         // Another filter or order starts at the top.

@@ -1,0 +1,31 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { launchApp, pressControl } from '../../support/app';
+import { createDevice } from '../../support/device';
+import { createUser, readCollection, writeDocument } from '../../support/server';
+
+/** Opens Train as a new user. `records` maps a subcollection's name to its documents. */
+export async function openTrain(records = {}) {
+  const user = await createUser();
+  await Promise.all(
+    Object.entries(records).flatMap(([name, documents]) =>
+      documents.map((document) =>
+        writeDocument(`users/${user.id}/${name}/${document.id}`, document),
+      ),
+    ),
+  );
+  const device = await launchApp(createDevice(), user);
+  await pressControl('Train', 'tab');
+  return { user, device };
+}
+
+export function expectStored(user, collectionName, expected) {
+  return waitFor(
+    async () =>
+      expect(await readCollection(`users/${user.id}/${collectionName}`)).toMatchObject(expected),
+    { timeout: 60_000, interval: 250 },
+  );
+}
+
+export function expectFieldValue(label, expected) {
+  return waitFor(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(expected));
+}

@@ -15,4 +15,5 @@ export const browserDocuments: Documents = {
     link.download = fileName;
     link.click();
   },
+  async clearSharedFiles() {},
 };

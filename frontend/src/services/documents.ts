@@ -2,8 +2,11 @@ import { AppError } from '@fuelmark/domain/errors';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { createDeviceFileStore } from './files/fileStore';
 
-export interface TextFile {
+const SHARED_DIRECTORY_NAME = 'shared';
+
+interface TextFile {
   name: string;
   text: string;
 }
@@ -14,6 +17,8 @@ export interface Documents {
   pickTextFile(maxBytes: number): Promise<TextFile | null>;
   /** Writes `chunks` to a file, one at a time, and opens the system's share sheet. */
   shareTextFile(fileName: string, chunks: AsyncIterable<string>, mimeType: string): Promise<void>;
+  /** Deletes the files that shareTextFile has written. */
+  clearSharedFiles(): Promise<void>;
 }
 
 export const deviceDocuments: Documents = {
@@ -40,9 +45,11 @@ export const deviceDocuments: Documents = {
 
   async shareTextFile(fileName, chunks, mimeType) {
     // It is not deleted afterwards: on Android the receiving app reads it after shareAsync resolves.
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
+    file.create({ intermediates: true, overwrite: true });
     for await (const chunk of chunks) file.write(chunk, { append: true });
     await shareAsync(file.uri, { mimeType });
   },
+
+  clearSharedFiles: () => createDeviceFileStore('cache').deleteDirectory(SHARED_DIRECTORY_NAME),
 };

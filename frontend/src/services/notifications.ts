@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@fuelmark/domain/dates';
 import * as Notifications from 'expo-notifications';
 import { createTaskSerializer } from './storage/createTaskSerializer';
 
@@ -42,8 +43,8 @@ async function scheduleNotification(notification: TimerNotification): Promise<bo
     importance: Notifications.AndroidImportance.HIGH,
   });
   if (!(await ensurePermission())) return false;
-  // The prompt can outlast the timer, and iOS rejects a date in the past.
-  if (deliverAt <= Date.now()) return true;
+  // The prompt can outlast the timer, and iOS, which drops milliseconds, rejects a past date.
+  if (deliverAt - Date.now() < SECOND_MS) return true;
   // Otherwise a workout would leave one delivered notification for each set.
   await Notifications.dismissAllNotificationsAsync();
   await Notifications.scheduleNotificationAsync({

@@ -18,7 +18,11 @@ export function useStartPlan(): (plan: Omit<WorkoutPlan, 'id'>) => void {
     const plan = { ...fields, id: randomUUID() };
     const isAnotherActive = store.getState().workout !== null;
     if (!isAnotherActive) store.setState({ workout: createActiveWorkout(plan, Date.now()) });
-    navigation.navigate('ActiveWorkout', { nextPlan: isAnotherActive ? plan : null });
+    navigation.navigate(
+      'ActiveWorkout',
+      { nextPlan: isAnotherActive ? plan : null },
+      { pop: true },
+    );
   };
 }
 

@@ -3,6 +3,11 @@ import { exercises } from './exercises';
 export const workouts = {
   ...exercises,
   defaultTitle: 'Workout',
+  startTitles: {
+    morning: 'Morning workout',
+    afternoon: 'Afternoon workout',
+    evening: 'Evening workout',
+  },
   titleField: 'Workout name',
   notes: 'Notes',
   addExercises: 'Add exercises',
@@ -103,7 +108,7 @@ export const workouts = {
     completedSets: '{{completedCount}} of {{totalCount}} done',
     details: 'Name and notes',
     emptyTitle: 'The clock is running',
-    emptyMessage: 'Add exercises as you go, or finish with just the time.',
+    emptyMessage: 'Add exercises as you go. For a walk or a class, the time alone is enough.',
     resume: 'Resume',
     resumeLabel: 'Resume {{title}}',
     finish: 'Finish',
@@ -118,7 +123,7 @@ export const workouts = {
     discardTitle: 'Discard this workout?',
     discardMessage: 'Nothing from it will be logged.',
     conflictTitle: 'A workout is in progress',
-    conflictMessage: 'You haven’t finished “{{current}}”. What should happen before “{{next}}”?',
+    conflictMessage: '“{{current}}” is still running, so “{{next}}” hasn’t started.',
     conflictResume: 'Resume it',
     conflictFinish: 'Log it and start the new one',
     conflictDiscard: 'Discard it and start the new one',
@@ -163,6 +168,7 @@ export const workouts = {
     deleted: 'Workout deleted',
     missing: 'This workout was deleted',
     complete: 'Workout complete',
+    post: 'Post to feed',
   },
   records: {
     title: 'Records',

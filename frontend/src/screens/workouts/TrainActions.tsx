@@ -6,6 +6,12 @@ import { useStartPlan } from '../../hooks/workouts/useStartWorkout';
 import { useAppNavigation } from '../../navigation/routes';
 import { getActiveWorkoutStore } from '../../store/activeWorkout';
 
+function getDayPeriod(): 'morning' | 'afternoon' | 'evening' {
+  const hour = new Date().getHours();
+  if (hour < 12) return 'morning';
+  return hour < 17 ? 'afternoon' : 'evening';
+}
+
 export function TrainActions(): ReactElement {
   const { t } = useTranslation('workouts');
   const navigation = useAppNavigation();
@@ -14,7 +20,7 @@ export function TrainActions(): ReactElement {
 
   function startOrResumeWorkout(): void {
     if (activeWorkoutStore.getState().workout) navigation.navigate('ActiveWorkout');
-    else startPlan({ title: t('defaultTitle'), workoutId: null, exercises: [] });
+    else startPlan({ title: t(`startTitles.${getDayPeriod()}`), workoutId: null, exercises: [] });
   }
 
   return (

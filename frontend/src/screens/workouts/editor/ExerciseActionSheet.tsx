@@ -2,6 +2,7 @@ import { findExerciseById } from '@fuelmark/domain/exercises';
 import {
   appendExercises,
   changeExerciseUnit,
+  DISTANCE_UNITS,
   type DraftExercise,
   moveItem,
   removeByKey,
@@ -39,8 +40,10 @@ export function ExerciseActionSheet({
   const index = exercises.indexOf(exercise);
   const catalogExercise = findExerciseById(exerciseId);
   const hasLoad = TRACKED_FIELDS[tracking].includes('load');
+  const hasDistance = TRACKED_FIELDS[tracking].includes('distance');
   const canUseBarbell = catalogExercise?.equipment.includes('barbell') ?? hasLoad;
   const otherUnit = exercise.unit === 'kg' ? 'lb' : 'kg';
+  const otherUnitName = t(`units.${hasLoad ? otherUnit : DISTANCE_UNITS[otherUnit]}`);
 
   function switchUnit(): void {
     updateExercises((drafts) =>
@@ -87,8 +90,8 @@ export function ExerciseActionSheet({
           icon: 'timer-outline',
           onPress: () => onOpenPage('rest'),
         },
-        hasLoad && {
-          label: t('exerciseMenu.switchUnit', { unit: t(`units.${otherUnit}`) }),
+        (hasLoad || hasDistance) && {
+          label: t('exerciseMenu.switchUnit', { unit: otherUnitName }),
           icon: 'scale-outline',
           onPress: switchUnit,
         },

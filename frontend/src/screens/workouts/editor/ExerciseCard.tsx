@@ -109,7 +109,7 @@ export const ExerciseCard = memo(function ExerciseCard({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingBottom: spacing.xs },
   title: {
     flex: 1,
     minHeight: heights.touchTarget,

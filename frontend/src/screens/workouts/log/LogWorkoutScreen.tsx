@@ -10,6 +10,7 @@ import { workoutLogsCollection } from '@fuelmark/domain/workouts';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DateField } from '../../../components/calendar/DateField';
 import {
   Button,
   Columns,
@@ -30,7 +31,6 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { showToast } from '../../../store/toast';
 import { ExerciseList } from '../editor/ExerciseList';
 import { validateSets } from '../editor/validateSets';
-import { DateField } from './DateField';
 
 export function LogWorkoutScreen({ navigation, route }: ScreenProps<'LogWorkout'>): ReactElement {
   const { t } = useTranslation('workouts');

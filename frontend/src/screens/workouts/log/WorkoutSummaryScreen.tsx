@@ -2,7 +2,7 @@ import { workoutLogsCollection } from '@fuelmark/domain/workouts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { Button, Header, IconTile, Screen, Stack, Text } from '../../../components/ui';
+import { Button, Columns, Header, IconTile, Screen, Stack, Text } from '../../../components/ui';
 import { durations } from '../../../constants/theme';
 import { useSyncedRecord } from '../../../hooks/sync/useSyncedRecords';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -17,6 +17,12 @@ export function WorkoutSummaryScreen({
   const { t } = useTranslation(['workouts', 'common']);
   const query = useSyncedRecord(workoutLogsCollection, route.params.logId);
   const returnToTabs = (): void => navigation.popToTop();
+
+  function composePost(): void {
+    navigation.popTo('Tabs', { screen: 'Feed' });
+    navigation.navigate('ComposePost');
+  }
+
   return (
     <Screen
       header={
@@ -26,7 +32,17 @@ export function WorkoutSummaryScreen({
           trailing={query.data && <LogMenuButton log={query.data} />}
         />
       }
-      footer={<Button label={t('common:done')} onPress={returnToTabs} />}
+      footer={
+        <Columns>
+          <Button
+            variant="secondary"
+            icon="people-outline"
+            label={t('log.post')}
+            onPress={composePost}
+          />
+          <Button label={t('common:done')} onPress={returnToTabs} />
+        </Columns>
+      }
     >
       <WorkoutQueryView query={query}>
         {(log) => (

@@ -3,18 +3,13 @@ import type { LoadUnit } from '@fuelmark/domain/workouts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '../../../components/ui';
-import { colors, radii, spacing } from '../../../constants/theme';
+import { type ColorName, colors, radii, spacing } from '../../../constants/theme';
 
-/** By the plate's index in PLATE_WEIGHTS. */
-const PLATE_COLORS = [
-  colors.danger,
-  colors.info,
-  colors.warning,
-  colors.success,
-  colors.text,
-  colors.bronze,
-  colors.silver,
-];
+/** By the plate's index in PLATE_WEIGHTS. The heavy ones follow the colors of bumper plates. */
+const PLATE_COLORS: Record<LoadUnit, readonly ColorName[]> = {
+  kg: ['danger', 'info', 'warning', 'success', 'text', 'bronze', 'silver'],
+  lb: ['info', 'warning', 'success', 'text', 'bronze', 'silver'],
+};
 const MAX_PLATE_HEIGHT = 104;
 const HEIGHT_STEP = 11;
 const MAX_LABELLED_PLATE_COUNT = 6;
@@ -36,11 +31,9 @@ export function BarbellDrawing({
         {plates.map((weight, index) => {
           const sizeIndex = PLATE_WEIGHTS[unit].indexOf(weight);
           const height = MAX_PLATE_HEIGHT - sizeIndex * HEIGHT_STEP;
+          const backgroundColor = colors[PLATE_COLORS[unit][sizeIndex] ?? 'silver'];
           return (
-            <View
-              key={index}
-              style={[styles.plate, { height, backgroundColor: PLATE_COLORS[sizeIndex] }]}
-            >
+            <View key={index} style={[styles.plate, { height, backgroundColor }]}>
               {plates.length <= MAX_LABELLED_PLATE_COUNT && (
                 <Text variant="small" color="onAccent" align="center" allowFontScaling={false}>
                   {weight}

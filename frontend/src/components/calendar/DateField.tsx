@@ -2,11 +2,11 @@ import type { LocalDate } from '@fuelmark/domain/dates';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MonthCalendar } from '../../../components/calendar/MonthCalendar';
-import { Icon, Sheet, Stack, Text, Touchable } from '../../../components/ui';
-import { colors, heights, radii, spacing } from '../../../constants/theme';
-import { useToday } from '../../../hooks/app/useClock';
-import { formatRelativeDate } from '../../../i18n/format';
+import { MonthCalendar } from './MonthCalendar';
+import { Icon, Sheet, Stack, Text, Touchable } from '../ui';
+import { colors, heights, radii, spacing } from '../../constants/theme';
+import { useToday } from '../../hooks/app/useClock';
+import { formatRelativeDate } from '../../i18n/format';
 
 interface DateFieldProps {
   date: LocalDate;

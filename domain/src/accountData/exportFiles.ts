@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type { MealEntry } from '../meals';
-import { isTombstone, type SyncedRecord } from '../sync';
+import type { SyncedRecord } from '../sync';
 import type { WorkoutLog } from '../workouts';
 import type { ExportPage, ExportPosition } from './contracts';
 import {
@@ -57,7 +57,7 @@ function createCsvGenerator<Item extends SyncedRecord>(
     let position: ExportPosition | null = { section, afterPath: null };
     while (position?.section === section) {
       const { documents, next }: ExportPage = await fetchPage(position);
-      const rows = (documents as Item[]).filter((record) => !isTombstone(record)).flatMap(listRows);
+      const rows = (documents as Item[]).flatMap(listRows);
       if (rows.length > 0) yield formatCsvRows(rows);
       position = next;
     }

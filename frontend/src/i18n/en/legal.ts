@@ -62,7 +62,7 @@ export const legal = {
       },
       {
         heading: 'Export and deletion',
-        text: 'You can export all your data for free, or delete your account, from your profile. Deletion removes your sign-in and everything linked to it. Products you added stay, without a link to you. If you earned referral shares as a trainer, those payout records are kept for accounting.',
+        text: 'You can export all your data for free, or delete your account, from your profile. Deletion removes your sign-in and everything linked to it. Products you added stay, without a link to you. If you earned referral shares as a trainer, those payout records are kept for accounting, also without a link to you.',
       },
     ],
   },

@@ -87,7 +87,7 @@ export const settings = {
     removed:
       'Your sign-in, username, profile, logs, scans, posts, comments, likes, photos, plans, trainer links, support messages and the data on this phone.',
     keptTitle: 'What stays',
-    kept: 'Products you added, without a link to you, and a trainer’s payout records.',
+    kept: 'Products you added and a trainer’s payout records, without a link to you.',
     exportFirst: 'Export your data first',
     subscriptionWarning:
       'A subscription continues after deletion. Cancel Pro in your app store, and other plans on our website.',

@@ -44,6 +44,7 @@ export async function openSession(
     sync,
     close: () => {
       sync.queue.stop();
+      storage.close();
       stopFunctions.forEach((stop) => stop());
     },
   };

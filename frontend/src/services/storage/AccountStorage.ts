@@ -13,6 +13,7 @@ export async function clearAccountCaches(storage: KeyValueStorage): Promise<void
 /** One account's stored values. They are loaded once, so reads are synchronous. */
 export class AccountStorage {
   private readonly runSerially = createTaskSerializer();
+  private isClosed = false;
 
   private constructor(
     private readonly storage: KeyValueStorage,
@@ -46,6 +47,7 @@ export class AccountStorage {
   }
 
   writeValue(key: string, value: unknown): Promise<void> {
+    if (this.isClosed) return Promise.resolve();
     const text = encodeValue(value);
     return this.runWrite(async () => {
       if (this.textByKey.get(key) === text) return;
@@ -81,6 +83,11 @@ export class AccountStorage {
       keptItems.push(item);
     }
     await this.writeValue(CACHE_PREFIX + name, keptItems).catch(() => {});
+  }
+
+  /** Ignores further writes, so that a late reply cannot restore what sign-out removed. */
+  close(): void {
+    this.isClosed = true;
   }
 
   private runWrite(write: () => Promise<void>): Promise<void> {

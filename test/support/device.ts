@@ -39,7 +39,11 @@ export function createDevice(overrides: Partial<AppServices> = {}) {
     network: createFakeNetwork(),
     billing: createFakeBilling(createMemoryStorage(), async () => 'success'),
     documentFiles: createStorageFileStore(createMemoryStorage()),
-    documents: { pickTextFile: jest.fn(async () => null), shareTextFile: jest.fn(async () => {}) },
+    documents: {
+      pickTextFile: jest.fn(async () => null),
+      shareTextFile: jest.fn(async () => {}),
+      clearSharedFiles: async () => {},
+    },
     notifications: createMemoryNotifications(),
     cacheFiles: createStorageFileStore(createMemoryStorage()),
     photoPicker: { pickPhoto: jest.fn(async () => buildPhoto()) },

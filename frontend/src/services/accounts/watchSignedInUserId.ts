@@ -11,7 +11,7 @@ const STORAGE_KEY = 'signedInUserId';
  * That id is only a hint, so a storage failure is ignored.
  */
 export function watchSignedInUserId(
-  { firebase, media, storage }: AppServices,
+  { documents, firebase, media, storage }: AppServices,
   onChange: (userId: string | null) => void,
 ): () => void {
   let shouldReportStoredId = true;
@@ -27,6 +27,11 @@ export function watchSignedInUserId(
     onChange(userId);
     storage.setItem(STORAGE_KEY, encodeValue(userId)).catch(() => {});
     // Also covers a sign-in that was revoked elsewhere. After a failure, the next start repeats it.
-    if (userId === null) void Promise.allSettled([clearAccountCaches(storage), media.clearCache()]);
+    if (userId === null)
+      void Promise.allSettled([
+        clearAccountCaches(storage),
+        media.clearCache(),
+        documents.clearSharedFiles(),
+      ]);
   });
 }

@@ -9,6 +9,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormFooter } from '../../../components/FormFooter';
 import { QueryScreen } from '../../../components/QueryScreen';
+import { RemovalButton } from '../../../components/RemovalButton';
 import { Header, Screen } from '../../../components/ui';
 import { useFormExit } from '../../../components/useFormExit';
 import {
@@ -19,7 +20,6 @@ import {
 import { useClientId } from '../../../hooks/app/useClientId';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import type { ScreenProps } from '../../../navigation/routes';
-import { RemovalButton } from '../RemovalButton';
 import { AdditiveFields } from './AdditiveFields';
 
 export function AdditiveEditorScreen({ route }: ScreenProps<'AdminAdditiveEditor'>): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '../../../components/QueryScreen';
+import { RemovalButton } from '../../../components/RemovalButton';
 import {
   Badge,
   Button,
@@ -20,7 +21,6 @@ import { useNow } from '../../../hooks/app/useClock';
 import { formatRelativeTime } from '../../../i18n/format';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes';
 import { ProductLinkCard } from '../ProductLinkCard';
-import { RemovalButton } from '../RemovalButton';
 import { CorrectionMembers } from './CorrectionMembers';
 import { LabelPhotos } from './LabelPhotos';
 import { ProposedChanges } from './ProposedChanges';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { Button, ConfirmSheet } from '../../components/ui';
-import { useHaptics } from '../../hooks/app/useHaptics';
+import { Button, ConfirmSheet } from './ui';
+import { useHaptics } from '../hooks/app/useHaptics';
 
 interface RemovalButtonProps {
   label: string;

@@ -75,6 +75,9 @@ export const scenarios: Scenarios = {
     await app.pressControl('Finish workout');
     await app.waitForText('Workout complete');
     await app.saveScreenshot('summary');
+    await app.setOffline(false);
+    await app.pressControl('Post to feed');
+    await app.saveScreenshot('summary-post');
   },
 
   async savedWorkouts(app) {
@@ -98,8 +101,7 @@ export const scenarios: Scenarios = {
 
   async firstWorkout(app) {
     await seedUser('lee_starts');
-    await app.signIn('lee_starts');
-    await app.pressControl('Train', 'tab');
+    await openTrain(app, 'lee_starts');
     await app.waitForText('No workouts yet');
     await app.saveScreenshot('train-empty');
     await app.pressControl('Progress');
@@ -134,6 +136,8 @@ export const scenarios: Scenarios = {
     await app.stallRequests('firestore');
     await app.pressControl('Train', 'tab');
     await app.saveScreenshot('train-loading');
+    await app.findControl('Retry').waitFor();
+    await app.saveScreenshot('train-error');
   },
 
   async importHistory(app) {

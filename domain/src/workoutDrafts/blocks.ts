@@ -11,6 +11,7 @@ import {
   workoutBlockSchema,
 } from '../workouts';
 import {
+  DEFAULT_HOLD_SECONDS,
   type ExerciseDefaults,
   getDefaultRestSeconds,
   getDefaultSetCount,
@@ -19,7 +20,6 @@ import {
 import { SET_TEXT_SCHEMAS } from './draftSet';
 
 const DEFAULT_REPS = 10;
-const DEFAULT_HOLD_SECONDS = 30;
 const DEFAULT_CARDIO_SECONDS = 600;
 const MAX_WARM_UP_SETS = 3;
 

@@ -12,6 +12,7 @@ import { createDraftSet, type DraftSet, EMPTY_SET, findSetError, resolveSet } fr
 
 const DEFAULT_REST_SECONDS = 90;
 const DEFAULT_SET_COUNT = 3;
+export const DEFAULT_HOLD_SECONDS = 30;
 
 /** An exercise while it is edited, in the active workout or in the log form. */
 export interface DraftExercise extends ExerciseReference {
@@ -47,13 +48,19 @@ export function getDefaultRestSeconds({ restSeconds }: ExerciseDefaults): number
   return restSeconds ?? DEFAULT_REST_SECONDS;
 }
 
+/** A hold starts with a duration, so that its countdown works without typing. */
+function listDefaultSets(reference: ExerciseReference): LoggedSet[] {
+  const isHold = reference.tracking === 'time' || reference.tracking === 'loadAndTime';
+  const set = { ...EMPTY_SET, seconds: isHold ? DEFAULT_HOLD_SECONDS : null };
+  return Array<LoggedSet>(getDefaultSetCount(reference)).fill(set);
+}
+
 /** Prefills `sets`, which default to last time's. appendExercises assigns the key. */
 export function createDraftExercise(
   reference: ExerciseReference,
   defaults: ExerciseDefaults,
   sets = defaults.lastSets,
 ): DraftExercise {
-  const emptySets = Array<LoggedSet>(getDefaultSetCount(reference)).fill(EMPTY_SET);
   return {
     key: 0,
     exerciseId: reference.exerciseId,
@@ -64,7 +71,9 @@ export function createDraftExercise(
     restSeconds: getDefaultRestSeconds(defaults),
     unit: defaults.unit,
     isExpanded: true,
-    sets: (sets.length > 0 ? sets : emptySets).slice(0, MAX_SETS_PER_EXERCISE).map(createDraftSet),
+    sets: (sets.length > 0 ? sets : listDefaultSets(reference))
+      .slice(0, MAX_SETS_PER_EXERCISE)
+      .map(createDraftSet),
   };
 }
 

@@ -27,7 +27,7 @@ function findHeldRecord(
 ): HeldRecord | null {
   for (const type of DISPLAY_ORDER) {
     const [best, runnerUp] = rankBestSets(keySessions, type);
-    if (best?.logId === logId && runnerUp && best.value > runnerUp.value) {
+    if (best?.logId === logId && runnerUp) {
       const { value } = best;
       return { exerciseId: id, exerciseName: name, type, value, margin: value - runnerUp.value };
     }
@@ -35,7 +35,7 @@ function findHeldRecord(
   return null;
 }
 
-/** Returns one record for each exercise in which `log` beats every other log. A first try has none. */
+/** Returns one record for each exercise in which `log` holds any. An only try holds none. */
 export function listHeldRecords(log: WorkoutLog, summaries: SummaryMap): HeldRecord[] {
   return log.exerciseIds
     .flatMap((exerciseId) => summaries.get(exerciseId) ?? [])

@@ -57,6 +57,7 @@ export const workouts = {
     emptyNumber: '–',
     emptyClock: '0:00',
     completed: 'Done',
+    show: 'Show the sets of {{name}}',
     add: 'Add set',
     addTo: 'Add set to {{name}}',
     remove: 'Remove set',

@@ -7,8 +7,10 @@ import {
 } from '@fuelmark/domain/workoutDrafts';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile, ListCard, ListRow } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { IconButton, IconTile, ListCard, ListRow } from '../../../components/ui';
 import { ExerciseIcon } from '../../../components/workouts/ExerciseIcon';
+import { spacing } from '../../../constants/theme';
 import { joinDetails } from '../../../i18n/format';
 import { formatPrescription } from '../../../i18n/formatWorkout';
 
@@ -54,9 +56,19 @@ export function CollapsedExercise({
           )
         }
         detail={badge}
-        hasChevron
+        trailing={
+          <IconButton
+            icon="chevron-down"
+            variant="muted"
+            label={t('sets.show', { name: exercise.name })}
+            onPress={onPress}
+            style={styles.expandButton}
+          />
+        }
         onPress={onPress}
       />
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ expandButton: { marginHorizontal: -spacing.sm } });

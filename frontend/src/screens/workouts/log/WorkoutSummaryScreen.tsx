@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Button, Columns, Header, IconTile, Screen, Stack, Text } from '../../../components/ui';
 import { durations } from '../../../constants/theme';
+import { useToday } from '../../../hooks/app/useClock';
 import { useSyncedRecord } from '../../../hooks/sync/useSyncedRecords';
 import type { ScreenProps } from '../../../navigation/routes';
 import { WorkoutQueryView } from '../WorkoutQueryView';
@@ -16,6 +17,7 @@ export function WorkoutSummaryScreen({
 }: ScreenProps<'WorkoutSummary'>): ReactElement {
   const { t } = useTranslation(['workouts', 'common']);
   const query = useSyncedRecord(workoutLogsCollection, route.params.logId);
+  const today = useToday();
   const returnToTabs = (): void => navigation.popToTop();
 
   function composePost(): void {
@@ -34,12 +36,14 @@ export function WorkoutSummaryScreen({
       }
       footer={
         <Columns>
-          <Button
-            variant="secondary"
-            icon="people-outline"
-            label={t('log.post')}
-            onPress={composePost}
-          />
+          {query.data?.date === today && (
+            <Button
+              variant="secondary"
+              icon="people-outline"
+              label={t('log.post')}
+              onPress={composePost}
+            />
+          )}
           <Button label={t('common:done')} onPress={returnToTabs} />
         </Columns>
       }

@@ -19,6 +19,8 @@ import { toAppError } from './toAppError';
 
 export type { Firestore, Query };
 
+const SERVER_SNAPSHOT_TIMEOUT_MS = 10_000;
+
 export type PageCursor = QueryDocumentSnapshot<unknown> | null;
 
 export interface Page<Item> {
@@ -63,7 +65,7 @@ export async function fetchDocuments<Item>(
 }
 
 function createCacheOnlyError(): AppError {
-  return new AppError('offline', 'The listener has only an empty snapshot with fromCache true.');
+  return new AppError('offline', 'The listener has only a snapshot with fromCache true.');
 }
 
 /** Listens to the first `maxCount` results. Returns the unsubscribe function. */
@@ -72,16 +74,31 @@ export function watchDocuments<Item>(
   maxCount: number,
   { onData, onError }: Observer<Item[]>,
 ): () => void {
-  return onSnapshot(
+  let offlineTimer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = onSnapshot(
     query(orderedQuery, limit(maxCount)),
     { includeMetadataChanges: true },
-    ({ docs, empty, metadata }) => {
-      // A cached snapshot may hold only the documents that another listener has loaded.
-      if (!metadata.fromCache) onData(docs.map((snapshot) => snapshot.data()));
-      else if (empty) onError(createCacheOnlyError());
+    ({ docs, metadata }) => {
+      clearTimeout(offlineTimer);
+      // A cached snapshot may be partial. Online, it precedes the server's for a repeated query.
+      if (metadata.fromCache) {
+        offlineTimer = setTimeout(
+          () => onError(createCacheOnlyError()),
+          SERVER_SNAPSHOT_TIMEOUT_MS,
+        );
+      } else {
+        onData(docs.map((snapshot) => snapshot.data()));
+      }
     },
-    (error) => onError(toAppError(error)),
+    (error) => {
+      clearTimeout(offlineTimer);
+      onError(toAppError(error));
+    },
   );
+  return () => {
+    clearTimeout(offlineTimer);
+    unsubscribe();
+  };
 }
 
 /** Listens to one document; null means that the server has none. Returns the unsubscribe function. */

@@ -133,7 +133,7 @@ export const scenarios: Scenarios = {
 
   async adminListings(app) {
     await openFromProfile(app, 'admin', 'Moderation');
-    await app.pressControl(/listings/i);
+    await app.pressControl('Listings');
     await app.waitForText('Chia seeds');
     await app.saveScreenshot('admin-listings');
     await app.pressControl('Maple pecan granola');
@@ -162,7 +162,7 @@ export const scenarios: Scenarios = {
   async adminReferrals(app) {
     const admin = await seedUser('kim_payouts', { role: 'admin' });
     await openFromProfile(app, 'kim_payouts', 'Moderation');
-    await app.pressControl(/^Referral/);
+    await app.pressControl('Referral shares');
     await app.pressControl(/order FM-1048/, 'checkbox');
     await app.pressControl(/order FM-1045/, 'checkbox');
     await app.saveScreenshot('admin-referrals');

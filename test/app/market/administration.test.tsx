@@ -21,7 +21,7 @@ async function openAdminScreen(rowLabel) {
 
 async function openEditor() {
   const listing = await createListing();
-  await openAdminScreen(/listings/i);
+  await openAdminScreen('Listings');
   await pressControl(listing.name);
   await expectText('Edit listing');
   return listing;
@@ -36,7 +36,7 @@ async function publishListing() {
 
 test('an admin lists an existing product with a photo', async () => {
   const product = await createProduct({ name: buildUniqueName() });
-  await openAdminScreen(/listings/i);
+  await openAdminScreen('Listings');
   await pressControl('New listing');
   await fillField('Search products', product.name);
   await pressControl(product.name);
@@ -53,7 +53,7 @@ test('an admin lists an existing product with a photo', async () => {
 
 test('an admin creates a product without a barcode and lists it', async () => {
   const name = buildUniqueName();
-  await openAdminScreen(/listings/i);
+  await openAdminScreen('Listings');
   await pressControl('New listing');
   await pressControl('Create a product');
   await fillField('Ingredients', 'Oats, dates');
@@ -93,7 +93,7 @@ test('an admin marks a share paid', async () => {
   await sendEvent(payment);
   // Pending shares are listed by username, and other tests add theirs to the same list.
   await updateDocument(`referrals/${payment.orderId}`, { trainerUsername: 'aaa_first' });
-  await openAdminScreen(/^Referral/);
+  await openAdminScreen('Referral shares');
   await pressControl(new RegExp(payment.orderId), 'checkbox');
   await pressControl('Mark 1 share paid');
   await pressControl('Mark paid');

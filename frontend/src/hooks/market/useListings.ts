@@ -53,10 +53,10 @@ export function useRecentListingsQuery(): Paged<Listing> {
   });
 }
 
-/** Reads a product and its listing. It is not cached, because price and stock must be current. */
+/** Null means that the product was removed. Uncached, because price and stock must be current. */
 export function useMarketItemQuery(
   productId: string,
-): Loadable<{ product: Product | null; listing: Listing | null }> {
+): Loadable<{ product: Product; listing: Listing | null } | null> {
   const { firestore } = useSession();
   const queryClient = useQueryClient();
   return useQuery({
@@ -68,7 +68,7 @@ export function useMarketItemQuery(
       ]);
       // A cached page may still show the removed listing.
       if (!listing) void queryClient.invalidateQueries({ queryKey: LISTINGS_KEY });
-      return { product, listing };
+      return product && { product, listing };
     },
     staleTime: 0,
     gcTime: 0,

@@ -72,6 +72,7 @@ export const market = {
   },
   adminListings: {
     title: 'Listings',
+    listing: 'Listing',
     create: 'New listing',
     edit: 'Edit listing',
     emptyTitle: 'No listings yet',
@@ -79,9 +80,7 @@ export const market = {
     chooseProduct: 'Choose a product',
     searchProducts: 'Search products',
     searchTitle: 'Find the product to list',
-    searchMessage: 'Search by name or brand, or create a product that isn’t in Fuelmark yet.',
-    noMatchTitle: 'No product matches',
-    noMatchMessage: 'Check the spelling, or create the product.',
+    searchMessage: 'Search by name or barcode, or create a product that isn’t in Fuelmark yet.',
     createProduct: 'Create a product',
     newProduct: 'New product',
     barcode: 'Barcode (optional)',

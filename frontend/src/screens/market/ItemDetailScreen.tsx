@@ -28,8 +28,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   const { listingId } = route.params;
   const itemQuery = useMarketItemQuery(listingId);
   const [isReporting, setIsReporting] = useState(false);
-  // A removed product's listing exists until its trigger has run.
-  const listing = itemQuery.data?.product && itemQuery.data.listing;
+  const { product, listing } = itemQuery.data ?? {};
   return (
     <Screen
       header={
@@ -50,7 +49,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
       onRefresh={itemQuery.refetch}
     >
       <QueryView query={itemQuery} skeleton={<SkeletonCards heights={[238, 52, 32, 86, 120]} />}>
-        {({ product }) =>
+        {() =>
           product && listing ? (
             <>
               <ListingImage listing={listing} variant="hero" />

@@ -18,12 +18,9 @@ import {
   Section,
   SegmentedControl,
 } from '../../../components/ui';
-import { useDiscardGuard } from '../../../components/useDiscardGuard';
-import { useHaptics } from '../../../hooks/app/useHaptics';
+import { useFormExit } from '../../../components/useFormExit';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import { useSaveListingMutation } from '../../../hooks/market/useListings';
-import { useAppNavigation } from '../../../navigation/routes';
-import { showToast } from '../../../store/toast';
 import { RemoveListingButton } from './RemoveListingButton';
 
 interface ListingFormProps {
@@ -34,8 +31,6 @@ interface ListingFormProps {
 
 export function ListingForm({ product, listing }: ListingFormProps): ReactElement {
   const { t } = useTranslation('market', { keyPrefix: 'adminListings' });
-  const navigation = useAppNavigation();
-  const playHaptic = useHaptics();
   const saveListing = useSaveListingMutation();
   const {
     control,
@@ -45,24 +40,13 @@ export function ListingForm({ product, listing }: ListingFormProps): ReactElemen
   const { field: currency } = useController({ control, name: 'currency' });
   const storedPhotoKey = listing?.photoKey ?? null;
   const [photo, setPhoto] = useState<PhotoValue>(storedPhotoKey);
-  const { discardSheet, allowExit } = useDiscardGuard(isDirty || photo !== storedPhotoKey);
-
-  function closeForm(message: string): void {
-    showToast({ message });
-    allowExit();
-    navigation.goBack();
-  }
+  const { discardSheet, closeForm } = useFormExit(isDirty || photo !== storedPhotoKey);
 
   const submitForm = handleSubmit((offer) => {
     const stock = dirtyFields.stock ? offer.stock : null;
     saveListing.mutate(
       { ...offer, productId: product.id, stock, photo },
-      {
-        onSuccess: () => {
-          playHaptic('success');
-          closeForm(t('saved'));
-        },
-      },
+      { onSuccess: () => closeForm(t('saved')) },
     );
   });
 

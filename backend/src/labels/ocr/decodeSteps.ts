@@ -68,7 +68,9 @@ function extendHypothesis(
 ): Hypothesis {
   const lowercase = character.toLowerCase();
   const extended = {
-    ...hypothesis,
+    text: hypothesis.text,
+    word: hypothesis.word,
+    bonus: hypothesis.bonus,
     previousCharacter: lowercase,
     logProbability: hypothesis.logProbability + Math.log(probability),
   };
@@ -77,7 +79,11 @@ function extendHypothesis(
   extended.text += character;
   if (/[a-z]/.test(lowercase)) return appendLetter(extended, lowercase);
   const isRepeated = /[,.] ?[,.]$|(.) ?\1$/.test(extended.text);
-  if (!isRepeated) extended.bonus += getPunctuationBonus(character, isAtLineEnd);
+  if (!isRepeated)
+    extended.bonus += getPunctuationBonus(
+      character,
+      isAtLineEnd && /[\w)\]]$/.test(hypothesis.text),
+    );
   return endWord(extended);
 }
 

@@ -1,6 +1,5 @@
 import { AppError } from '@fuelmark/domain/errors';
 import { LABEL_IMAGE_LIMITS } from '@fuelmark/domain/labels';
-import { clampValue } from '@fuelmark/domain/numbers';
 import sharp, { type Sharp } from 'sharp';
 import type { Point } from './geometry';
 
@@ -64,20 +63,14 @@ export function scaleImage({ pixels, width, height }: RgbImage, scale: number): 
   );
 }
 
-function interpolateChannel(image: RgbImage, x: number, y: number, channel: number): number {
-  const { pixels, width, height } = image;
-  const clampedX = clampValue(x - 0.5, 0, width - 1);
-  const clampedY = clampValue(y - 0.5, 0, height - 1);
-  const weightX = clampedX - Math.floor(clampedX);
-  const weightY = clampedY - Math.floor(clampedY);
-  const upperIndex =
-    (Math.floor(clampedY) * width + Math.floor(clampedX)) * CHANNEL_COUNT + channel;
-  const lowerIndex = upperIndex + width * CHANNEL_COUNT;
-  const upper =
-    (pixels[upperIndex] ?? 0) * (1 - weightX) + (pixels[upperIndex + CHANNEL_COUNT] ?? 0) * weightX;
-  const lower =
-    (pixels[lowerIndex] ?? 0) * (1 - weightX) + (pixels[lowerIndex + CHANNEL_COUNT] ?? 0) * weightX;
-  return upper * (1 - weightY) + lower * weightY;
+/** Blends the channel value at `index` with that of the pixel to its right. */
+function blendHorizontally(pixels: Buffer, index: number, weight: number): number {
+  return (pixels[index] ?? 0) * (1 - weight) + (pixels[index + CHANNEL_COUNT] ?? 0) * weight;
+}
+
+/** Converts a coordinate to a fractional pixel index, repeating the edge pixels outside the image. */
+function toPixelIndex(coordinate: number, size: number): number {
+  return Math.max(0, Math.min(coordinate - 0.5, size - 1));
 }
 
 /** Returns the centers of `count` equal parts of the range from 0 to 1. */
@@ -95,10 +88,16 @@ export function sampleStrip(
   const values = new Float32Array(CHANNEL_COUNT * width * height);
   columns.forEach(({ top, bottom }, column) => {
     for (let row = 0; row < height; row++) {
-      const x = top.x + ((bottom.x - top.x) * (row + 0.5)) / height;
-      const y = top.y + ((bottom.y - top.y) * (row + 0.5)) / height;
+      const x = toPixelIndex(top.x + ((bottom.x - top.x) * (row + 0.5)) / height, image.width);
+      const y = toPixelIndex(top.y + ((bottom.y - top.y) * (row + 0.5)) / height, image.height);
+      const weightX = x - Math.floor(x);
+      const weightY = y - Math.floor(y);
+      const blueIndex = (Math.floor(y) * image.width + Math.floor(x) + 1) * CHANNEL_COUNT - 1;
       for (let plane = 0; plane < CHANNEL_COUNT; plane++) {
-        const intensity = interpolateChannel(image, x, y, CHANNEL_COUNT - 1 - plane);
+        const index = blueIndex - plane;
+        const upper = blendHorizontally(image.pixels, index, weightX);
+        const lower = blendHorizontally(image.pixels, index + image.width * CHANNEL_COUNT, weightX);
+        const intensity = upper * (1 - weightY) + lower * weightY;
         values[(plane * height + row) * width + column] = intensity / 127.5 - 1;
       }
     }

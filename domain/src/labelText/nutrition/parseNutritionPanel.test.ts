@@ -81,6 +81,7 @@ test.each([
   ['a g read as 9', US_PANEL.replace('Fat 6g', 'Fat 69')],
   ['a misspelled name', US_PANEL.replace('Protein', 'Proteln')],
   ['a lost decimal point', UK_PANEL.replace('6.0g', '60g')],
+  ['a speck read as a period', UK_PANEL.replace('Fat', 'Fat (g).')],
   ['a lost serving cell', UK_PANEL.replace('\t25.0g', '')],
 ])('%s is repaired', (_, panel) => {
   expect(parseMacros(panel)).toEqual(MACROS);

@@ -58,7 +58,8 @@ export function normalizePanelText(text: string): string {
     .replace(/(?<=\d ?)k ?ca[a-z1]?\b/g, 'kcal')
     .replace(/(?<=\d ?)k[il]?\b/g, 'kj')
     .replace(/(?<=\b[1-9]),(?=\d{3}(?!\d))/g, '')
-    .replace(/(?<=\d)(?:,| ?\. ?)(?=\d)/g, '.');
+    .replace(/(?<=\d)(?:,| ?\. ?)(?=\d)/g, '.')
+    .replace(/[ .,]+(?=\t)/g, '');
 }
 
 /** Parses the amounts at the start of `text`, up to the next word or the end of the row. */

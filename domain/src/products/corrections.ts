@@ -19,6 +19,13 @@ export const productChangesSchema = z.object({
 });
 export type ProductChanges = z.infer<typeof productChangesSchema>;
 
+export const NO_PRODUCT_CHANGES: ProductChanges = {
+  name: null,
+  brand: null,
+  ingredientsText: null,
+  nutrition: null,
+};
+
 /** The document `productCorrections/{id}`: a member's error report, which only admins read. */
 export interface ProductCorrection {
   id: string;

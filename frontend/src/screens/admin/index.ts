@@ -7,6 +7,7 @@ import { AuditLogScreen } from './AuditLogScreen';
 import { CorrectionEditorScreen } from './corrections/CorrectionEditorScreen';
 import { CorrectionScreen } from './corrections/CorrectionScreen';
 import { CorrectionsScreen } from './corrections/CorrectionsScreen';
+import { EvidenceEditorScreen } from './evidence/EvidenceEditorScreen';
 import { EvidenceScreen } from './evidence/EvidenceScreen';
 import { PhotoScreen } from './PhotoScreen';
 import { VerificationRequestsScreen } from './verification/VerificationRequestsScreen';
@@ -22,6 +23,7 @@ export const ADMIN_SCREENS: ScreenRegistry<AdminParams> = {
   AdminAdditives: { getComponent: () => AdditivesScreen },
   AdminAdditiveEditor: { getComponent: () => AdditiveEditorScreen },
   AdminEvidence: { getComponent: () => EvidenceScreen },
+  AdminEvidenceEditor: { getComponent: () => EvidenceEditorScreen },
   AdminAuditLog: { getComponent: () => AuditLogScreen },
   AdminPhoto: { getComponent: () => PhotoScreen, isModal: true },
 };

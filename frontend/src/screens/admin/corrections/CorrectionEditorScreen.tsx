@@ -3,7 +3,11 @@ import {
   getProductLabel,
   readableLabelSchema,
 } from '@fuelmark/domain/productForms';
-import type { Product, ProductChanges, ProductCorrection } from '@fuelmark/domain/products';
+import {
+  NO_PRODUCT_CHANGES,
+  type Product,
+  type ProductCorrection,
+} from '@fuelmark/domain/products';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,13 +20,6 @@ import { useZodForm } from '../../../hooks/app/useZodForm';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes';
 import { LabelPhotos } from './LabelPhotos';
 import { useCorrectionActions } from './useCorrectionActions';
-
-const NO_CHANGES: ProductChanges = {
-  name: null,
-  brand: null,
-  ingredientsText: null,
-  nutrition: null,
-};
 
 export function CorrectionEditorScreen({
   route,
@@ -46,7 +43,7 @@ function CorrectionForm({ correction, product }: CorrectionFormProps): ReactElem
   const { t } = useTranslation(['admin', 'scan']);
   const navigation = useAppNavigation();
   const label = getProductLabel(product);
-  const proposal = correction.changes ?? NO_CHANGES;
+  const proposal = correction.changes ?? NO_PRODUCT_CHANGES;
   const { control, formState, handleSubmit } = useZodForm(readableLabelSchema, {
     kind: label.kind,
     name: proposal.name ?? label.name,
@@ -61,7 +58,7 @@ function CorrectionForm({ correction, product }: CorrectionFormProps): ReactElem
     navigation.popTo('AdminCorrections');
   });
   const submitForm = handleSubmit((values) =>
-    approveCorrection(findProductChanges(product, values) ?? NO_CHANGES),
+    approveCorrection(findProductChanges(product, values) ?? NO_PRODUCT_CHANGES),
   );
   const issuer = product.tierEvidence?.issuer;
 

@@ -1,0 +1,4 @@
+export * from './draft';
+export * from './editProgram';
+export * from './program';
+export * from './schedule';

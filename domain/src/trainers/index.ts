@@ -1,0 +1,4 @@
+export * from './clientActivity';
+export * from './clientLink';
+export * from './contracts';
+export * from './dashboard';

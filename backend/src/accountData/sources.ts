@@ -6,6 +6,7 @@ import { DIRECTORY_ACCOUNT_DATA } from '../directory/accountData';
 import { PRO_ACCOUNT_DATA } from '../pro/accountData';
 import { PRODUCTS_ACCOUNT_DATA } from '../products/accountData';
 import { SUPPORT_ACCOUNT_DATA } from '../support/accountData';
+import { TRAINERS_ACCOUNT_DATA } from '../trainers/accountData';
 
 export const ACCOUNT_DATA_SOURCES: AccountDataSource[] = [
   ...PRODUCTS_ACCOUNT_DATA,
@@ -13,6 +14,7 @@ export const ACCOUNT_DATA_SOURCES: AccountDataSource[] = [
   ...MARKET_ACCOUNT_DATA,
   ...PRO_ACCOUNT_DATA,
   ...DIRECTORY_ACCOUNT_DATA,
+  ...TRAINERS_ACCOUNT_DATA,
   ...SUPPORT_ACCOUNT_DATA,
   ...AUDIT_ACCOUNT_DATA,
 ];

@@ -5,6 +5,8 @@ import {
   approveCorrectionContract,
   createAdminProductContract,
   createProductContract,
+  getCorrectionMembersContract,
+  NO_PRODUCT_CHANGES,
   rejectCorrectionContract,
   removeFlaggedAdditiveContract,
   removeProductContract,
@@ -23,8 +25,6 @@ import {
 } from '../../support/functions';
 import { buildBarcodeKey, LAB_REPORT, TEST_LABEL, TEST_NUTRITION } from '../../support/products';
 import { invokeCallable, readProduct } from './productSupport';
-
-const NO_CHANGES = { name: null, brand: null, ingredientsText: null, nutrition: null };
 
 let admin;
 let member;
@@ -47,7 +47,7 @@ async function proposeChanges(changes) {
     productId: product.id,
     reason: 'other',
     details: '',
-    changes: { ...NO_CHANGES, ...changes },
+    changes: { ...NO_PRODUCT_CHANGES, ...changes },
     labelPhotoKey: null,
   });
   return (await readCollection('productCorrections')).find(({ status }) => status === 'open').id;
@@ -76,7 +76,7 @@ describe('corrections', () => {
 
   test("an admin's changes replace the proposal", async () => {
     await approveCorrection(await proposeChanges({ name: 'Dat bar' }), {
-      ...NO_CHANGES,
+      ...NO_PRODUCT_CHANGES,
       name: 'Date bar',
     });
     expect((await readProduct(product)).namePrefixes).toContain('date');
@@ -201,12 +201,21 @@ describe.each([
   });
 });
 
-test('a member cannot share label photos', async () => {
+test.each([shareLabelPhotosContract, getCorrectionMembersContract])(
+  '$name refuses a member',
+  async (contract) => {
+    const request = { correctionId: await proposeChanges({}) };
+    await expectRefusal(invokeCallable(contract, member, request), 'adminRoleRequired');
+  },
+);
+
+test('an admin learns who added and who reported a product', async () => {
   const request = { correctionId: await proposeChanges({}) };
-  await expectRefusal(
-    invokeCallable(shareLabelPhotosContract, member, request),
-    'adminRoleRequired',
-  );
+  const expected = { id: member.id, username: member.username };
+  expect(await invokeCallable(getCorrectionMembersContract, admin, request)).toEqual({
+    creator: expected,
+    reporter: expected,
+  });
 });
 
 test("an audit entry outlasts its admin's account without naming it", async () => {

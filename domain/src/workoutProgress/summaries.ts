@@ -26,7 +26,7 @@ export interface StoredSummary {
 
 export type LogVersion = WorkoutLog | Tombstone;
 
-export function isWorkoutLog(version: LogVersion): version is WorkoutLog {
+function isWorkoutLog(version: LogVersion): version is WorkoutLog {
   return !isTombstone(version);
 }
 

@@ -1,15 +1,13 @@
-import { z } from 'zod';
-import { addLocalDays, getWeekStart, type LocalDate, MINUTE_MS } from '../dates';
+import { addLocalDays, DAYS_PER_WEEK, getWeekStart, type LocalDate, MINUTE_MS } from '../dates';
 import { sumBy } from '../numbers';
 import type { LoggedExercise, WorkoutLog } from '../workouts';
 import { measureSet } from './records';
 
-export const logTotalsSchema = z.object({
-  minutes: z.int(),
-  setCount: z.int(),
-  volumeKilograms: z.number(),
-});
-export type LogTotals = z.infer<typeof logTotalsSchema>;
+export interface LogTotals {
+  minutes: number;
+  setCount: number;
+  volumeKilograms: number;
+}
 
 export interface PeriodTotals extends LogTotals {
   workoutCount: number;
@@ -44,7 +42,7 @@ export function getPeriodTotals(logs: readonly MeasuredLog[]): PeriodTotals {
 
 /** Returns the Monday on which a period of `weekCount` weeks that includes `today` starts. */
 export function getFirstWeekStart(today: LocalDate, weekCount: number): LocalDate {
-  return addLocalDays(getWeekStart(today), -7 * (weekCount - 1));
+  return addLocalDays(getWeekStart(today), -DAYS_PER_WEEK * (weekCount - 1));
 }
 
 /** Returns `weekCount` weeks, oldest first. The last one contains `today`. */
@@ -55,8 +53,8 @@ export function listWeeklyTotals(
 ): (PeriodTotals & { weekStart: LocalDate })[] {
   const firstWeekStart = getFirstWeekStart(today, weekCount);
   return Array.from({ length: weekCount }, (_, index) => {
-    const weekStart = addLocalDays(firstWeekStart, 7 * index);
-    const weekEnd = addLocalDays(weekStart, 6);
+    const weekStart = addLocalDays(firstWeekStart, DAYS_PER_WEEK * index);
+    const weekEnd = addLocalDays(weekStart, DAYS_PER_WEEK - 1);
     const weekLogs = logs.filter(({ date }) => date >= weekStart && date <= weekEnd);
     return { weekStart, ...getPeriodTotals(weekLogs) };
   });

@@ -37,7 +37,7 @@ export function formatMinutes(minutes: number): string {
 }
 
 /** "45 s", "10 min" or "12:30". */
-export function formatSeconds(seconds: number): string {
+function formatSeconds(seconds: number): string {
   if (seconds < MIN_CLOCK_SECONDS) return t('units.seconds', { value: formatNumber(seconds) });
   return seconds % 60 === 0 ? formatMinutes(seconds / 60) : formatClock(seconds);
 }

@@ -2,6 +2,7 @@ import { getFirstWeekStart } from '@fuelmark/domain/workoutProgress';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncNotice } from '../../components/SyncNotice';
+import { CoachingCards } from '../../components/trainers/CoachingCards';
 import {
   EmptyState,
   FixedScreen,
@@ -60,6 +61,7 @@ export function TrainScreen(): ReactElement {
         header={
           <>
             <SyncNotice />
+            <CoachingCards />
             <GenerateCard />
             <TrainActions />
             {logs.length > 0 && <WeekCard logs={logs} weekCount={CHART_WEEK_COUNT} />}

@@ -6,25 +6,17 @@ import {
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Columns,
-  ConfirmSheet,
-  EmptyState,
-  Header,
-  Screen,
-  Stack,
-} from '../../../components/ui';
+import { Button, Columns, ConfirmSheet, EmptyState, Screen, Stack } from '../../../components/ui';
 import { useActiveWorkout, useUpdateActiveWorkout } from '../../../hooks/workouts/useActiveWorkout';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ExerciseList } from '../editor/ExerciseList';
 import { ConflictSheet } from './ConflictSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { FinishSheet } from './FinishSheet';
-import { LiveTotals } from './LiveTotals';
 import { TIMER_BAR_HEIGHT, TimerBar } from './TimerBar';
 import { useChecklistEditor } from './useChecklistEditor';
 import { useSaveWorkoutLog } from './useSaveWorkoutLog';
+import { WorkoutHeader } from './WorkoutHeader';
 
 export function ActiveWorkoutScreen(props: ScreenProps<'ActiveWorkout'>): ReactNode {
   const workout = useActiveWorkout();
@@ -67,20 +59,11 @@ function WorkoutView({
     <>
       <Screen
         header={
-          <>
-            <Header
-              title={workout.title}
-              backAction="minimize"
-              trailing={
-                <Button
-                  size="small"
-                  label={t('active.finish')}
-                  onPress={isCompleted ? finishAndShowSummary : () => setSheet('finish')}
-                />
-              }
-            />
-            <LiveTotals workout={workout} />
-          </>
+          <WorkoutHeader
+            workout={workout}
+            onRename={() => setSheet('details')}
+            onFinish={isCompleted ? finishAndShowSummary : () => setSheet('finish')}
+          />
         }
       >
         {exercises.length === 0 && (

@@ -11,22 +11,14 @@ import { type ExerciseSummary, MAX_SETS_PER_EXERCISE } from '@fuelmark/domain/wo
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Badge,
-  Button,
-  Card,
-  IconButton,
-  Row,
-  Stack,
-  Text,
-  Touchable,
-} from '../../../components/ui';
+import { Button, Card, IconButton, Row, Stack, Text, Touchable } from '../../../components/ui';
 import { heights, spacing } from '../../../constants/theme';
 import { joinDetails } from '../../../i18n/format';
 import { formatMuscles, formatRest } from '../../../i18n/formatWorkout';
 import { CollapsedExercise } from './CollapsedExercise';
 import type { EditorActions } from './editorActions';
 import type { OpenMenu } from './ExerciseMenu';
+import { RecordBadge } from './RecordBadge';
 import { SetTable } from './SetTable';
 
 interface ExerciseCardProps {
@@ -53,7 +45,7 @@ export const ExerciseCard = memo(function ExerciseCard({
 
   const [completed] = selectCompletedSets([exercise]).map(resolveExercise);
   const recordBadge = completed && summary && exceedsRecord(completed, summary.records) && (
-    <Badge icon="trophy" color="gold" label={t('records.badge')} />
+    <RecordBadge />
   );
   if (!isExpanded) {
     return (
@@ -81,7 +73,7 @@ export const ExerciseCard = memo(function ExerciseCard({
           onPress={toggleExpansion}
           style={styles.title}
         >
-          <Stack gap="none" style={styles.name}>
+          <Stack gap="none" isFlexible>
             <Text variant="cardTitle">{name}</Text>
             {caption ? <Text variant="caption">{caption}</Text> : null}
           </Stack>
@@ -114,11 +106,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: heights.touchTarget,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  name: { flexShrink: 1 },
 });

@@ -41,7 +41,8 @@ export function SetTable({ exercise, lastSets, actions }: SetTableProps): ReactE
   const fields = TRACKED_FIELDS[tracking];
   const hasChecklist = actions.checklist !== null;
   const hasCountdown = hasChecklist && fields.includes('seconds');
-  const hasPrevious = hasChecklist && (fields.length === 1 || !(hasCountdown || isCompact));
+  const usedColumnCount = fields.length + Number(hasCountdown);
+  const hasPrevious = hasChecklist && usedColumnCount < (isCompact ? 2 : 3);
   const previousSets = listPreviousSets(exercise, lastSets);
   const initialSets = sets.map(({ initial }) => initial);
   const currentSet = sets.find(({ isCompleted }) => !isCompleted);

@@ -15,6 +15,8 @@ export const meals = {
     chooseDay: 'Choose a day',
     backToToday: 'Back to today',
     streak: '{{count}}-day streak',
+    shortStreak_one: '{{count}} day',
+    shortStreak_other: '{{count}} days',
     kcalLeft: 'kcal left',
     kcalOver: 'kcal over',
     kcalEaten: '{{value}} of {{target}} kcal',

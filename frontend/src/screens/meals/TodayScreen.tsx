@@ -3,6 +3,7 @@ import { countStreakDays, getDayTotals, includesDate } from '@fuelmark/domain/me
 import { UNKNOWN_MACROS } from '@fuelmark/domain/nutrition';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { CalendarProps } from '../../components/calendar/DayCell';
 import { SyncNotice } from '../../components/SyncNotice';
 import { EmptyState, ErrorNotice, QueryView, Screen, SkeletonRows } from '../../components/ui';
@@ -19,10 +20,15 @@ import { MacroSummary } from './today/MacroSummary';
 import { ProcessingCard } from './today/ProcessingCard';
 import { WeekStrip } from './today/WeekStrip';
 
+/** On a shorter screen, in units of the text scale, "Log meal" moves up to stay in view. */
+const MIN_REGULAR_HEIGHT = 820;
+
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation('meals');
   const today = useToday();
   const isOnline = useIsOnline();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height / fontScale < MIN_REGULAR_HEIGHT;
   // null follows the clock, so that the screen moves to the new date at midnight.
   const [pastDate, setPastDate] = useState<LocalDate | null>(null);
   const date = pastDate ?? today;
@@ -52,6 +58,7 @@ export function TodayScreen(): ReactElement {
         macros={entries ? getDayTotals(entries).macros : UNKNOWN_MACROS}
         targets={targets}
       />
+      {isShortScreen && <DayActions date={date} />}
       <DayStats date={date} entries={entries} />
       {hasNoMeals && (
         <EmptyState
@@ -60,7 +67,7 @@ export function TodayScreen(): ReactElement {
           message={t('today.emptyMessage')}
         />
       )}
-      <DayActions date={date} />
+      {!isShortScreen && <DayActions date={date} />}
       {entries && isOnline && (
         <ErrorNotice error={entriesQuery.error} onRetry={entriesQuery.refetch} />
       )}

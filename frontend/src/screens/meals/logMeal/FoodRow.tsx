@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TierBadge } from '../../../components/products/TierBadge';
 import { Badge, IconButton, ListRow } from '../../../components/ui';
+import { useIsCompact } from '../../../hooks/app/useIsCompact';
 import { formatRelativeDate, joinDetails } from '../../../i18n/format';
 import { formatKcal, formatPortion } from '../../../i18n/formatMeals';
 
@@ -19,24 +20,25 @@ interface FoodRowProps {
 
 export function FoodRow({ result, today, addedCount, onOpen, onAdd }: FoodRowProps): ReactElement {
   const { t } = useTranslation('meals');
+  const isCompact = useIsCompact();
   const { portion, lastLoggedDate } = result;
   const { kcal } = getPortionMacros(portion);
+  const addedLabel = addedCount > 0 && t('search.addedCount', { count: addedCount });
+  const description = joinDetails(
+    portion.brand,
+    formatPortion(portion),
+    kcal !== null && formatKcal(kcal),
+    portion.tier === null && lastLoggedDate && formatRelativeDate(lastLoggedDate, today),
+  );
+  // A compact row would grow by a badge and move the rows below it, so it changes its subtitle.
   return (
     <ListRow
       title={portion.name}
-      subtitle={joinDetails(
-        portion.brand,
-        formatPortion(portion),
-        kcal !== null && formatKcal(kcal),
-        portion.tier === null && lastLoggedDate && formatRelativeDate(lastLoggedDate, today),
-      )}
+      titleColor={addedLabel && isCompact ? 'success' : 'text'}
+      subtitle={addedLabel && isCompact ? addedLabel : description}
       detail={
-        addedCount > 0 ? (
-          <Badge
-            icon="checkmark"
-            color="success"
-            label={t('search.addedCount', { count: addedCount })}
-          />
+        addedLabel && !isCompact ? (
+          <Badge icon="checkmark" color="success" label={addedLabel} />
         ) : (
           portion.tier && <TierBadge tier={portion.tier} />
         )

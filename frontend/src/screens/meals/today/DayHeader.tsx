@@ -6,6 +6,7 @@ import { MonthCalendar } from '../../../components/calendar/MonthCalendar';
 import { ProfileButton } from '../../../components/ProfileButton';
 import { Badge, Button, Icon, Row, Sheet, Text, Touchable } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
+import { useIsCompact } from '../../../hooks/app/useIsCompact';
 import { formatDate, formatRelativeDate } from '../../../i18n/format';
 
 export function DayHeader({
@@ -14,18 +15,24 @@ export function DayHeader({
 }: CalendarProps & { streakDayCount: number }): ReactElement {
   const { t } = useTranslation(['meals', 'common']);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const isCompact = useIsCompact();
   const { selectedDate, today, onSelect } = calendarProps;
   const dateName = formatDate(selectedDate, 'weekdayMonthDay');
   return (
-    <Row gap="sm" justify="space-between" isWrapping style={styles.header}>
+    <Row gap="sm" justify="space-between" style={styles.header}>
       <Touchable
         label={t('today.chooseDay')}
         aria-valuetext={dateName}
         onPress={() => setIsCalendarOpen(true)}
+        style={styles.title}
       >
-        <Text variant="caption">{dateName}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.5}>
+          {dateName}
+        </Text>
         <Row gap="xs">
-          <Text variant="title">{formatRelativeDate(selectedDate, today)}</Text>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {formatRelativeDate(selectedDate, today)}
+          </Text>
           <Icon name="chevron-down" size={18} color="secondaryText" />
         </Row>
       </Touchable>
@@ -35,7 +42,7 @@ export function DayHeader({
             <Badge
               icon="flame"
               color="accentText"
-              label={t('today.streak', { count: streakDayCount })}
+              label={t(isCompact ? 'today.shortStreak' : 'today.streak', { count: streakDayCount })}
             />
           )
         ) : (
@@ -65,4 +72,5 @@ export function DayHeader({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs + 2 },
+  title: { flexShrink: 1 },
 });

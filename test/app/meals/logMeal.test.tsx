@@ -1,0 +1,252 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  expectText,
+  fillField,
+  findControl,
+  launchAsNewUser,
+  pressControl,
+  scanBarcode,
+} from '../../support/app';
+import { TEST_NUTRITION } from '../../support/products';
+import { readCollection, readDocument } from '../../support/server';
+import { createProduct, publishFlaggedList } from '../../support/serverProducts';
+import {
+  expectLabel,
+  expectServerEntries,
+  getPastDate,
+  launchWithEntries,
+  selectDay,
+} from './mealSupport';
+
+beforeAll(() => publishFlaggedList());
+
+async function scanForMeal(logButtonLabel, product) {
+  await pressControl(logButtonLabel);
+  await pressControl('Scan a barcode');
+  await scanBarcode(product.id);
+}
+
+describe('taps from Today', () => {
+  test('a barcode is logged in 3 taps', async () => {
+    const product = await createProduct({ nutrition: TEST_NUTRITION });
+    const { user } = await launchAsNewUser();
+    await pressControl('Log meal');
+    await pressControl('Scan a barcode');
+    await scanBarcode(product.id);
+    await pressControl(/^Add to /);
+    await expectServerEntries(user, [{ productId: product.id, source: 'barcode', servings: 1 }]);
+  });
+
+  test('a searched food is logged in 2 taps', async () => {
+    const { user } = await launchAsNewUser();
+    await pressControl('Log meal');
+    expect(await screen.findByLabelText('Search foods')).toHaveProp('autoFocus', true);
+    await fillField('Search foods', 'blueb');
+    await pressControl('Add Blueberries');
+    await expectServerEntries(user, [
+      { name: 'Blueberries', servingSize: '1 cup', source: 'search' },
+    ]);
+  });
+
+  test('yesterday’s whole meal is logged in 1 tap', async () => {
+    const meal = [
+      { name: 'Soup', servings: 2 },
+      { name: 'Bread', servings: 1 },
+    ];
+    const onDate = (date) => meal.map((entry) => ({ ...entry, date, slot: 'lunch' }));
+    const { user } = await launchWithEntries(onDate(getPastDate(1)));
+    await pressControl('Copy yesterday’s lunch');
+    await expectServerEntries(user, [...onDate(getPastDate(1)), ...onDate(getPastDate(0))]);
+  });
+});
+
+test('acceptance check 6: Today shows the sums and the additive count of two meals', async () => {
+  const bar = await createProduct({
+    ingredientsText: 'Oats, soy lecithin, Red 40',
+    nutrition: TEST_NUTRITION,
+  });
+  const macrosPerServing = { kcal: 420, protein: 20, carbs: 50, fat: 15, fiber: 8 };
+  const stew = await createProduct({
+    name: 'Bean stew',
+    ingredientsText: 'Beans, citric acid',
+    nutrition: { ...TEST_NUTRITION, macrosPerServing },
+  });
+  await launchAsNewUser();
+  await scanForMeal('Log meal', bar);
+  await pressControl('Increase amount');
+  await pressControl(/^Add to /);
+  await scanForMeal('Log dinner', stew);
+  await pressControl('Add to dinner');
+  await expectText('780 of 2,000 kcal');
+  await expectLabel('Protein: 30 of 50 g');
+  await expectLabel('Carbs: 98 of 275 g');
+  await expectLabel('Fat: 29 of 78 g');
+  await expectLabel('Fiber: 14 of 28 g');
+  await expectLabel('3 Additives');
+  await expectLabel('1 Flagged');
+});
+
+test('a barcode added to yesterday’s dinner is saved there, and the view stays there', async () => {
+  const product = await createProduct({ nutrition: TEST_NUTRITION });
+  const date = getPastDate(1);
+  const { user } = await launchWithEntries([{ date }]);
+  await selectDay(date);
+  await scanForMeal('Log dinner', product);
+  await pressControl(/^Add to dinner on /);
+  await expectServerEntries(user, [{}, { productId: product.id, date, slot: 'dinner' }]);
+  await findControl('Back to today');
+  await expectText('480 of 2,000 kcal');
+});
+
+test('Add to meal log on Product Detail logs the product for today', async () => {
+  const product = await createProduct({ nutrition: TEST_NUTRITION });
+  const { user } = await launchAsNewUser();
+  await pressControl('Scan', 'tab');
+  await scanBarcode(product.id);
+  await pressControl('Add to meal log');
+  await pressControl('Lunch', 'radio');
+  await pressControl('Add to lunch');
+  await expectServerEntries(user, [{ productId: product.id, date: getPastDate(0) }]);
+});
+
+test('search finds a shared product', async () => {
+  const brand = `b${Math.random().toString(36).slice(2, 10)}`;
+  const product = await createProduct({ brand, nutrition: TEST_NUTRITION });
+  const { user } = await launchAsNewUser();
+  await pressControl('Log meal');
+  await fillField('Search foods', brand);
+  await pressControl('Add Oat bar');
+  await expectServerEntries(user, [{ productId: product.id, tier: 'bronze' }]);
+});
+
+test('nutrition typed for a product reaches the entry and the shared product', async () => {
+  const product = await createProduct();
+  const { user } = await launchAsNewUser();
+  await scanForMeal('Log meal', product);
+  await fillField('Energy', '120');
+  await pressControl('Continue');
+  await pressControl(/^Add to /);
+  await expectServerEntries(user, [{ macros: { kcal: 120 } }]);
+  await waitFor(async () =>
+    expect(await readDocument(`products/${product.id}`)).toMatchObject({
+      macrosPerServing: { kcal: 120 },
+    }),
+  );
+});
+
+test('Undo removes what the plus logged', async () => {
+  await launchAsNewUser();
+  await pressControl('Log meal');
+  await pressControl('Add Banana');
+  await pressControl('Undo');
+  await pressControl('Close');
+  await expectText('Nothing logged yet');
+});
+
+describe('the portion sheet', () => {
+  let user;
+  let device;
+  beforeEach(async () => {
+    ({ user, device } = await launchAsNewUser());
+    await pressControl('Log meal');
+    await pressControl('Banana');
+  });
+
+  test('logs a household portion in the chosen slot', async () => {
+    await pressControl('1 large (136 g)', 'radio');
+    await fillField('Amount', '1,5');
+    await pressControl('Dinner', 'radio');
+    await pressControl('Add to dinner');
+    await expectServerEntries(user, [{ servingSize: '1 large', servings: 1.5, slot: 'dinner' }]);
+  });
+
+  test('logs 10 g, which is below a quarter serving', async () => {
+    await pressControl('Grams', 'radio');
+    await fillField('Amount', '10');
+    await pressControl(/^Add to /);
+    await expectServerEntries(user, [{ grams: 10 }]);
+  });
+
+  test('reports an invalid amount at the field', async () => {
+    await fillField('Amount', '-3');
+    await expectText('Enter a number, like 2 or 1.5.');
+    expect(await findControl(/^Add to /)).toBeDisabled();
+  });
+
+  test('logs one entry when Add is tapped twice', async () => {
+    const button = await findControl(/^Add to /);
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await pressControl('Done · 1 food, 105 kcal');
+    await expectText('105 of 2,000 kcal');
+  });
+
+  test('stays open when the phone’s storage fails', async () => {
+    jest.spyOn(device.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+    await pressControl(/^Add to /);
+    await expectText(/storage didn’t respond/);
+    expect(await findControl(/^Add to /)).toBeEnabled();
+  });
+});
+
+describe('quick add', () => {
+  test('an empty form is refused at the field', async () => {
+    await launchAsNewUser();
+    await pressControl('Log meal');
+    await pressControl('Quick add');
+    await pressControl(/^Add to /);
+    await expectText('Enter at least one value, a name or a photo.');
+  });
+
+  test('a free user’s photo is attached to a manual entry', async () => {
+    const { user } = await launchAsNewUser();
+    await pressControl('Log meal');
+    await pressControl('Log with a photo');
+    await pressControl('Take a photo');
+    await fillField('Calories', '650');
+    await pressControl(/^Add to /);
+    await expectServerEntries(user, [
+      { source: 'photo', photoKey: expect.stringContaining(user.id), macros: { kcal: 650 } },
+    ]);
+    await waitFor(async () =>
+      expect(await readCollection(`users/${user.id}/media`)).toHaveLength(1),
+    );
+  });
+
+  test('the upgrade is offered beside a free user’s photo', async () => {
+    await launchAsNewUser();
+    await pressControl('Log meal');
+    await pressControl('Log with a photo');
+    await pressControl('Take a photo');
+    await pressControl('Estimate from this photo');
+    await expectText('Fuelmark Pro');
+  });
+});
+
+describe('own foods', () => {
+  let user;
+  beforeEach(async () => {
+    ({ user } = await launchAsNewUser());
+    await pressControl('Log meal');
+    await pressControl('My foods', 'radio');
+    await pressControl('Create a food');
+    await fillField('Name', 'Market granola');
+    await fillField('Serving weight', '30');
+    await pressControl('Per 100 g', 'radio');
+    await fillField('Energy', '400');
+    await pressControl('Save food');
+  });
+
+  test('400 kcal per 100 g is logged as 120 kcal for a 30 g serving', async () => {
+    await pressControl(/^Add to /);
+    await expectServerEntries(user, [{ name: 'Market granola', macros: { kcal: 120 } }]);
+  });
+
+  test('missing fiber is a dash', () => expectLabel('– Fiber'));
+
+  test('a food can be deleted', async () => {
+    await pressControl('Edit food');
+    await pressControl('Delete food');
+    await expectText('No foods of your own');
+  });
+});

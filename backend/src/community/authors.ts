@@ -1,25 +1,16 @@
-import type { User } from '@fuelmark/domain/accounts';
-import { AppError } from '@fuelmark/domain/errors';
 import { type AuthorFields, buildAuthorFields, PUBLIC_ROLES } from '@fuelmark/domain/feed';
 import { getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
-import { getUserReference, requireData } from '../platform/firestore';
+import { requireActiveUser } from '../market/activeUsers';
 import { getComments, getPosts } from './collections';
 
 const PAGE_SIZE = 200;
-
-/** Throws `notFound` during account deletion, so that no new document names the user. */
-export async function readActiveUser(transaction: Transaction, userId: string): Promise<User> {
-  const user = requireData(await transaction.get(getUserReference(userId)));
-  if (!user.isActive) throw new AppError('notFound', 'userId has isActive false.');
-  return user;
-}
 
 /** Reads inside `transaction`, so that a concurrent role change cannot leave a stale badge. */
 export async function readAuthorFields(
   transaction: Transaction,
   userId: string,
 ): Promise<AuthorFields> {
-  return buildAuthorFields(await readActiveUser(transaction, userId));
+  return buildAuthorFields(await requireActiveUser(transaction, userId));
 }
 
 async function refreshCollection(collection: Query, userId: string): Promise<void> {

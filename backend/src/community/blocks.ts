@@ -1,8 +1,8 @@
 import { AppError } from '@fuelmark/domain/errors';
 import { MAX_BLOCK_COUNT } from '@fuelmark/domain/feed';
+import { requireActiveUser } from '../market/activeUsers';
 import { getUserReference } from '../platform/firestore';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
-import { readActiveUser } from './authors';
 import { getBlockReference, getBlocks } from './collections';
 
 export async function blockMember(
@@ -14,7 +14,7 @@ export async function blockMember(
   const reference = getBlockReference(blockerId, blockedId);
   await runSerializedTransaction(getUserReference(blockerId), async (transaction) => {
     if ((await transaction.get(reference)).exists) return;
-    const { username } = await readActiveUser(transaction, blockedId);
+    const { username } = await requireActiveUser(transaction, blockedId);
     const blocks = await transaction.get(getBlocks().where('blockerId', '==', blockerId).count());
     if (blocks.data().count >= MAX_BLOCK_COUNT) {
       throw new AppError('blockLimitReached', `The caller has ${MAX_BLOCK_COUNT} blocks.`, {

@@ -1,13 +1,14 @@
 import type { FeedContent, Post } from '@fuelmark/domain/feed';
 import type { ReportedContent, ReportTarget } from '@fuelmark/domain/reports';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getCollection } from '../platform/firestore';
+import { getListings } from '../market/collections';
+import { deleteListing } from '../market/listings';
 import { getComments, getPosts } from './collections';
 import { removeComment } from './comments';
 import { removePost } from './posts';
 
 /** A reported document, as read in one transaction. */
-export interface TargetDocument {
+interface TargetDocument {
   content: ReportedContent;
   /** May read, so call it before the transaction's other writes. */
   removeTarget: () => unknown;
@@ -42,12 +43,11 @@ const TARGET_READERS: Record<ReportTarget['targetType'], TargetReader> = {
     };
   },
   async listing(transaction, id) {
-    const reference = getCollection<{ name: string }>('listings').doc(id);
-    const listing = (await transaction.get(reference)).data();
+    const listing = (await transaction.get(getListings().doc(id))).data();
     if (!listing) return null;
     return {
-      content: { text: listing.name, photoKey: null, author: null },
-      removeTarget: () => transaction.delete(reference),
+      content: { text: `${listing.brand} ${listing.name}`.trim(), photoKey: null, author: null },
+      removeTarget: () => deleteListing(transaction, listing),
     };
   },
 };

@@ -1,9 +1,9 @@
 import { AppError } from '@fuelmark/domain/errors';
 import { getFirestore } from 'firebase-admin/firestore';
+import { requireActiveUser } from '../market/activeUsers';
 import { recordAuditEntry } from '../platform/auditLog';
 import type { CallContext } from '../platform/callable';
 import { getUserReference } from '../platform/firestore';
-import { readActiveUser } from './authors';
 import { getSuspensions } from './collections';
 
 export function setSuspension({
@@ -12,7 +12,7 @@ export function setSuspension({
   now,
 }: CallContext<{ userId: string; isSuspended: boolean }>): Promise<void> {
   return getFirestore().runTransaction(async (transaction) => {
-    const member = await readActiveUser(transaction, userId);
+    const member = await requireActiveUser(transaction, userId);
     if (member.isSuspended === isSuspended) return;
     if (isSuspended && member.role === 'admin') {
       throw new AppError('adminNotSuspendable', 'userId has role=admin.');

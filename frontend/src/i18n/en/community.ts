@@ -42,7 +42,7 @@ export const community = {
   },
   comments: {
     title: 'Comments',
-    order: 'Newest first',
+    showEarlier: 'Show earlier comments',
     empty: 'No comments yet',
     add: 'Add a comment',
     send: 'Send comment',
@@ -86,7 +86,7 @@ export const community = {
   },
   report: {
     title: { post: 'Report post', comment: 'Report comment', listing: 'Report listing' },
-    message: 'What’s wrong with it? Only moderators see your report.',
+    message: 'Only moderators see your report.',
     send: 'Send report',
     sent: 'Report sent. A moderator will review it.',
   },
@@ -99,6 +99,7 @@ export const community = {
     reportCount_other: '{{count}} reports',
     restore: 'Restore',
     keep: 'Keep',
+    viewListing: 'View listing',
     actionLabel: {
       post: '{{action}} {{name}}’s post',
       comment: '{{action}} {{name}}’s comment',

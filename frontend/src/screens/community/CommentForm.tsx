@@ -18,13 +18,14 @@ const MIN_LENGTH_FOR_COUNTER = 400;
 interface CommentFormProps {
   postId: string;
   inputRef: Ref<TextInput>;
+  onSent: (commentId: string) => void;
 }
 
 function createDraft(): { id: string; text: string } {
   return { id: randomUUID(), text: '' };
 }
 
-export function CommentForm({ postId, inputRef }: CommentFormProps): ReactElement {
+export function CommentForm({ postId, inputRef, onSent }: CommentFormProps): ReactElement {
   const { t } = useTranslation('community');
   const { isSuspended } = useUser();
   const playHaptic = useHaptics();
@@ -37,6 +38,7 @@ export function CommentForm({ postId, inputRef }: CommentFormProps): ReactElemen
       playHaptic('success');
       setDraft(createDraft());
       Keyboard.dismiss();
+      onSent(id);
     },
   });
 

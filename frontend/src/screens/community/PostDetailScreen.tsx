@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { EmptyState, FixedScreen, Header, QueryView, Toolbar } from '../../components/ui';
@@ -14,6 +14,7 @@ export function PostDetailScreen({ navigation, route }: ScreenProps<'PostDetail'
   const { postId } = route.params;
   const postQuery = usePost(postId);
   const inputRef = useRef<TextInput>(null);
+  const [sentCommentId, setSentCommentId] = useState<string | null>(null);
   const returnToFeed = (): void => navigation.popTo('Tabs', { screen: 'Feed' });
   const menu = useContentMenu(returnToFeed);
   const isVisible = postQuery.data?.status === 'visible';
@@ -21,10 +22,10 @@ export function PostDetailScreen({ navigation, route }: ScreenProps<'PostDetail'
   return (
     <FixedScreen
       header={<Header title={t('title')} />}
-      footer={isVisible && <CommentForm postId={postId} inputRef={inputRef} />}
+      footer={isVisible && <CommentForm postId={postId} inputRef={inputRef} onSent={setSentCommentId} />}
     >
       {postQuery.data ? (
-        <PostThread post={postQuery.data} menu={menu} onComment={() => inputRef.current?.focus()} />
+        <PostThread post={postQuery.data} menu={menu} sentCommentId={sentCommentId} onComment={() => inputRef.current?.focus()} />
       ) : (
         <Toolbar>
           <QueryView query={postQuery} skeleton={<PostSkeleton count={1} />}>

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import type { Comment } from '@fuelmark/domain/feed';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptyState, PagedList, Section, SkeletonRows, Stack, Text } from '../../components/ui';
+import { Button, EmptyState, PagedList, Section, SkeletonRows, Stack, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/app/useClock';
 import type { FeedPost } from '../../hooks/community/useFeed';
@@ -16,17 +18,33 @@ const COMMENT_AVATAR_SIZE = 36;
 interface PostThreadProps {
   post: FeedPost;
   menu: ContentMenu;
+  /** The list scrolls to this comment when it arrives. */
+  sentCommentId: string | null;
   onComment: () => void;
 }
 
-/** A post above its comments. */
-export function PostThread({ post, menu, onComment }: PostThreadProps): ReactElement {
+/** A post above its latest comments, in the order in which they were written. */
+export function PostThread({ post, menu, sentCommentId, onComment }: PostThreadProps): ReactElement {
   const { t } = useTranslation('community', { keyPrefix: 'comments' });
   const now = useNow();
   const comments = useComments(post.id);
+  const listRef = useRef<FlashListRef<Comment>>(null);
+
+  const receivedCommentId = comments.data?.find(({ id }) => id === sentCommentId)?.id;
+  useEffect(() => {
+    if (receivedCommentId) listRef.current?.scrollToEnd({ animated: true });
+  }, [receivedCommentId]);
+
   return (
     <PagedList
-      query={comments}
+      ref={listRef}
+      // The next page holds earlier comments, so a button above the list loads it.
+      query={{
+        ...comments,
+        data: comments.data && [...comments.data].reverse(),
+        hasNextPage: false,
+        isFetchingNextPage: false,
+      }}
       header={
         <>
           <HiddenPostNotice post={post} />
@@ -36,10 +54,10 @@ export function PostThread({ post, menu, onComment }: PostThreadProps): ReactEle
             onComment={onComment}
             onOpenMenu={() => menu.openPostMenu(post)}
           />
-          <Section
-            title={t('title')}
-            trailing={post.commentCount > 1 && <Text variant="caption">{t('order')}</Text>}
-          />
+          <Section title={t('title')} />
+          {comments.hasNextPage && (
+            <Button variant="link" label={t('showEarlier')} isLoading={comments.isFetchingNextPage} onPress={comments.fetchNextPage} />
+          )}
         </>
       }
       renderItem={(comment) => (

@@ -20,8 +20,10 @@ import {
   Stack,
   Text,
 } from '../../components/ui';
+import { spacing } from '../../constants/theme';
 import { useIsSuspended } from '../../hooks/community/useModeration';
 import { formatRelativeTime } from '../../i18n/format';
+import { useAppNavigation } from '../../navigation/routes';
 
 interface ReportCardProps {
   report: Report;
@@ -41,6 +43,7 @@ export function ReportCard({
   onSuspend,
 }: ReportCardProps): ReactElement {
   const { t } = useTranslation(['community', 'common']);
+  const navigation = useAppNavigation();
   const { author, text, photoKey } = report.content;
   const isHidden = isTargetHidden(report);
   const keepLabel = t(isHidden ? 'queue.restore' : 'queue.keep');
@@ -67,6 +70,9 @@ export function ReportCard({
             style={styles.photo}
           />
         ) : null}
+        {report.targetType === 'listing' && (
+          <Button variant="link" label={t('queue.viewListing')} onPress={() => navigation.navigate('ItemDetail', { listingId: report.targetId })} style={styles.listingLink} />
+        )}
       </Inset>
       <Stack gap="xs">
         {countReasons(report.reasons).map(({ reason, count }) => (
@@ -129,4 +135,4 @@ function ReportedAuthorRow({
   );
 }
 
-const styles = StyleSheet.create({ time: { marginLeft: 'auto' }, photo: { aspectRatio: 4 / 3 } });
+const styles = StyleSheet.create({ time: { marginLeft: 'auto' }, photo: { aspectRatio: 4 / 3 }, listingLink: { alignSelf: 'flex-start', marginHorizontal: -spacing.xs, marginVertical: -spacing.md } });

@@ -2,7 +2,11 @@ import { getUserCollection } from '@fuelmark/backend/src/platform/firestore';
 import type { User } from '@fuelmark/domain/accounts';
 import { MINUTE_MS, toLocalDate } from '@fuelmark/domain/dates';
 import { EMPTY_SET } from '@fuelmark/domain/workoutDrafts';
-import { buildLogExerciseFields, type LoggedExercise, type WorkoutLog } from '@fuelmark/domain/workouts';
+import {
+  buildLogExerciseFields,
+  type LoggedExercise,
+  type WorkoutLog,
+} from '@fuelmark/domain/workouts';
 import { getFirestore } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 import { seedUser } from '../../seed/accounts';
@@ -65,7 +69,10 @@ export const scenarios: Scenarios = {
     await app.pressControl(/^Like maya_k’s post/, 'checkbox');
     await app.scrollToText('Long trail run');
     const author = await seedUser('early_rower');
-    await seedPost({ username: author.username, text: '5,000 m before breakfast.', hoursAgo: 0.4, likeCount: 0 }, [author]);
+    await seedPost(
+      { username: author.username, text: '5,000 m before breakfast.', hoursAgo: 0.4, likeCount: 0 },
+      [author],
+    );
     await app.waitForText('New posts');
     await app.saveScreenshot('feed-new-posts');
     await app.pressControl('Options for theo_trail_and_track’s post');

@@ -26,7 +26,7 @@ test('acceptance check 7: compose is disabled until a workout is logged, then a 
   expect(screen.queryByLabelText(COMPOSE_LABEL)).toBeNull();
 
   await pressControl('Log workout');
-  await fillField('Name', 'Morning walk');
+  await fillField('Workout name', 'Morning walk');
   await fillField('Duration', '30');
   await pressControl('Save workout');
 

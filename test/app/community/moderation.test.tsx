@@ -1,7 +1,19 @@
 import { setBlockContract } from '@fuelmark/domain/feed';
-import { expectNoText, expectText, launchApp, launchAsNewUser, pressControl } from '../../support/app';
+import {
+  expectNoText,
+  expectText,
+  launchApp,
+  launchAsNewUser,
+  pressControl,
+} from '../../support/app';
 import { buildTestReport, HIDDEN } from '../../support/feed';
-import { ADMIN, connectClient, createUser, readDocument, writeDocument } from '../../support/server';
+import {
+  ADMIN,
+  connectClient,
+  createUser,
+  readDocument,
+  writeDocument,
+} from '../../support/server';
 import { seedPost } from './feedSupport';
 
 /** Opens the report queue as an admin, with a hidden post at its top. */

@@ -108,7 +108,11 @@ describe('resolveReport', () => {
   });
 
   test('removing a listing takes it out of the Market', async () => {
-    await writeDocument('listings/listing', { id: 'listing', name: 'Creatine' });
+    await writeDocument('listings/listing', {
+      id: 'listing',
+      brand: 'Northpeak',
+      name: 'Creatine',
+    });
     await submitReport(author, 'listing', { targetType: 'listing', reason: 'misleading' });
     await resolveReport('remove', { targetType: 'listing', targetId: 'listing' });
     expect(await readCollection('listings')).toEqual([]);

@@ -3,6 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PillButton } from '../../components/PillButton';
 import {
   EmptyState,
   FixedScreen,
@@ -17,8 +18,8 @@ import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { type FeedPost, useFeed, useOwnHiddenPosts } from '../../hooks/community/useFeed';
 import { useAppNavigation } from '../../navigation/routes';
 import { ComposeCard } from './ComposeCard';
-import { DirectoryButton, NewPostsButton } from './FeedButtons';
 import { HiddenPostNotice } from './HiddenPostNotice';
+import { NewPostsButton } from './NewPostsButton';
 import { PostCard } from './PostCard';
 import { PostSkeleton } from './PostSkeleton';
 import { useContentMenu } from './useContentMenu';
@@ -43,10 +44,15 @@ export function FeedScreen(): ReactElement {
     listRef.current?.scrollToOffset({ offset: 0, animated: true });
   }
 
+  const directoryButton = (
+    <PillButton
+      icon="compass-outline"
+      label={t('feed.findTrainer')}
+      onPress={() => navigation.navigate('Directory')}
+    />
+  );
   return (
-    <FixedScreen
-      header={<TabHeader title={t('common:tabs.Feed')} trailing={<DirectoryButton />} />}
-    >
+    <FixedScreen header={<TabHeader title={t('common:tabs.Feed')} trailing={directoryButton} />}>
       {!isOnline && Boolean(posts?.length) && (
         <Toolbar>
           <Notice icon="cloud-offline-outline" color="warning" message={t('errors:offline')} />

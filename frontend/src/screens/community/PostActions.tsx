@@ -68,7 +68,7 @@ function LikeButton({ post }: { post: FeedPost }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { marginTop: -spacing.md + 2 },
+  actions: { marginVertical: -spacing.md + 2 },
   action: {
     minWidth: heights.touchTarget,
     minHeight: heights.touchTarget,

@@ -42,7 +42,7 @@ export function PostCard({
     </Stack>
   );
   return (
-    <Card style={styles.card}>
+    <Card>
       <AuthorRow
         content={post}
         now={now}
@@ -57,12 +57,9 @@ export function PostCard({
       ) : (
         body
       )}
-      <PostActions post={post} onComment={onComment} />
+      {post.status === 'visible' && <PostActions post={post} onComment={onComment} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.xs },
-  photo: { aspectRatio: 4 / 3 },
-});
+const styles = StyleSheet.create({ photo: { aspectRatio: 4 / 3 } });

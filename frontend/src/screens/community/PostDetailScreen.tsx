@@ -22,10 +22,17 @@ export function PostDetailScreen({ navigation, route }: ScreenProps<'PostDetail'
   return (
     <FixedScreen
       header={<Header title={t('title')} />}
-      footer={isVisible && <CommentForm postId={postId} inputRef={inputRef} onSent={setSentCommentId} />}
+      footer={
+        isVisible && <CommentForm postId={postId} inputRef={inputRef} onSent={setSentCommentId} />
+      }
     >
       {postQuery.data ? (
-        <PostThread post={postQuery.data} menu={menu} sentCommentId={sentCommentId} onComment={() => inputRef.current?.focus()} />
+        <PostThread
+          post={postQuery.data}
+          menu={menu}
+          sentCommentId={sentCommentId}
+          onComment={() => inputRef.current?.focus()}
+        />
       ) : (
         <Toolbar>
           <QueryView query={postQuery} skeleton={<PostSkeleton count={1} />}>

@@ -3,7 +3,15 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, EmptyState, PagedList, Section, SkeletonRows, Stack, Text } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  Section,
+  SkeletonRows,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/app/useClock';
 import type { FeedPost } from '../../hooks/community/useFeed';
@@ -24,7 +32,12 @@ interface PostThreadProps {
 }
 
 /** A post above its latest comments, in the order in which they were written. */
-export function PostThread({ post, menu, sentCommentId, onComment }: PostThreadProps): ReactElement {
+export function PostThread({
+  post,
+  menu,
+  sentCommentId,
+  onComment,
+}: PostThreadProps): ReactElement {
   const { t } = useTranslation('community', { keyPrefix: 'comments' });
   const now = useNow();
   const comments = useComments(post.id);
@@ -56,7 +69,12 @@ export function PostThread({ post, menu, sentCommentId, onComment }: PostThreadP
           />
           <Section title={t('title')} />
           {comments.hasNextPage && (
-            <Button variant="link" label={t('showEarlier')} isLoading={comments.isFetchingNextPage} onPress={comments.fetchNextPage} />
+            <Button
+              variant="link"
+              label={t('showEarlier')}
+              isLoading={comments.isFetchingNextPage}
+              onPress={comments.fetchNextPage}
+            />
           )}
         </>
       }

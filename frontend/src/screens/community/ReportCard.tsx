@@ -71,7 +71,12 @@ export function ReportCard({
           />
         ) : null}
         {report.targetType === 'listing' && (
-          <Button variant="link" label={t('queue.viewListing')} onPress={() => navigation.navigate('ItemDetail', { listingId: report.targetId })} style={styles.listingLink} />
+          <Button
+            variant="link"
+            label={t('queue.viewListing')}
+            onPress={() => navigation.navigate('ItemDetail', { listingId: report.targetId })}
+            style={styles.listingLink}
+          />
         )}
       </Inset>
       <Stack gap="xs">
@@ -135,4 +140,12 @@ function ReportedAuthorRow({
   );
 }
 
-const styles = StyleSheet.create({ time: { marginLeft: 'auto' }, photo: { aspectRatio: 4 / 3 }, listingLink: { alignSelf: 'flex-start', marginHorizontal: -spacing.xs, marginVertical: -spacing.md } });
+const styles = StyleSheet.create({
+  time: { marginLeft: 'auto' },
+  photo: { aspectRatio: 4 / 3 },
+  listingLink: {
+    alignSelf: 'flex-start',
+    marginHorizontal: -spacing.xs,
+    marginVertical: -spacing.md,
+  },
+});

@@ -1,5 +1,5 @@
 import type { Like, Post } from '@fuelmark/domain/feed';
-import { onSnapshotsInSync, query, where } from 'firebase/firestore';
+import { query, where } from 'firebase/firestore';
 import {
   type Firestore,
   getCollection,
@@ -27,12 +27,24 @@ export function watchPostsWithLikes(
 ): () => void {
   let posts: Post[] | undefined;
   let likes: Like[] | undefined;
-  let hasChanged = false;
+  let publishTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribeLikes: (() => void) | undefined;
+
+  function publishPosts(): void {
+    if (!posts || !likes) return;
+    const likedPostIds = new Set(likes.map(({ postId }) => postId));
+    onData(posts.map((post) => ({ ...post, isLiked: likedPostIds.has(post.id) })));
+  }
+
+  /** A like reaches both listeners. Deferring makes `isLiked` and `likeCount` change together. */
+  function schedulePublish(): void {
+    clearTimeout(publishTimer);
+    publishTimer = setTimeout(publishPosts, 0);
+  }
 
   function setLikes(nextLikes: Like[]): void {
     likes = nextLikes;
-    hasChanged = true;
+    schedulePublish();
   }
 
   function restartLikesListener(postIds: string[]): void {
@@ -51,19 +63,12 @@ export function watchPostsWithLikes(
     const postIds = nextPosts.map(({ id }) => id);
     if (postIds.join() !== posts?.map(({ id }) => id).join()) restartLikesListener(postIds);
     posts = nextPosts;
-    hasChanged = true;
+    schedulePublish();
   }
 
   const unsubscribePosts = watchPosts({ onData: setPosts, onError });
-  // Runs after both listeners have seen a commit, so isLiked and likeCount change together.
-  const unsubscribeSync = onSnapshotsInSync(firestore, () => {
-    if (!hasChanged || !posts || !likes) return;
-    hasChanged = false;
-    const likedPostIds = new Set(likes.map(({ postId }) => postId));
-    onData(posts.map((post) => ({ ...post, isLiked: likedPostIds.has(post.id) })));
-  });
   return () => {
-    unsubscribeSync();
+    clearTimeout(publishTimer);
     unsubscribePosts();
     unsubscribeLikes?.();
   };

@@ -1,3 +1,5 @@
+import { submitReport } from '@fuelmark/backend/src/community/reports';
+import { getListings } from '@fuelmark/backend/src/market/collections';
 import { getUserCollection } from '@fuelmark/backend/src/platform/firestore';
 import type { User } from '@fuelmark/domain/accounts';
 import { MINUTE_MS, toLocalDate } from '@fuelmark/domain/dates';
@@ -35,6 +37,14 @@ async function seedLog(user: User, title: string, exercises: LoggedExercise[]): 
     notes: '',
     workoutId: null,
   });
+}
+
+async function reportListing(): Promise<void> {
+  const user = await seedUser('label_reader');
+  for (const { id } of (await getListings().limit(1).get()).docs) {
+    const input = { targetType: 'listing', targetId: id, reason: 'misleading' } as const;
+    await submitReport({ input, user, now: Date.now() });
+  }
 }
 
 /** Empties the collections during `runSteps`, and restores them for the other scenarios. */
@@ -156,6 +166,7 @@ export const scenarios: Scenarios = {
   },
 
   async reports(app) {
+    await reportListing();
     await app.signIn('admin');
     await openReports(app);
     await app.waitForText('Be your own boss');
@@ -163,6 +174,8 @@ export const scenarios: Scenarios = {
     await app.pressControl('Remove shred_boss’s post');
     await app.saveScreenshot('reports-remove');
     await app.pressControl('Cancel');
+    await app.scrollToText('View listing');
+    await app.saveScreenshot('reports-listing');
     await app.pressControl('Suspended', 'radio');
     await app.waitForText('detox_deals');
     await app.saveScreenshot('suspended');

@@ -1,4 +1,4 @@
-import { FEED_WINDOW_MS } from '@fuelmark/domain/feed';
+import { FEED_PAGE_SIZE, FEED_WINDOW_MS } from '@fuelmark/domain/feed';
 import { watchFeedPage } from '@fuelmark/frontend/src/services/community/feedQueries';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
@@ -9,8 +9,14 @@ import {
   launchAsNewUser,
   pressControl,
 } from '../../support/app';
-import { HIDDEN } from '../../support/feed';
-import { connectClient, createUser, readDocument, updateDocument } from '../../support/server';
+import { buildTestComment, HIDDEN } from '../../support/feed';
+import {
+  connectClient,
+  createUser,
+  readDocument,
+  updateDocument,
+  writeDocument,
+} from '../../support/server';
 import { openFeed, openFeedWithPost, seedPost } from './feedSupport';
 
 const getLikeLabel = ({ authorUsername }, likes) => `Like ${authorUsername}’s post, ${likes}`;
@@ -132,6 +138,18 @@ describe('comments', () => {
     await expectText('Delete this comment?');
     await pressControl('Delete comment');
     await expectText('No comments yet');
+  });
+
+  test('Show earlier comments loads the previous page', async () => {
+    const { author, post } = await openFeedWithPost();
+    const comments = Array.from({ length: FEED_PAGE_SIZE + 1 }, (_, index) => ({
+      ...buildTestComment(author, post.id),
+      createdAt: post.createdAt + index,
+    }));
+    await Promise.all(comments.map((comment) => writeDocument(`comments/${comment.id}`, comment)));
+    await openComments(post);
+    await pressControl('Show earlier comments');
+    await expectText(comments[0].text);
   });
 
   test('an open post becomes unavailable when it is hidden', async () => {

@@ -3,11 +3,11 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { PillButton } from '../../components/PillButton';
 import {
   EmptyState,
   FixedScreen,
-  Notice,
   OfflineState,
   PagedList,
   TabHeader,
@@ -25,7 +25,7 @@ import { PostSkeleton } from './PostSkeleton';
 import { useContentMenu } from './useContentMenu';
 
 export function FeedScreen(): ReactElement {
-  const { t } = useTranslation(['community', 'common', 'errors']);
+  const { t } = useTranslation(['community', 'common']);
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const now = useNow();
@@ -55,7 +55,7 @@ export function FeedScreen(): ReactElement {
     <FixedScreen header={<TabHeader title={t('common:tabs.Feed')} trailing={directoryButton} />}>
       {!isOnline && Boolean(posts?.length) && (
         <Toolbar>
-          <Notice icon="cloud-offline-outline" color="warning" message={t('errors:offline')} />
+          <OfflineNotice />
         </Toolbar>
       )}
       <PagedList

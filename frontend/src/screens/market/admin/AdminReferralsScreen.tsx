@@ -1,6 +1,7 @@
 import {
   MAX_PAYOUT_REFERRAL_COUNT,
   REFERRAL_STATES,
+  type Referral,
   type ReferralState,
 } from '@fuelmark/domain/referrals';
 import { type ReactElement, useState } from 'react';
@@ -22,7 +23,8 @@ export function AdminReferralsScreen(): ReactElement {
   const { t } = useTranslation('market');
   const [state, setState] = useState<ReferralState>('pending');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [isConfirming, setIsConfirming] = useState(false);
+  // A copy, so that a refetch cannot change what the admin is confirming.
+  const [payoutReferrals, setPayoutReferrals] = useState<Referral[] | null>(null);
   const referralsQuery = useReferralsByStateQuery(state);
   const referrals = referralsQuery.data ?? [];
   const selectedReferrals = referrals.filter(({ id }) => selectedIds.includes(id));
@@ -63,7 +65,7 @@ export function AdminReferralsScreen(): ReactElement {
                 : t('adminReferrals.selectPrompt')
             }
             isDisabled={selectedCount === 0}
-            onPress={() => setIsConfirming(true)}
+            onPress={() => setPayoutReferrals(selectedReferrals)}
           />
         )
       }
@@ -98,11 +100,11 @@ export function AdminReferralsScreen(): ReactElement {
           />
         }
       />
-      {isConfirming && (
+      {payoutReferrals && (
         <PayoutSheet
-          referrals={selectedReferrals}
+          referrals={payoutReferrals}
           onPaid={() => setSelectedIds([])}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setPayoutReferrals(null)}
         />
       )}
     </FixedScreen>

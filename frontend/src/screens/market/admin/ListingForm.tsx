@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { PhotoField, type PhotoValue } from '../../../components/PhotoField';
 import { ProductIcon } from '../../../components/products/ProductIcon';
 import { TierBadge } from '../../../components/products/TierBadge';
+import { RemovalButton } from '../../../components/RemovalButton';
 import {
   Button,
   Columns,
@@ -20,8 +21,10 @@ import {
 } from '../../../components/ui';
 import { useFormExit } from '../../../components/useFormExit';
 import { useZodForm } from '../../../hooks/app/useZodForm';
-import { useSaveListingMutation } from '../../../hooks/market/useListings';
-import { RemoveListingButton } from './RemoveListingButton';
+import {
+  useRemoveListingMutation,
+  useSaveListingMutation,
+} from '../../../hooks/market/useListings';
 
 interface ListingFormProps {
   product: Product;
@@ -32,6 +35,7 @@ interface ListingFormProps {
 export function ListingForm({ product, listing }: ListingFormProps): ReactElement {
   const { t } = useTranslation('market', { keyPrefix: 'adminListings' });
   const saveListing = useSaveListingMutation();
+  const removeListing = useRemoveListingMutation();
   const {
     control,
     handleSubmit,
@@ -52,16 +56,7 @@ export function ListingForm({ product, listing }: ListingFormProps): ReactElemen
 
   return (
     <Screen
-      header={
-        <Header
-          title={t(listing ? 'edit' : 'create')}
-          trailing={
-            listing && (
-              <RemoveListingButton listing={listing} onRemove={() => closeForm(t('removed'))} />
-            )
-          }
-        />
-      }
+      header={<Header title={t(listing ? 'edit' : 'create')} />}
       footer={
         <Button
           label={t(listing ? 'save' : 'publish')}
@@ -117,6 +112,20 @@ export function ListingForm({ product, listing }: ListingFormProps): ReactElemen
         autoCapitalize="none"
         autoCorrect={false}
       />
+      {listing && (
+        <RemovalButton
+          label={t('remove')}
+          title={t('removeTitle')}
+          message={t('removeMessage', { name: listing.name })}
+          isLoading={removeListing.isPending}
+          onConfirm={() =>
+            removeListing.mutate(
+              { listingId: listing.id },
+              { onSuccess: () => closeForm(t('removed')) },
+            )
+          }
+        />
+      )}
       {discardSheet}
     </Screen>
   );

@@ -9,7 +9,7 @@ export const pro = {
     },
     purchase: 'Upgrade for {{price}} a month',
     purchaseWithoutPrice: 'Upgrade',
-    renewal: 'Renews monthly. Cancel any time in your app store.',
+    renewal: 'Renews monthly until you cancel.',
     restore: 'Restore purchases',
     terms: 'Terms',
     privacy: 'Privacy',

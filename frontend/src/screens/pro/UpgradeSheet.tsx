@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { OfflineNotice } from '../../components/OfflineNotice';
-import { Button, ErrorNotice, IconTile, Row, Sheet, Stack, Text } from '../../components/ui';
+import {
+  Button,
+  ErrorNotice,
+  IconButton,
+  IconTile,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { INLINE_ERROR } from '../../hooks/data/createQueryClient';
 import {
@@ -13,7 +23,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { FeatureList } from './FeatureList';
 
 export function UpgradeSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation('pro');
+  const { t } = useTranslation(['pro', 'common']);
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const priceQuery = useProPriceQuery();
@@ -25,6 +35,13 @@ export function UpgradeSheet({ onClose }: { onClose: () => void }): ReactElement
   return (
     <Sheet onClose={onClose} hasUnsavedInput={lastAttempt.isPending}>
       <Stack gap="sm" align="center">
+        <IconButton
+          icon="close"
+          variant="muted"
+          label={t('common:closeSheet')}
+          onPress={onClose}
+          style={styles.closeButton}
+        />
         <IconTile icon="sparkles" size={72} isRound />
         <Text variant="title" role="heading" align="center">
           {t('upgrade.title')}
@@ -68,3 +85,5 @@ export function UpgradeSheet({ onClose }: { onClose: () => void }): ReactElement
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ closeButton: { position: 'absolute', top: 0, right: 0 } });

@@ -16,7 +16,8 @@ import { useIsOnline } from '../../../hooks/app/useIsOnline';
 import { useClientActivityQuery, useDashboardQuery } from '../../../hooks/trainers/useDashboard';
 import { formatDate } from '../../../i18n/format';
 import { getErrorReason } from '../../../i18n/messages';
-import type { ScreenProps } from '../../../navigation/routes';
+import { type ScreenProps, useAppNavigation } from '../../../navigation/routes';
+import { TrainerGate } from '../dashboard/TrainerGate';
 import { PersonHeading } from '../PersonHeading';
 import { ClientLogs } from './ClientLogs';
 import { ClientMeals } from './ClientMeals';
@@ -27,12 +28,17 @@ import { ClientWeek } from './ClientWeek';
 const TABS = ['workouts', 'meals', 'steps'] as const;
 const SKELETON = <SkeletonCards heights={[56, 250, 44, 144]} />;
 
-export function ClientDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'ClientDetail'>): ReactElement {
+export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>): ReactElement {
+  return (
+    <TrainerGate>
+      <ClientView clientId={route.params.clientId} />
+    </TrainerGate>
+  );
+}
+
+function ClientView({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation('trainers');
-  const { clientId } = route.params;
+  const navigation = useAppNavigation();
   const dashboardQuery = useDashboardQuery();
   const activityQuery = useClientActivityQuery(clientId);
   const hasLinkEnded = getErrorReason(activityQuery.error) === 'clientLinkInactive';

@@ -1,4 +1,3 @@
-import { hasTrainerAccess } from '@fuelmark/domain/accounts';
 import { inviteClientContract } from '@fuelmark/domain/trainers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,23 +13,19 @@ import {
   Screen,
   Section,
 } from '../../../components/ui';
-import { useUser } from '../../../hooks/accounts/useUser';
-import { useNow } from '../../../hooks/app/useClock';
 import { useServerFieldErrors } from '../../../hooks/app/useServerFieldErrors';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import { useInviteLink } from '../../../hooks/invites/useInviteLink';
 import { useInviteClientMutation } from '../../../hooks/trainers/useDashboard';
 import type { ScreenProps } from '../../../navigation/routes';
-import { LockedDashboard } from '../dashboard/LockedDashboard';
+import { TrainerGate } from '../dashboard/TrainerGate';
 import { useCloseWithToast } from '../useCloseWithToast';
 
 export function InviteClientScreen({ route }: ScreenProps<'InviteClient'>): ReactElement {
-  // The contact request inbox also leads here for a trainer without the plan.
-  const hasAccess = hasTrainerAccess(useUser(), useNow());
-  return hasAccess ? (
-    <InvitationForm initialUsername={route.params.username ?? ''} />
-  ) : (
-    <LockedDashboard />
+  return (
+    <TrainerGate>
+      <InvitationForm initialUsername={route.params.username ?? ''} />
+    </TrainerGate>
   );
 }
 

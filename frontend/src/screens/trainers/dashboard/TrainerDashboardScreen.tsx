@@ -1,4 +1,3 @@
-import { hasTrainerAccess } from '@fuelmark/domain/accounts';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '../../../components/OfflineNotice';
@@ -11,21 +10,23 @@ import {
   Screen,
   SegmentedControl,
 } from '../../../components/ui';
-import { useUser } from '../../../hooks/accounts/useUser';
-import { useNow } from '../../../hooks/app/useClock';
 import { useIsOnline } from '../../../hooks/app/useIsOnline';
 import { useDashboardQuery, useRefreshDashboard } from '../../../hooks/trainers/useDashboard';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useBuildProgramAction } from '../useBuildProgramAction';
 import { ClientList } from './ClientList';
 import { DashboardTiles } from './DashboardTiles';
-import { LockedDashboard } from './LockedDashboard';
 import { ProgramList } from './ProgramList';
+import { TrainerGate } from './TrainerGate';
 
 const TABS = ['clients', 'programs', 'earnings'] as const;
 
 export function TrainerDashboardScreen(): ReactElement {
-  return hasTrainerAccess(useUser(), useNow()) ? <UnlockedDashboard /> : <LockedDashboard />;
+  return (
+    <TrainerGate>
+      <UnlockedDashboard />
+    </TrainerGate>
+  );
 }
 
 function UnlockedDashboard(): ReactElement {

@@ -6,7 +6,7 @@ import {
 } from '@fuelmark/domain/programs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Icon, IconTile, ListCard, ListRow, Section, Text } from '../../../components/ui';
+import { Badge, ListCard, ListRow, RowIcon, Section, Text } from '../../../components/ui';
 import { useToday } from '../../../hooks/app/useClock';
 import { formatDate, joinDetails } from '../../../i18n/format';
 import {
@@ -18,10 +18,10 @@ import type { AssignedProgram } from '../../../services/trainers/trainerQueries'
 import { WorkoutSheet } from './WorkoutSheet';
 
 const STATUS_STYLES = {
-  done: { icon: 'checkmark-circle', color: 'success' },
-  missed: { icon: 'remove-circle-outline', color: 'silver' },
-  due: { icon: 'ellipse-outline', color: 'accentText' },
-  upcoming: { icon: 'ellipse-outline', color: 'silver' },
+  done: { icon: 'checkmark', color: 'success' },
+  missed: { icon: 'remove', color: 'silver' },
+  due: { icon: 'barbell', color: 'accentText' },
+  upcoming: { icon: 'barbell', color: 'silver' },
 } as const;
 
 interface WeekPlanCardProps {
@@ -52,7 +52,7 @@ export function WeekPlanCard({ program, logs, onStart }: WeekPlanCardProps): Rea
             formatScheduleRange(program),
             formatSchedulePosition(program, today),
           )}
-          leading={<IconTile icon="calendar" />}
+          leading={<RowIcon icon="calendar" color="accentText" />}
         />
         {weekWorkouts.map(({ date, workoutId, status }) => {
           const workout = findWorkout(program.workouts, workoutId);
@@ -65,7 +65,7 @@ export function WeekPlanCard({ program, logs, onStart }: WeekPlanCardProps): Rea
                 title={workout.title}
                 subtitle={weekday}
                 accessibilityHint={joinDetails(weekday, t(`statuses.${status}`))}
-                leading={<Icon name={icon} color={color} size={24} />}
+                leading={<RowIcon icon={icon} color={color} />}
                 detail={<Badge color={color} label={t(`statuses.${status}`)} />}
                 onPress={() => setOpenWorkout(workout)}
               />

@@ -1,0 +1,98 @@
+import { addLocalDays } from '@fuelmark/domain/dates';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { expectText, findControl, launchApp, pressControl } from '../../support/app';
+import { createDevice } from '../../support/device';
+import { createUser, TRAINER } from '../../support/server';
+import { expectStored } from '../workouts/workoutSupport';
+import {
+  addClient,
+  createTrainerWithProgram,
+  expectLink,
+  openDashboard,
+  openFromProfile,
+  TODAY,
+} from './trainerSupport';
+
+async function openTrain(user) {
+  const device = await launchApp(createDevice(), user);
+  await pressControl('Train', 'tab');
+  return device;
+}
+
+async function openInvitation() {
+  const trainer = await createUser(TRAINER);
+  const client = await addClient(trainer, { state: 'invited', sharedFromDate: null });
+  await openTrain(client);
+  await pressControl(`${trainer.username} wants to coach you`);
+  return { trainer, client };
+}
+
+async function setSwitch(label, value) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+}
+
+test('a member accepts an invitation in Train and chooses what is shared', async () => {
+  const { trainer, client } = await openInvitation();
+  await setSwitch('Steps', true);
+  await pressControl('Accept');
+  await expectText(`${trainer.username} is now your trainer`);
+  await expectLink(trainer, client, {
+    state: 'active',
+    sharing: { includesMeals: false, includesSteps: true },
+  });
+});
+
+test('a member declines an invitation', async () => {
+  const { trainer, client } = await openInvitation();
+  await pressControl('Decline');
+  await expectText('Invitation declined');
+  await expectLink(trainer, client, { state: 'ended' });
+});
+
+test('a client stops sharing meals', async () => {
+  const trainer = await createUser(TRAINER);
+  const client = await addClient(trainer, {
+    sharing: { includesMeals: true, includesSteps: true },
+  });
+  await openFromProfile(client, 'My trainer');
+  await setSwitch('Meals', false);
+  await expectLink(trainer, client, { sharing: { includesMeals: false, includesSteps: true } });
+});
+
+test('a client ends the link', async () => {
+  const trainer = await createUser(TRAINER);
+  await openFromProfile(await addClient(trainer), 'My trainer');
+  await pressControl(`Stop training with ${trainer.username}`);
+  await pressControl('Stop training');
+  await expectText('No trainer yet');
+});
+
+test('on a day without a workout, Train names the next one', async () => {
+  const { trainer, assignment } = await createTrainerWithProgram();
+  await openTrain(
+    await addClient(trainer, { assignment: { ...assignment, startDate: addLocalDays(TODAY, 2) } }),
+  );
+  await expectText('Next: Squat day');
+});
+
+test('a free client does today’s workout after an offline start, and the trainer sees it done', async () => {
+  const { trainer, assignment } = await createTrainerWithProgram();
+  const client = await addClient(trainer, { assignment });
+  const device = await openTrain(client);
+  await findControl('Start Squat day');
+
+  device.network.setOnline(false);
+  await launchApp(device);
+  await pressControl('Train', 'tab');
+  await pressControl('Start Squat day');
+  await pressControl('Finish');
+  await pressControl('Finish workout');
+  await pressControl('Done');
+  await expectText('Squat day is done');
+  device.network.setOnline(true);
+  await expectStored(client, 'workoutLogs', [{ workoutId: 'a' }]);
+
+  await openDashboard(trainer);
+  await expectText(/Trained today/);
+  expect(screen.getByLabelText('100% On plan')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 import { useZodForm } from '../hooks/app/useZodForm';
 import { Button, ErrorNotice, FormTextField, Sheet, type TextFieldProps } from './ui';
@@ -12,6 +12,8 @@ interface TextPromptSheetProps {
   submission: { isPending: boolean; error: Error | null };
   onSubmit: (text: string) => void;
   onClose: () => void;
+  /** Shown above the field. */
+  children?: ReactNode;
 }
 
 /** Asks for one paragraph of text. A failed `submission` shows its error and keeps the text. */
@@ -24,10 +26,12 @@ export function TextPromptSheet({
   submission,
   onSubmit,
   onClose,
+  children,
 }: TextPromptSheetProps): ReactElement {
   const { control, formState, handleSubmit } = useZodForm(z.object({ text: schema }), { text: '' });
   return (
     <Sheet title={title} hasUnsavedInput={formState.isDirty} onClose={onClose}>
+      {children}
       <FormTextField control={control} name="text" multiline {...field} />
       <ErrorNotice error={submission.error} />
       <Button

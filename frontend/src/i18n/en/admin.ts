@@ -79,7 +79,8 @@ export const admin = {
     rejected: 'Correction rejected',
     remove: 'Remove product',
     removeTitle: 'Remove this product?',
-    removeMessage: '{{name}} will disappear from scans, search and the Market. Logged meals stay.',
+    removeMessage:
+      '“{{name}}” will disappear from scans, search and the Market. Logged meals stay.',
     removed: 'Product removed',
   },
   verifications: {
@@ -117,6 +118,10 @@ export const admin = {
     search: 'Name, alias or E number',
     noMatchTitle: 'Not on the flagged list',
     noMatchMessage: 'Check the spelling, or add it as a new additive.',
+    aliasCount_one: '{{count}} other name',
+    aliasCount_other: '{{count}} other names',
+    sourceCount_one: '{{count}} source',
+    sourceCount_other: '{{count}} sources',
     add: 'Add an additive',
     newTitle: 'New additive',
     editTitle: 'Edit additive',

@@ -126,6 +126,7 @@ export const directory = {
     city: 'City',
     location: 'Appear in nearby results',
     locationHint: 'Saves where you are now, rounded to about a kilometer.',
+    locationSetHint: 'An approximate location is set. If you move, turn this off and on again.',
     locating: 'Finding your location…',
     bio: 'Bio',
     bioExample: 'Who you work with, and what a session is like',
@@ -154,6 +155,6 @@ export const directory = {
     fieldsInvalid: 'Check the fields marked above.',
     cityRequired: 'Enter your city.',
     specialtyRequired: 'Choose at least one specialty.',
-    evidenceRequired: 'Add a photo, so that a moderator can check your credentials.',
+    evidenceRequired: 'A photo is needed for the review.',
   },
 } as const;

@@ -1,5 +1,7 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ProfileAboutCard, ProfileHeading } from '../../components/directory/ProfileSections';
 import {
   Button,
@@ -11,6 +13,7 @@ import {
   Section,
   SkeletonCards,
 } from '../../components/ui';
+import { getTint } from '../../constants/theme';
 import { useUser } from '../../hooks/accounts/useUser';
 import { useLatestRequestQuery } from '../../hooks/directory/useContactRequests';
 import { useDirectoryProfileQuery } from '../../hooks/directory/useDirectory';
@@ -49,6 +52,12 @@ export function DirectoryProfileScreen({
   return (
     <Screen
       header={<Header />}
+      backdrop={
+        <LinearGradient
+          colors={[getTint('accent', 0.2), getTint('accent', 0)]}
+          style={styles.backdrop}
+        />
+      }
       footer={
         isOwnProfile ? (
           <Button label={t('edit')} onPress={() => navigation.navigate('EditDirectoryProfile')} />
@@ -73,3 +82,7 @@ export function DirectoryProfileScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', top: 0, width: '100%', height: 300 },
+});

@@ -26,13 +26,13 @@ export function ProfileCard({ profile, onPress }: ProfileCardProps): ReactElemen
       <Row>
         <Avatar username={name} size={48} />
         <Stack gap="xxs" isFlexible>
-          <Row gap="xs">
-            <Text variant="cardTitle" numberOfLines={2}>
-              {name}
-            </Text>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <Row gap="xs" align="flex-start">
             {verified && <VerifiedBadge role={type} />}
+            <Text variant="caption">{details}</Text>
           </Row>
-          <Text variant="caption">{details}</Text>
         </Stack>
         {distance ? (
           <Stack gap="xxs" align="center">

@@ -51,7 +51,8 @@ export function AdditivesScreen({ navigation }: ScreenProps<'AdminAdditives'>): 
             title={additive.name}
             subtitle={joinDetails(
               formatAdditiveCodes(additive),
-              [...new Set(additive.sources.map(({ body }) => body))].join(', '),
+              t('aliasCount', { count: additive.aliases.length }),
+              t('sourceCount', { count: additive.sources.length }),
             )}
             hasChevron
             onPress={() => openEditor(additive.id)}

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ProductPicker, ProductRow } from '../../../components/products/ProductPicker';
 import { EmptyState, FixedScreen, Header, PagedList, Section } from '../../../components/ui';
 import { useProductsWithEvidenceQuery } from '../../../hooks/admin/useScoringTools';
-import { formatDate, joinDetails } from '../../../i18n/format';
+import { formatDate } from '../../../i18n/format';
 import type { ScreenProps } from '../../../navigation/routes';
 
 function formatEvidence(evidence: TierEvidence | null): string {
-  return evidence ? joinDetails(evidence.issuer, formatDate(evidence.date, 'fullDate')) : '';
+  return evidence ? `${evidence.issuer}\n${formatDate(evidence.date, 'fullDate')}` : '';
 }
 
 export function EvidenceScreen({ navigation }: ScreenProps<'AdminEvidence'>): ReactElement {

@@ -2,7 +2,7 @@ import { contactMessageSchema, type ContactRequest } from '@fuelmark/domain/dire
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextPromptSheet } from '../../../components/TextPromptSheet';
-import { Button, ErrorNotice, Sheet, SwitchRow, Text } from '../../../components/ui';
+import { Button, ErrorNotice, Inset, Sheet, SwitchRow, Text } from '../../../components/ui';
 import { useHaptics } from '../../../hooks/app/useHaptics';
 import { useSetBlockMutation } from '../../../hooks/community/useBlocks';
 import { useAnswerRequestMutation } from '../../../hooks/directory/useContactRequests';
@@ -35,7 +35,13 @@ export function ReplySheet({ request, onClose }: AnswerSheetProps): ReactElement
         answer.mutate({ requestId: request.id, reply }, { onSuccess: confirmReply })
       }
       onClose={onClose}
-    />
+    >
+      <Inset>
+        <Text color="secondaryText" numberOfLines={4}>
+          {request.message}
+        </Text>
+      </Inset>
+    </TextPromptSheet>
   );
 }
 

@@ -45,6 +45,7 @@ function LocationField(): ReactElement {
   const { t } = useTranslation('directory', { keyPrefix: 'form' });
   const { field } = useController<ProfileDetails, 'location'>({ name: 'location' });
   const location = useLocationMutation();
+  const hintKey = field.value ? 'locationSetHint' : 'locationHint';
 
   function setLocationShared(isShared: boolean): void {
     if (!isShared) return field.onChange(null);
@@ -56,7 +57,7 @@ function LocationField(): ReactElement {
       <ListCard>
         <SwitchRow
           title={t('location')}
-          subtitle={t(location.isPending ? 'locating' : 'locationHint')}
+          subtitle={t(location.isPending ? 'locating' : hintKey)}
           value={field.value !== null || location.isPending}
           isDisabled={location.isPending}
           onChange={setLocationShared}

@@ -27,7 +27,11 @@ export function VerificationScreen({ navigation }: ScreenProps<'Verification'>):
       header={<Header title={t('title')} />}
       footer={
         verificationQuery.data !== undefined && (
-          <Button label={t(`actions.${state}`)} onPress={openForm} />
+          <Button
+            variant={state === 'pending' ? 'secondary' : 'primary'}
+            label={t(`actions.${state}`)}
+            onPress={openForm}
+          />
         )
       }
       onRefresh={verificationQuery.refetch}

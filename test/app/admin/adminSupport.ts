@@ -1,0 +1,27 @@
+import { randomInt } from 'node:crypto';
+import { launchAsNewUser, pressControl } from '../../support/app';
+import { LAB_REPORT } from '../../support/products';
+import { ADMIN, readDocument, updateDocument } from '../../support/server';
+import { createProduct, publishFlaggedList } from '../../support/serverProducts';
+
+beforeAll(publishFlaggedList);
+
+/** Letters only, so that it is one word of an ingredient list. */
+export const buildUniqueWord = () =>
+  Array.from({ length: 10 }, () => 'bcdfghjklm'[randomInt(10)]).join('');
+
+export const readProduct = ({ id }) => readDocument(`products/${id}`);
+
+export async function createGoldProduct(overrides = {}) {
+  const product = await createProduct({ name: buildUniqueWord(), ...overrides });
+  await updateDocument(`products/${product.id}`, { tier: 'gold', tierEvidence: LAB_REPORT });
+  return product;
+}
+
+export async function openAdminTool(label) {
+  const { user } = await launchAsNewUser(ADMIN);
+  await pressControl('Profile');
+  await pressControl('Moderation');
+  await pressControl(label);
+  return user;
+}

@@ -1,0 +1,45 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { expectNoText, expectText, fillField, pressControl } from '../../support/app';
+import { buildTestContactRequest } from '../../support/directory';
+import { createUser, readDocument, TRAINER, writeDocument } from '../../support/server';
+import { createProfileOwner, openProfileRow } from './directorySupport';
+
+async function openInbox(profileOverrides = {}, userOverrides = {}) {
+  const sender = await createUser();
+  const { user: recipient, profile } = await createProfileOwner(profileOverrides, userOverrides);
+  const request = buildTestContactRequest(sender, profile);
+  await writeDocument(`contactRequests/${request.id}`, request);
+  await openProfileRow(recipient, 'Contact requests');
+  await expectText(request.message);
+  return { sender, recipient };
+}
+
+test('the sender sees the trainer’s reply', async () => {
+  const { sender } = await openInbox();
+  await pressControl(`Reply to ${sender.username}`);
+  await fillField('Your reply', 'Yes, on Tuesdays.');
+  await pressControl('Send reply');
+  await expectText('No new requests');
+  await openProfileRow(sender, 'Contact requests');
+  await expectText('Yes, on Tuesdays.');
+});
+
+test('a trainer blocks the sender while declining', async () => {
+  const { sender, recipient } = await openInbox();
+  await pressControl(`Decline the request from ${sender.username}`);
+  fireEvent(await screen.findByLabelText(`Also block ${sender.username}`), 'valueChange', true);
+  await pressControl('Decline request');
+  await expectText('No new requests');
+  expect(await readDocument(`blocks/${recipient.id}:${sender.id}`)).toBeDefined();
+});
+
+test('a trainer’s inbox opens the invitation with the sender’s username', async () => {
+  const { sender } = await openInbox({}, TRAINER);
+  await pressControl(`Invite ${sender.username} as a client`);
+  expect(await screen.findByDisplayValue(sender.username)).toBeOnTheScreen();
+});
+
+test('a studio’s inbox offers no client invitation', async () => {
+  await openInbox({ type: 'studio' });
+  await expectNoText('Invite as client');
+});

@@ -10,8 +10,8 @@ import { createPageReader, type PageReader } from './ocr/pageReader';
 import { groupTableRows } from './ocr/rows';
 import { getAspectRatio, getMeanY, type TextLine } from './ocr/textLine';
 
-/** In line heights: about two panels. */
-const MAX_RECOGNIZED_LENGTH = 260;
+/** In line heights: about three panels. */
+const MAX_RECOGNIZED_LENGTH = 350;
 const MAX_NAME_ASPECT_RATIO = 10;
 const MIN_PROSE_ASPECT_RATIO = 12;
 const MAX_AMOUNT_ASPECT_RATIO = 4;

@@ -1,6 +1,6 @@
 import { type AuthorFields, buildAuthorFields, PUBLIC_ROLES } from '@fuelmark/domain/feed';
 import { getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
-import { requireActiveUser } from '../market/activeUsers';
+import { requireActiveUser } from '../platform/activeUsers';
 import { getComments, getPosts } from './collections';
 
 const PAGE_SIZE = 200;

@@ -1,6 +1,6 @@
 import { AppError } from '@fuelmark/domain/errors';
 import { MAX_BLOCK_COUNT } from '@fuelmark/domain/feed';
-import { requireActiveUser } from '../market/activeUsers';
+import { requireActiveUser } from '../platform/activeUsers';
 import { getUserReference } from '../platform/firestore';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
 import { getBlockReference, getBlocks } from './collections';

@@ -1,6 +1,6 @@
 import { AppError } from '@fuelmark/domain/errors';
 import { getFirestore } from 'firebase-admin/firestore';
-import { requireActiveUser } from '../market/activeUsers';
+import { requireActiveUser } from '../platform/activeUsers';
 import { recordAuditEntry } from '../platform/auditLog';
 import type { CallContext } from '../platform/callable';
 import { getUserReference } from '../platform/firestore';

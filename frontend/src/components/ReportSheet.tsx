@@ -6,12 +6,11 @@ import {
 } from '@fuelmark/domain/reports';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { heights, spacing } from '../constants/theme';
 import { INLINE_ERROR } from '../hooks/data/createQueryClient';
 import { useCallableMutation } from '../hooks/data/useCallable';
 import { showToast } from '../store/toast';
-import { Button, ErrorNotice, Icon, Sheet, Stack, Text, Touchable } from './ui';
+import { RadioGroup } from './RadioGroup';
+import { Button, ErrorNotice, Sheet, Text } from './ui';
 
 interface ReportSheetProps extends ReportTarget {
   onClose: () => void;
@@ -31,26 +30,12 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
   return (
     <Sheet title={t(`report.title.${targetType}`)} onClose={onClose}>
       <Text color="secondaryText">{t('report.message')}</Text>
-      <Stack gap="none" role="radiogroup">
-        {REASONS_BY_TARGET_TYPE[targetType].map((reason) => (
-          <Touchable
-            key={reason}
-            role="radio"
-            label={t(`reasons.${reason}`)}
-            aria-checked={reason === selectedReason}
-            haptic="selection"
-            onPress={() => setSelectedReason(reason)}
-            style={styles.option}
-          >
-            {reason === selectedReason ? (
-              <Icon name="radio-button-on" color="accentText" size={24} />
-            ) : (
-              <Icon name="radio-button-off" color="secondaryText" size={24} />
-            )}
-            <Text variant="row">{t(`reasons.${reason}`)}</Text>
-          </Touchable>
-        ))}
-      </Stack>
+      <RadioGroup
+        options={REASONS_BY_TARGET_TYPE[targetType]}
+        getLabel={(reason) => t(`reasons.${reason}`)}
+        value={selectedReason}
+        onChange={setSelectedReason}
+      />
       <ErrorNotice error={submitReport.error} />
       <Button
         label={t('report.send')}
@@ -63,13 +48,3 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    minHeight: heights.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-});

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StoredPhoto } from '../../components/StoredPhoto';
 import { Card, Stack, Text, Touchable } from '../../components/ui';
-import { spacing } from '../../constants/theme';
 import type { FeedPost } from '../../hooks/community/useFeed';
 import { AuthorRow } from './AuthorRow';
 import { PostActions } from './PostActions';

@@ -1,27 +1,11 @@
-import {
-  countReasons,
-  isTargetHidden,
-  type Report,
-  type ReportedAuthor,
-} from '@fuelmark/domain/reports';
+import { countReasons, isTargetHidden, type Report } from '@fuelmark/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StoredPhoto } from '../../components/StoredPhoto';
-import {
-  Avatar,
-  Badge,
-  Button,
-  Card,
-  Columns,
-  Icon,
-  Inset,
-  Row,
-  Stack,
-  Text,
-} from '../../components/ui';
+import { SuspendableMemberRow } from '../../components/SuspendableMemberRow';
+import { Badge, Button, Card, Columns, Icon, Inset, Row, Stack, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
-import { useIsSuspended } from '../../hooks/community/useModeration';
 import { formatRelativeTime } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
 
@@ -31,7 +15,6 @@ interface ReportCardProps {
   isBusy: boolean;
   onKeep: () => void;
   onRemove: () => void;
-  onSuspend: (author: ReportedAuthor) => void;
 }
 
 export function ReportCard({
@@ -40,7 +23,6 @@ export function ReportCard({
   isBusy,
   onKeep,
   onRemove,
-  onSuspend,
 }: ReportCardProps): ReactElement {
   const { t } = useTranslation(['community', 'common']);
   const navigation = useAppNavigation();
@@ -60,7 +42,7 @@ export function ReportCard({
         </Text>
       </Row>
       <Inset gap="sm">
-        {author && <ReportedAuthorRow author={author} isBusy={isBusy} onSuspend={onSuspend} />}
+        {author && <SuspendableMemberRow key={author.id} member={author} />}
         {text ? <Text>{text}</Text> : null}
         {photoKey ? (
           <StoredPhoto
@@ -109,34 +91,6 @@ export function ReportCard({
         />
       </Columns>
     </Card>
-  );
-}
-
-function ReportedAuthorRow({
-  author,
-  isBusy,
-  onSuspend,
-}: Pick<ReportCardProps, 'isBusy' | 'onSuspend'> & { author: ReportedAuthor }): ReactElement {
-  const { t } = useTranslation('community', { keyPrefix: 'suspensions' });
-  const isSuspended = useIsSuspended(author.id);
-  return (
-    <Row gap="sm">
-      <Avatar username={author.username} size={32} />
-      <Text variant="row" isFlexible>
-        {author.username}
-      </Text>
-      {isSuspended ? (
-        <Badge label={t('badge')} color="danger" />
-      ) : (
-        <Button
-          variant="link"
-          label={t('suspend')}
-          accessibilityLabel={t('suspendMember', { username: author.username })}
-          isDisabled={isBusy}
-          onPress={() => onSuspend(author)}
-        />
-      )}
-    </Row>
   );
 }
 

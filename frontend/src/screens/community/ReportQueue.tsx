@@ -1,18 +1,9 @@
-import {
-  isTargetHidden,
-  type Report,
-  type ReportedAuthor,
-  type ReportResolution,
-} from '@fuelmark/domain/reports';
+import { isTargetHidden, type Report, type ReportResolution } from '@fuelmark/domain/reports';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, EmptyState, PagedList } from '../../components/ui';
 import { useNow } from '../../hooks/app/useClock';
-import {
-  useOpenReportsQuery,
-  useResolveReportMutation,
-  useSetSuspensionMutation,
-} from '../../hooks/community/useModeration';
+import { useOpenReportsQuery, useResolveReportMutation } from '../../hooks/community/useModeration';
 import { showToast } from '../../store/toast';
 import { PostSkeleton } from './PostSkeleton';
 import { ReportCard } from './ReportCard';
@@ -22,7 +13,6 @@ export function ReportQueue(): ReactElement {
   const now = useNow();
   const reports = useOpenReportsQuery();
   const resolution = useResolveReportMutation();
-  const setSuspension = useSetSuspensionMutation();
   const [reportToRemove, setReportToRemove] = useState<Report | null>(null);
 
   function resolveReport(report: Report, decision: ReportResolution['decision']): void {
@@ -35,16 +25,6 @@ export function ReportQueue(): ReactElement {
     );
   }
 
-  function suspendAuthor({ id, username }: ReportedAuthor): void {
-    const reinstateAuthor = (): void => setSuspension.mutate({ userId: id, isSuspended: false });
-    const showUndoToast = (): void =>
-      showToast({
-        message: t('suspensions.suspended', { username }),
-        action: { label: t('common:undo'), onPress: reinstateAuthor },
-      });
-    setSuspension.mutate({ userId: id, isSuspended: true }, { onSuccess: showUndoToast });
-  }
-
   return (
     <>
       <PagedList
@@ -54,10 +34,9 @@ export function ReportQueue(): ReactElement {
           <ReportCard
             report={report}
             now={now}
-            isBusy={resolution.isPending || setSuspension.isPending}
+            isBusy={resolution.isPending}
             onKeep={() => resolveReport(report, 'keep')}
             onRemove={() => setReportToRemove(report)}
-            onSuspend={suspendAuthor}
           />
         )}
         skeleton={<PostSkeleton count={2} />}

@@ -30,7 +30,8 @@ export function validateCell<Value>(cell: Cell, schema: z.ZodType<Value>, value:
 
 /** Returns 0 for an empty cell, as Strong writes it. */
 export function readNumber(cell: Cell): number {
-  if (cell.text !== '' && !NUMBER.test(cell.text)) throw createCellError(cell);
+  if (cell.text === '' || cell.text === '0') return 0;
+  if (!NUMBER.test(cell.text)) throw createCellError(cell);
   // Removes the noise of an app's unit conversion, such as 61.23496995.
   return roundTo(Number(cell.text.replace(',', '.')), 2);
 }

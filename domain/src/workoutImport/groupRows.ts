@@ -10,7 +10,8 @@ import {
 } from '../workouts';
 import { createCellError, readDurationSeconds, validateCell } from './cells';
 import { hashText } from './hashText';
-import type { NamedSets } from './matchExercises';
+import { getNameKey, type NamedSets } from './matchExercises';
+import { memoizeByText } from './memoizeByText';
 import { readSet } from './sets';
 import type { Cell, Row } from './table';
 import { createTimeReader } from './times';
@@ -27,7 +28,7 @@ interface ImportedWorkout {
 /** Uses the local start minute, so that the id survives another time zone or a spreadsheet's save. */
 function getLogId(startedAt: number, title: string): string {
   const localMinute = formatISO(startedAt, { format: 'basic' }).slice(0, 'yyyyMMddTHHmm'.length);
-  return `imported-${localMinute}-${hashText(title.toLowerCase())}`;
+  return `imported-${localMinute}-${hashText(getNameKey(title))}`;
 }
 
 function readEndTime(row: Row, startedAt: number, readTime: (cell: Cell) => number): number {
@@ -53,10 +54,9 @@ function addRow(workout: ImportedWorkout, row: Row): void {
   const set = readSet(row);
   if (!set) return;
 
-  const name = validateCell(nameCell, exerciseNameSchema, nameCell.text);
-  let exercise = workout.exercises.find((candidate) => candidate.name === name);
+  let exercise = workout.exercises.find(({ name }) => name === nameCell.text);
   if (!exercise) {
-    exercise = { name, sets: [] };
+    exercise = { name: validateCell(nameCell, exerciseNameSchema, nameCell.text), sets: [] };
     workout.exercises.push(exercise);
   }
   exercise.sets.push(set);
@@ -88,10 +88,11 @@ function createWorkout(row: Row, readTime: (cell: Cell) => number): ImportedWork
 /** Groups `rows`, which hold one set each, by start minute and workout name. */
 export function groupRows(rows: readonly Row[]): ImportedWorkout[] {
   const readTime = createTimeReader(rows);
+  const getTitleKey = memoizeByText(getNameKey);
   const workoutByKey = new Map<string, ImportedWorkout>();
   for (const row of rows) {
     const startMinute = Math.floor(readTime(row.getCell('start')) / MINUTE_MS);
-    const key = `${startMinute} ${row.getCell('title').text.toLowerCase()}`;
+    const key = `${startMinute} ${getTitleKey(row.getCell('title').text)}`;
     const workout = workoutByKey.get(key) ?? createWorkout(row, readTime);
     workoutByKey.set(key, workout);
     addRow(workout, row);

@@ -11,6 +11,7 @@ import {
   type TrackingType,
 } from '../workouts';
 import { hashText } from './hashText';
+import { memoizeByText } from './memoizeByText';
 
 export interface NamedSets {
   name: string;
@@ -30,7 +31,8 @@ function chooseTracking(sets: readonly LoggedSet[], preferred?: TrackingType): T
     : inferred;
 }
 
-function getNameKey(name: string): string {
+/** A name without letters or digits, such as an emoji, is its own key. */
+export function getNameKey(name: string): string {
   return normalizeSearchText(name) || name;
 }
 
@@ -46,6 +48,7 @@ export function createExerciseMatcher(ownExercises: readonly CustomExercise[]): 
     ownExercises.map((exercise) => [getNameKey(exercise.name), toExerciseReference(exercise)]),
   );
   const createdExercises: RecordDraft<CustomExercise>[] = [];
+  const getKey = memoizeByText(getNameKey);
 
   function createExercise({ name, sets }: NamedSets): RecordDraft<CustomExercise> {
     const id = `imported-${hashText(getNameKey(name))}`;
@@ -61,7 +64,7 @@ export function createExerciseMatcher(ownExercises: readonly CustomExercise[]): 
   }
 
   function matchExercise(exercise: NamedSets): ExerciseReference {
-    const key = getNameKey(exercise.name);
+    const key = getKey(exercise.name);
     const reference =
       referenceByKey.get(key) ??
       toExerciseReference(findExerciseByName(exercise.name) ?? createExercise(exercise));

@@ -150,6 +150,7 @@ test.each([
   ['mixed line ends', (text) => text.replace('\n', '\r\n')],
   ['a byte-order mark', (text) => `\ufeff${text}`],
   ['an uppercase header', (text) => text.replace(STRONG_HEADER, STRONG_HEADER.toUpperCase())],
+  ['a workout name spelled in two ways', (text) => text.replace(/Full body(?=.*$)/, 'FULL BODY.')],
   ['empty rows', (text) => `\n${text.replace('\n', '\n\n,,,,\n')}\n\n`],
   [
     'semicolons and an empty row after each row',

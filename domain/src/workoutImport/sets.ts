@@ -43,7 +43,7 @@ function findUnitCell(row: Row, column: 'load' | 'distance'): Cell | null {
   const unitCell = row.getCell(`${column}Unit`);
   if (unitCell.header !== '') return unitCell;
   const valueCell = row.getCell(column);
-  const [, headerUnit] = valueCell.header.split(/[\W_]+/);
+  const headerUnit = /[\W_]([a-z]+)/i.exec(valueCell.header)?.[1];
   return headerUnit ? { ...valueCell, text: headerUnit } : null;
 }
 

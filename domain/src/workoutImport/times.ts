@@ -1,6 +1,7 @@
 import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 import { createCellError } from './cells';
+import { memoizeByText } from './memoizeByText';
 import type { Cell, Row } from './table';
 
 const ISO_DATE = /^\d{4}-\d\d-\d\d/;
@@ -31,12 +32,10 @@ export function createTimeReader(rows: readonly Row[]): (cell: Cell) => number {
   const formats = [...listSlashFormats(rows), ...DATE_FORMATS].flatMap((dateFormat) =>
     TIME_FORMATS.map((timeFormat) => `${dateFormat} ${timeFormat}`),
   );
-  // Every row of a workout repeats its date.
-  const timeByText = new Map<string, number>();
+  const getTime = memoizeByText((text) => parseTime(text, formats));
   return (cell) => {
-    const time = timeByText.get(cell.text) ?? parseTime(cell.text, formats);
+    const time = getTime(cell.text);
     if (Number.isNaN(time) || time < 0) throw createCellError(cell, 'importDateInvalid');
-    timeByText.set(cell.text, time);
     return time;
   };
 }

@@ -1,0 +1,5 @@
+    // Meal plans
+
+    match /users/{userId}/mealPlans/{planId} {
+      allow read: if isOwner(userId);
+    }

@@ -37,7 +37,6 @@ const validation = {
   ...meals.validation,
   ...workouts.validation,
   ...pro.validation,
-  ...mealPlans.validation,
   ...community.validation,
   ...directory.validation,
   ...admin.validation,

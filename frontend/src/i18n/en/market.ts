@@ -62,7 +62,7 @@ export const market = {
     title: 'Referred orders',
     states: { pending: 'Pending', paid: 'Paid', void: 'Void' },
     link: 'Your referral link',
-    linkHint: 'Code {{code}} · earns {{percent}}% of each order',
+    linkHint: '{{code}} earns you {{percent}}%',
     share: 'Share',
     recent: 'Recent orders',
     order: '{{amount}} order',

@@ -1,1 +1,0 @@
-export { requireActiveUser } from '../platform/activeUsers';

@@ -3,12 +3,17 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const BUILD_OUTPUT = ['<rootDir>/(backend|frontend|dev)/dist', '<rootDir>/dev/emulator-state'];
 
+const COMMON_SETUP_FILES = [
+  '<rootDir>/test/support/jest/setUpFetch.js',
+  '<rootDir>/test/support/jest/setUpProperties.js',
+];
+
 const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{domain,backend,dev,test/functions,test/rules}/**/*.test.ts'],
   modulePathIgnorePatterns: BUILD_OUTPUT,
-  setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpProperties.js'],
+  setupFilesAfterEnv: COMMON_SETUP_FILES,
   transform: {
     '\\.ts$': [
       'babel-jest',
@@ -37,7 +42,7 @@ function createNativeProject(platform) {
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     setupFilesAfterEnv: [
-      '<rootDir>/test/support/jest/setUpProperties.js',
+      ...COMMON_SETUP_FILES,
       '<rootDir>/test/support/jest/setUpNativeModules.js',
       '<rootDir>/test/support/jest/setUpNetwork.js',
     ],

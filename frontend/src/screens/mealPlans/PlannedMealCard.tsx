@@ -7,11 +7,10 @@ import { Card, IconButton, Row, Text, Touchable } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useToday } from '../../hooks/app/useClock';
 import { useLogMeal } from '../../hooks/meals/useLogMeal';
-import { formatNumber, joinDetails } from '../../i18n/format';
+import { joinDetails } from '../../i18n/format';
 import { formatKcal } from '../../i18n/formatMeals';
+import { MacroLine } from './MacroLine';
 import { RecipeSheet } from './RecipeSheet';
-
-const SUMMARY_MACROS = ['protein', 'carbs', 'fat'] as const;
 
 interface PlannedMealCardProps {
   meal: PlannedMeal;
@@ -49,14 +48,7 @@ export function PlannedMealCard({
         >
           <Text variant="label">{slotName}</Text>
           <Text variant="row">{name}</Text>
-          <Row gap="sm" isWrapping>
-            <Text variant="captionStrong">{formatKcal(macros.kcal)}</Text>
-            {SUMMARY_MACROS.map((key) => (
-              <Text key={key} variant="caption" color={key}>
-                {t(`macroSummary.${key}`, { value: formatNumber(macros[key]) })}
-              </Text>
-            ))}
-          </Row>
+          <MacroLine macros={macros} />
         </Touchable>
         <IconButton
           icon="swap-horizontal"

@@ -16,16 +16,16 @@ import {
   Row,
   Screen,
   Stack,
-  Text,
 } from '../../components/ui';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useClientId } from '../../hooks/app/useClientId';
 import { useZodForm } from '../../hooks/app/useZodForm';
 import { useLogMeal } from '../../hooks/meals/useLogMeal';
 import type { Photo } from '../../hooks/media/usePhotos';
-import { formatKcal, formatMealTarget } from '../../i18n/formatMeals';
+import { formatMealTarget } from '../../i18n/formatMeals';
 import type { MealTarget } from '../../navigation/params/meals';
 import { useAppNavigation } from '../../navigation/routes';
+import { MacroLine } from './MacroLine';
 import { PlateImage } from './PlateImage';
 
 interface PlateEstimateFormProps {
@@ -111,7 +111,7 @@ export function PlateEstimateForm({
               onPress={() => removeItem(index)}
             />
           </Row>
-          <Text variant="caption">{formatKcal(itemMacros[index]?.kcal ?? null)}</Text>
+          <MacroLine macros={itemMacros[index] ?? UNKNOWN_MACROS} />
         </Stack>
       ))}
       {discardSheet}

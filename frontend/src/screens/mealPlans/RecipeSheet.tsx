@@ -20,8 +20,10 @@ export function RecipeSheet({ meal, onAdd, onClose }: RecipeSheetProps): ReactEl
       <Section title={t('ingredients')}>
         {meal.ingredients.map((ingredient) => (
           <Row key={ingredient.id} accessible gap="sm">
-            <Text isFlexible>{ingredient.name}</Text>
-            <Text variant="caption">{t('grams', { value: Math.ceil(ingredient.grams) })}</Text>
+            <Text isFlexible>
+              {ingredient.name}{' '}
+              <Text variant="caption">{t('grams', { value: Math.ceil(ingredient.grams) })}</Text>
+            </Text>
             <Text variant="bodyStrong">{formatAmount(ingredient)}</Text>
           </Row>
         ))}

@@ -3,7 +3,7 @@ import { type MealDay, RECENT_DAY_COUNT } from '@fuelmark/domain/trainers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MacroStrip } from '../../../components/MacroStrip';
-import { Card, EmptyState, Inset, Stack, Text } from '../../../components/ui';
+import { Card, EmptyState, Stack, Text } from '../../../components/ui';
 import { useToday } from '../../../hooks/app/useClock';
 import { formatRelativeDate, joinDetails } from '../../../i18n/format';
 
@@ -23,9 +23,7 @@ export function ClientMeals({ days }: { days: readonly MealDay[] }): ReactNode {
       <Text variant="cardTitle" role="heading">
         {formatRelativeDate(date, today)}
       </Text>
-      <Inset>
-        <MacroStrip macros={macros} />
-      </Inset>
+      <MacroStrip macros={macros} />
       {MEAL_SLOTS.map((slot) => {
         const names = foods.filter((food) => food.slot === slot).map(({ name }) => name);
         return (

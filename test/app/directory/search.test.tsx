@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { setSuspensionContract } from '@fuelmark/domain/reports';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomInt } from 'node:crypto';
 import { createFakeLocationProvider } from '../../../dev/fakes/locationProvider';
 import {
@@ -9,7 +10,13 @@ import {
   launchAsNewUser,
   pressControl,
 } from '../../support/app';
-import { updateDocument } from '../../support/server';
+import {
+  ADMIN,
+  connectClient,
+  createUser,
+  readDocument,
+  updateDocument,
+} from '../../support/server';
 import { buildUniqueCity, createProfileOwner } from './directorySupport';
 
 async function openDirectory(serviceOverrides = {}) {
@@ -79,11 +86,15 @@ test('offline, the directory asks for a connection', async () => {
   await expectText('Needs connection');
 });
 
-test('a profile that was revoked after the search says so', async () => {
+test('the profile of a trainer who was suspended after the search is no longer listed', async () => {
   const { profile } = await createProfileOwner();
   await openDirectory();
   await searchCity(profile);
-  await updateDocument(`directoryProfiles/${profile.id}`, { verified: false });
+  const admin = await connectClient(await createUser(ADMIN));
+  await admin.callFunction(setSuspensionContract, { userId: profile.id, isSuspended: true });
+  await waitFor(async () =>
+    expect((await readDocument(`directoryProfiles/${profile.id}`)).verified).toBe(false),
+  );
   await pressControl(profile.name);
   await expectText('This profile is no longer listed');
 });

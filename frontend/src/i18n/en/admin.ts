@@ -40,7 +40,7 @@ export const admin = {
     waitingCount: '{{count}} waiting',
     toolsTitle: 'Manage',
     tools: {
-      additives: { title: 'Flagged additives', subtitle: 'Names, sources and re-scoring' },
+      additives: { title: 'Flagged additives', subtitle: 'Names and sources' },
       evidence: { title: 'Gold and Silver', subtitle: 'Lab reports and certifications' },
       listings: { title: 'Listings', subtitle: 'Prices and stock in the Market' },
       referrals: { title: 'Referral shares', subtitle: 'Payouts to trainers' },

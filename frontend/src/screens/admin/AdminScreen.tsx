@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import {
   ErrorNotice,
@@ -19,6 +19,9 @@ import { useQueueCountsQuery } from '../../hooks/admin/useAdminHome';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { formatNumber } from '../../i18n/format';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
+
+/** Fits the longest word of a title at the default text size. */
+const MIN_TILE_WIDTH = 120;
 
 const QUEUES = [
   { name: 'reports', route: 'AdminReports', icon: 'flag', color: 'danger' },
@@ -76,13 +79,14 @@ interface QueueTileProps {
 function QueueTile({ queue, count }: QueueTileProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'home' });
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const title = t(`queues.${queue.name}`);
   return (
     <TouchableCard
       label={title}
       accessibilityHint={count === null ? undefined : t('waitingCount', { count })}
       onPress={() => navigation.navigate(queue.route)}
-      style={styles.tile}
+      style={[styles.tile, { minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 2) }]}
     >
       <Row justify="space-between" isWrapping>
         <IconTile icon={queue.icon} color={queue.color} size={40} />

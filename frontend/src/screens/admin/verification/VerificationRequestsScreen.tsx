@@ -42,12 +42,11 @@ export function VerificationRequestsScreen({
             message={t('verifications.emptyMessage')}
           />
         }
-        renderItem={({ id, name, username, type, submittedAt }) => (
+        renderItem={({ id, name, type, submittedAt }) => (
           <ListRow
             title={name}
             subtitle={joinDetails(
               t(`directory:types.${type}`),
-              username,
               formatRelativeTime(submittedAt, now),
             )}
             leading={<Avatar username={name} />}

@@ -29,10 +29,11 @@
         || (isMember() && resource.data.audience == 'members')
         || (isAdmin() && resource.data.audience == 'admins');
       allow create: if isOwner(userId)
-        && hasFields(request.resource.data, ['jpeg', 'audience'])
+        && hasFields(request.resource.data, ['jpegBase64', 'audience'])
         && request.resource.data.audience == 'owner'
-        && request.resource.data.jpeg is bytes
-        && request.resource.data.jpeg.size() <= 500000;
+        && request.resource.data.jpegBase64 is string
+        // The length of 500,000 bytes in Base64.
+        && request.resource.data.jpegBase64.size() <= 666668;
       // A shared photo is deleted by the server, with the document that shows it.
       allow delete: if isOwner(userId) && (resource == null || resource.data.audience == 'owner');
     }

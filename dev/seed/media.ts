@@ -11,6 +11,8 @@ export async function seedPhoto(
 ): Promise<string> {
   const mediaKey = buildMediaKey(ownerId, randomUUID());
   const jpeg = await sharp(Buffer.from(svg)).jpeg({ quality: 85 }).toBuffer();
-  await getFirestore().doc(getMediaDocumentPath(mediaKey)).set({ jpeg, audience });
+  await getFirestore()
+    .doc(getMediaDocumentPath(mediaKey))
+    .set({ jpegBase64: jpeg.toString('base64'), audience });
   return mediaKey;
 }

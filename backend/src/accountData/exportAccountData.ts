@@ -29,7 +29,7 @@ const FIXED_SECTIONS: ExportSection[] = [
     name: 'media',
     pageSize: 8,
     getQuery: (userId) => getUserCollection(userId, 'media'),
-    selectExportData: ({ id, jpeg }) => ({ id, jpegBase64: Buffer.from(jpeg).toString('base64') }),
+    selectExportData: ({ id, jpegBase64 }) => ({ id, jpegBase64 }),
   },
 ];
 

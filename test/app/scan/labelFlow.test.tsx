@@ -56,7 +56,7 @@ test('the photo of a confirmed label is stored', async () => {
   const { user, device } = await scanUnknownBarcode();
   const photo = await confirmPhotographedLabel(device);
   await waitFor(async () =>
-    expect((await readDocument(`users/${user.id}/media/${photo.id}`))?.jpeg.toBase64()).toBe(
+    expect((await readDocument(`users/${user.id}/media/${photo.id}`))?.jpegBase64).toBe(
       photo.base64,
     ),
   );

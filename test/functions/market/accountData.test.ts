@@ -61,7 +61,7 @@ test("a listing and its photo survive their admin's deletion", async () => {
   const uploadKey = `${admin.id}/photo`;
   await writeDocument(`products/${product.id}`, product);
   await writeDocument(getMediaDocumentPath(uploadKey), {
-    jpeg: Buffer.from('jpeg'),
+    jpegBase64: btoa('jpeg'),
     audience: 'owner',
   });
   const input = { ...TEST_OFFER, productId: product.id, photoKey: uploadKey };

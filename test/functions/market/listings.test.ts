@@ -34,7 +34,7 @@ const removeListing = (caller = admin) =>
 async function uploadPhoto(owner, mediaId = 'photo') {
   const mediaKey = `${owner.id}/${mediaId}`;
   await writeDocument(getMediaDocumentPath(mediaKey), {
-    jpeg: Buffer.from(mediaId),
+    jpegBase64: btoa(mediaId),
     audience: 'owner',
   });
   return mediaKey;
@@ -107,7 +107,7 @@ describe('photos', () => {
     await saveListing({ photoKey: await uploadPhoto(admin, 'first') });
     await saveListing({ photoKey: await uploadPhoto(admin, 'second') });
     const photos = await readCollection('users/market/media');
-    expect(photos.map(({ jpeg }) => String(jpeg))).toEqual(['second']);
+    expect(photos.map(({ jpegBase64 }) => atob(jpegBase64))).toEqual(['second']);
   });
 
   test("a member's private photo cannot be published", async () => {

@@ -1,6 +1,7 @@
 import { AppError } from '@fuelmark/domain/errors';
 import { getMediaDocumentPath } from '@fuelmark/domain/media';
-import { Bytes, doc, type Firestore, runTransaction } from 'firebase/firestore';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { doc, type Firestore, runTransaction } from 'firebase/firestore';
 import type { FileStore } from '../files/fileStore';
 import { fetchDocument } from '../firebase/firestore';
 import { sendRequest } from '../firebase/sendRequest';
@@ -17,7 +18,10 @@ export interface MediaStore {
 const TRANSFER_TIMEOUT_MS = 60_000;
 const CACHE_DIRECTORY = 'media';
 
-/** Keeps each photo in a Firestore document, and caches it in `cacheFiles`. */
+/**
+ * Keeps each photo in a Firestore document, and caches it in `cacheFiles`. The field is a string:
+ * the React Native SDK overflows the stack on a Bytes value above about 120 KB, and then stops.
+ */
 export function createFirestoreMediaStore(firestore: Firestore, cacheFiles: FileStore): MediaStore {
   const getCachePath = (key: string): string => `${CACHE_DIRECTORY}/${key}.jpg`;
   return {
@@ -27,7 +31,7 @@ export function createFirestoreMediaStore(firestore: Firestore, cacheFiles: File
         () =>
           runTransaction(firestore, async (transaction) => {
             if ((await transaction.get(reference)).exists()) return;
-            transaction.set(reference, { jpeg: Bytes.fromUint8Array(bytes), audience: 'owner' });
+            transaction.set(reference, { jpegBase64: fromByteArray(bytes), audience: 'owner' });
           }),
         TRANSFER_TIMEOUT_MS,
       );
@@ -37,13 +41,13 @@ export function createFirestoreMediaStore(firestore: Firestore, cacheFiles: File
     async getMediaUrl(key) {
       const cachedUri = await cacheFiles.findFileUri(getCachePath(key));
       if (cachedUri) return cachedUri;
-      const media = await fetchDocument<{ jpeg: Bytes }>(
+      const media = await fetchDocument<{ jpegBase64: string }>(
         firestore,
         getMediaDocumentPath(key),
         TRANSFER_TIMEOUT_MS,
       );
       if (!media) throw new AppError('photoMissing', 'key has no media document.');
-      return cacheFiles.writeFile(getCachePath(key), media.jpeg.toUint8Array());
+      return cacheFiles.writeFile(getCachePath(key), toByteArray(media.jpegBase64));
     },
     async deleteMedia(key) {
       const reference = doc(firestore, getMediaDocumentPath(key));

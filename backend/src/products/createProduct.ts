@@ -4,7 +4,7 @@ import {
   type CreateProductRequest,
   type CreateProductResponse,
   type Product,
-  SCAN_EVENTS,
+  scanEventsCollection,
   type ScanEvent,
 } from '@fuelmark/domain/products';
 import { isTombstone, type Tombstone } from '@fuelmark/domain/sync';
@@ -40,7 +40,7 @@ export async function createProduct(
   const { input, user, now } = context;
   assertOwnPhotoKey(user.id, input.labelPhotoKey);
   const productReference = getProducts().doc(input.barcode);
-  const scanEvents = getUserCollection<ScanEvent | Tombstone>(user.id, SCAN_EVENTS.name);
+  const scanEvents = getUserCollection<ScanEvent | Tombstone>(user.id, scanEventsCollection.name);
   const eventReference = scanEvents.doc(input.scanEventId);
   return runSerializedTransaction(productReference, async (transaction) => {
     const storedProduct = (await transaction.get(productReference)).data();

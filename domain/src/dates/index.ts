@@ -1,8 +1,10 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { z } from 'zod';
 
 export const SECOND_MS = 1000;
@@ -40,6 +42,11 @@ export function listLocalDates(startDate: LocalDate, dayCount: number): LocalDat
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
   return toLocalDate(startOfISOWeek(parseLocalDate(date)));
+}
+
+/** Returns the first day of the month that is `monthOffset` months after that of `date`. */
+export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
+  return toLocalDate(addMonths(startOfMonth(parseLocalDate(date)), monthOffset));
 }
 
 /** Tells whether `date` is the current date in some time zone (UTC-12 to UTC+14). */

@@ -4,7 +4,6 @@ import { COMMUNITY_ERROR_CODES } from './reasons/community';
 import { DIRECTORY_ERROR_CODES } from './reasons/directory';
 import { LABELS_ERROR_CODES } from './reasons/labels';
 import { MARKET_ERROR_CODES } from './reasons/market';
-import { MEALS_ERROR_CODES } from './reasons/meals';
 import { MEAL_PLANS_ERROR_CODES } from './reasons/mealPlans';
 import { PRODUCTS_ERROR_CODES } from './reasons/products';
 import { PRO_ERROR_CODES } from './reasons/pro';
@@ -17,7 +16,6 @@ export const ERROR_CODES = {
   ...ACCOUNTS_ERROR_CODES,
   ...PRODUCTS_ERROR_CODES,
   ...LABELS_ERROR_CODES,
-  ...MEALS_ERROR_CODES,
   ...WORKOUTS_ERROR_CODES,
   ...PRO_ERROR_CODES,
   ...MEAL_PLANS_ERROR_CODES,

@@ -1,6 +1,7 @@
 import { EQUIPMENT } from '../accounts';
 import { type Exercise, EXERCISES, findExerciseByName } from '../exercises';
-import { createSearchIndex, type SearchIndex } from '../search';
+import { createLazyGetter } from '../memoization';
+import { createSearchIndex } from '../search';
 import type { CustomExercise, Muscle } from '../workouts';
 
 /** A catalog exercise or one of the user's own. */
@@ -75,12 +76,13 @@ export function createExerciseSearch(
     (first, second) =>
       getRank(first) - getRank(second) || collator.compare(first.name, second.name),
   );
-  let index: SearchIndex<LibraryExercise> | undefined;
+  const getIndex = createLazyGetter(() =>
+    createSearchIndex(exercises, { isPreferred: isRecent, getKeywords }),
+  );
 
   function findMatches(query: string): LibraryExercise[] {
     if (query.trim() === '') return exercises;
-    index ??= createSearchIndex(exercises, { isPreferred: isRecent, getKeywords });
-    const matches = index.search(query, exercises.length);
+    const matches = getIndex().search(query, exercises.length);
     const exactMatch = findExerciseByName(query);
     return exactMatch ? [...new Set([exactMatch, ...matches])] : matches;
   }

@@ -1,12 +1,10 @@
 import type { BodyArea, Equipment } from '../accounts';
 import type { Muscle, TrackingType } from '../workouts';
 
-export const EXERCISE_CATEGORIES = ['strength', 'core', 'cardio', 'warmUp', 'stretch'] as const;
-export type ExerciseCategory = (typeof EXERCISE_CATEGORIES)[number];
+export type ExerciseCategory = 'strength' | 'core' | 'cardio' | 'warmUp' | 'stretch';
 
 /** In ascending order. `gentle` suits someone who is recovering from surgery. */
-export const DIFFICULTIES = ['gentle', 'beginner', 'intermediate', 'advanced'] as const;
-export type Difficulty = (typeof DIFFICULTIES)[number];
+type Difficulty = 'gentle' | 'beginner' | 'intermediate' | 'advanced';
 
 /** `reclined` is on a bench or a machine; `floor` and `kneeling` need getting down and up. */
 export type Position = 'standing' | 'seated' | 'reclined' | 'floor' | 'kneeling' | 'suspended';

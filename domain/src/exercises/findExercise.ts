@@ -1,9 +1,19 @@
+import { createLazyGetter } from '../memoization';
 import { normalizeSearchText } from '../text';
 import { EXERCISES } from './catalog';
 import type { Exercise } from './exercise';
 
-let exercisesById: Map<string, Exercise> | undefined;
-let exercisesByNameKey: Map<string, Exercise> | undefined;
+const getExercisesById = createLazyGetter(
+  () => new Map(EXERCISES.map((exercise) => [exercise.id, exercise])),
+);
+const getExercisesByNameKey = createLazyGetter(
+  () =>
+    new Map(
+      EXERCISES.flatMap((exercise) =>
+        [exercise.name, ...exercise.aliases].map((alias) => [getNameKey(alias), exercise]),
+      ),
+    ),
+);
 
 /** Gives "Bicep Curl (Barbell)" and "Barbell biceps curls" the same key. */
 function getNameKey(name: string): string {
@@ -17,16 +27,10 @@ function getNameKey(name: string): string {
 
 /** Returns null for an `id` outside the catalog, such as a custom exercise's. */
 export function findExerciseById(id: string): Exercise | null {
-  exercisesById ??= new Map(EXERCISES.map((exercise) => [exercise.id, exercise]));
-  return exercisesById.get(id) ?? null;
+  return getExercisesById().get(id) ?? null;
 }
 
 /** Matches a whole name or alias, ignoring word order, plurals, letter case and punctuation. */
 export function findExerciseByName(name: string): Exercise | null {
-  exercisesByNameKey ??= new Map(
-    EXERCISES.flatMap((exercise) =>
-      [exercise.name, ...exercise.aliases].map((alias) => [getNameKey(alias), exercise]),
-    ),
-  );
-  return exercisesByNameKey.get(getNameKey(name)) ?? null;
+  return getExercisesByNameKey().get(getNameKey(name)) ?? null;
 }

@@ -1,5 +1,6 @@
-import { createSearchIndex, type SearchIndex } from '../search';
-import { getGenericFood, listFoods, type FoodListing } from './catalog';
+import { createLazyGetter } from '../memoization';
+import { createSearchIndex } from '../search';
+import { getGenericFood, listFoods } from './catalog';
 import { FOOD_SYNONYMS } from './foodSynonyms';
 import type { GenericFood } from './genericFood';
 
@@ -7,15 +8,18 @@ const LEADING_AMOUNT = /^\s*[\d.,/]+ ?(g|oz|ml|cups?|slices?|tbsp|tsp)? +(?=\S)/
 const DESCRIPTIVE_WORDS =
   /\b(baked|boiled|chopped|cooked|fresh|frozen|grilled|homemade|large|medium|organic|plain|raw|ripe|roasted|sauteed|sliced|small|steamed)\b/gi;
 
-let foodIndex: SearchIndex<FoodListing> | null = null;
-
-function findFoods(query: string, limit: number): GenericFood[] {
-  foodIndex ??= createSearchIndex(listFoods(), {
+const getFoodIndex = createLazyGetter(() =>
+  createSearchIndex(listFoods(), {
     getKeywords: ({ keywords }) => keywords,
     isPreferred: ({ isStaple }) => isStaple,
     synonyms: FOOD_SYNONYMS,
-  });
-  return foodIndex.search(query, limit).flatMap(({ id }) => getGenericFood(id) ?? []);
+  }),
+);
+
+function findFoods(query: string, limit: number): GenericFood[] {
+  return getFoodIndex()
+    .search(query, limit)
+    .flatMap(({ id }) => getGenericFood(id) ?? []);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { ADDITIVES } from '../additives';
-import { createLazyGetter } from './createLazyGetter';
+import { createLazyGetter } from '../memoization';
 import { createWordSet, scanTokens } from './tokens';
 import { ENGLISH_WORDS } from './vocabulary/english';
 import { FRENCH_WORDS } from './vocabulary/french';

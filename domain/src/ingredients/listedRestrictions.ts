@@ -1,5 +1,5 @@
 import type { Restriction } from '../accounts';
-import { createLazyGetter } from './createLazyGetter';
+import { createLazyGetter } from '../memoization';
 import { formatIngredientName } from './listIngredients';
 import { buildNameIndex, createOverlapTest, findAllNames, removeOverlaps } from './nameIndex';
 import { removeNegated } from './negation';

@@ -1,6 +1,6 @@
 import { ADDITIVES } from '../additives';
+import { createLazyGetter } from '../memoization';
 import type { FlaggedAdditive } from '../products';
-import { createLazyGetter } from './createLazyGetter';
 import {
   buildNameIndex,
   findAllNames,

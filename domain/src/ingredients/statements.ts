@@ -1,4 +1,4 @@
-import { createLazyGetter } from './createLazyGetter';
+import { createLazyGetter } from '../memoization';
 import { buildNameIndex, findAllNames, type NameMatch, removeOverlaps } from './nameIndex';
 import { createWordSet, getTokenText, type Token } from './tokens';
 

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { createLazyGetter } from '../memoization';
 import { INGREDIENTS, listRecipes, type Recipe } from '../recipes';
 import { toSearchTerms } from '../search';
 
@@ -24,10 +25,8 @@ function toFoodTerms(text: string): string[] {
   return toSearchTerms(text.replace(INDIVISIBLE_NAMES, (name) => name.replace(' ', '')));
 }
 
-let dislikeTargets: readonly DislikeTarget[] | null = null;
-
-function listDislikeTargets(): readonly DislikeTarget[] {
-  dislikeTargets ??= [
+const listDislikeTargets = createLazyGetter((): readonly DislikeTarget[] =>
+  [
     ...listRecipes().map((recipe) => ({
       text: recipe.name,
       isIngredient: false,
@@ -41,9 +40,8 @@ function listDislikeTargets(): readonly DislikeTarget[] {
         ingredients.some(({ id }) => id === ingredientId),
       ),
     })),
-  ].map(({ text, ...target }) => ({ ...target, terms: new Set(toFoodTerms(text)) }));
-  return dislikeTargets;
-}
+  ].map(({ text, ...target }) => ({ ...target, terms: new Set(toFoodTerms(text)) })),
+);
 
 function findTargets(terms: readonly string[]): DislikeTarget[] {
   return listDislikeTargets().filter((target) => terms.every((term) => target.terms.has(term)));

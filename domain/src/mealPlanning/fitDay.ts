@@ -1,4 +1,5 @@
 import { sumPlannedMacros, type KnownMacros, type PlannedMeal } from '../mealPlans';
+import { KCAL_PER_GRAM } from '../nutrition';
 import { meetsTargets, type DayTargets, type Range } from './dayTargets';
 import type { MealOption } from './mealOptions';
 
@@ -19,7 +20,6 @@ const COSTS = {
   fiberExcess: 6,
   repeatedIngredient: 4,
 };
-const KCAL_PER_GRAM = { carbs: 4, fat: 9 };
 /** A quarter above the recommended 14 g per 1,000 kcal. Much more is hard to digest. */
 const MAX_FIBER_GRAMS_PER_KCAL = 0.0175;
 const MIN_IMPROVEMENT = 0.001;

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { createDecimalTextSchema, roundTo } from '../numbers';
-import { type Macros, macrosSchema, mapMacroKeys } from '../nutrition';
+import { getMacronutrientKcal, type Macros, macrosSchema, mapMacroKeys } from '../nutrition';
 import { MAX_PRODUCT_NAME_LENGTH } from '../products';
-import { getMacronutrientKcal } from '../targets';
 import type { Food } from './food';
 
 export type ManualFood = Pick<Food, 'name' | 'macros'>;

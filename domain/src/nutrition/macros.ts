@@ -46,3 +46,13 @@ export function sumMacros(items: readonly Macros[]): Macros {
     return isUnknown ? null : sumBy(items, (macros) => macros[key] ?? 0);
   });
 }
+
+export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9, fiber: 2 };
+
+/** Adds nothing for fiber, which `carbs` usually includes, or for an unknown value. */
+export function getMacronutrientKcal(macros: Pick<Macros, 'protein' | 'carbs' | 'fat'>): number {
+  return sumBy(
+    ['protein', 'carbs', 'fat'] as const,
+    (key) => (macros[key] ?? 0) * KCAL_PER_GRAM[key],
+  );
+}

@@ -11,6 +11,7 @@ import {
 } from '../meals';
 import { PHOTO_LIMITS } from '../media';
 import { createDecimalTextSchema, sumBy } from '../numbers';
+import { getMacronutrientKcal } from '../nutrition';
 import { AI_FUNCTION_TIMEOUT_SECONDS } from '../pro';
 
 const MAX_ITEM_COUNT = 20;
@@ -45,7 +46,7 @@ function isPlausibleItem({
   grams,
   macros: { kcal, protein, carbs, fat, fiber },
 }: PlateItem): boolean {
-  const macronutrientKcal = 4 * protein + 4 * carbs + 9 * fat;
+  const macronutrientKcal = getMacronutrientKcal({ protein, carbs, fat });
   const toleranceKcal = 0.4 * macronutrientKcal + 15;
   return (
     protein + Math.max(carbs, fiber) + fat <= 1.05 * grams + 1 &&

@@ -11,7 +11,8 @@ export const MAX_BRAND_LENGTH = 80;
 export const PRODUCT_KINDS = ['food', 'supplement'] as const;
 export type ProductKind = (typeof PRODUCT_KINDS)[number];
 
-export const processingLevelSchema = z.literal([1, 2, 3, 4]);
+export const PROCESSING_LEVELS = [1, 2, 3, 4] as const;
+export const processingLevelSchema = z.literal(PROCESSING_LEVELS);
 export type ProcessingLevel = z.infer<typeof processingLevelSchema>;
 
 export const knownNutritionSchema = nutritionFactsSchema.refine(

@@ -13,7 +13,7 @@ export const scanEventSchema = syncedRecordSchema.extend({
 });
 export type ScanEvent = z.infer<typeof scanEventSchema>;
 
-export const SCAN_EVENTS: SyncedCollection<ScanEvent> = {
+export const scanEventsCollection: SyncedCollection<ScanEvent> = {
   name: 'scanEvents',
   schema: scanEventSchema,
   sortField: 'at',

@@ -1,4 +1,5 @@
 import type { KnownMacros } from '../mealPlans';
+import { createLazyGetter } from '../memoization';
 import { MEAL_SLOTS, type MealSlot } from '../nutrition';
 import { normalizeSearchText } from '../text';
 import { RECIPE_DEFINITIONS } from './definitions';
@@ -32,11 +33,8 @@ function buildRecipe(slot: MealSlot, { quantities, ...definition }: RecipeDefini
   };
 }
 
-let recipes: readonly Recipe[] | null = null;
-
-export function listRecipes(): readonly Recipe[] {
-  recipes ??= MEAL_SLOTS.flatMap((slot) =>
+export const listRecipes = createLazyGetter((): readonly Recipe[] =>
+  MEAL_SLOTS.flatMap((slot) =>
     RECIPE_DEFINITIONS[slot].map((definition) => buildRecipe(slot, definition)),
-  );
-  return recipes;
-}
+  ),
+);

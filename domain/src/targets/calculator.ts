@@ -1,7 +1,8 @@
 import { ADULT_AGE } from '../accounts';
 import { clampValue } from '../numbers';
+import { KCAL_PER_GRAM } from '../nutrition';
 import type { BodyProfile } from './calculatorForm';
-import { KCAL_PER_GRAM, MAX_TARGET_KCAL, MIN_KCAL_FOR_MINORS, type Targets } from './targets';
+import { MAX_TARGET_KCAL, MIN_KCAL_FOR_MINORS, type Targets } from './targets';
 
 const MIN_KCAL_FOR_ADULTS = 1200;
 const GOAL_KCAL_FACTORS = { lose: 0.85, maintain: 1, gain: 1.1 };

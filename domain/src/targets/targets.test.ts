@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { getMacronutrientKcal } from '../nutrition';
 import {
   ACTIVITY_LEVELS,
   calculateTargets,
@@ -6,7 +7,6 @@ import {
   createTargetsFormSchema,
   DEFAULT_TARGETS,
   getEffectiveTargets,
-  getMacronutrientKcal,
   SEXES,
   toTargetsForm,
   WEIGHT_GOALS,

@@ -4,7 +4,6 @@ import { createDecimalTextSchema } from '../numbers';
 import { type MacroKey, mapMacroKeys } from '../nutrition';
 import { type SyncedCollection, syncedRecordSchema } from '../sync';
 
-export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
 export const MAX_TARGET_KCAL = 10_000;
 
 const targetsSchema = z.object({
@@ -55,8 +54,4 @@ export function createTargetsFormSchema(isMinor: boolean): z.ZodType<Targets, Ta
 
 export function toTargetsForm(targets: Targets): TargetsForm {
   return mapMacroKeys((key) => String(targets[key]));
-}
-
-export function getMacronutrientKcal({ protein, carbs, fat }: typeof KCAL_PER_GRAM): number {
-  return protein * KCAL_PER_GRAM.protein + carbs * KCAL_PER_GRAM.carbs + fat * KCAL_PER_GRAM.fat;
 }

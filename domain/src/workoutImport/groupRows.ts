@@ -1,6 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import { MINUTE_MS, SECOND_MS } from '../dates';
 import { AppError } from '../errors';
+import { memoizeByText } from '../memoization';
 import {
   exerciseNameSchema,
   MAX_EXERCISES_PER_WORKOUT,
@@ -11,7 +12,6 @@ import {
 import { createCellError, readDurationSeconds, validateCell } from './cells';
 import { hashText } from './hashText';
 import { getNameKey, type NamedSets } from './matchExercises';
-import { memoizeByText } from './memoizeByText';
 import { readSet } from './sets';
 import type { Cell, Row } from './table';
 import { createTimeReader } from './times';

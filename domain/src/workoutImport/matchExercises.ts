@@ -1,4 +1,5 @@
 import { findExerciseByName } from '../exercises';
+import { memoizeByText } from '../memoization';
 import type { RecordDraft } from '../sync';
 import { normalizeSearchText } from '../text';
 import {
@@ -11,7 +12,6 @@ import {
   type TrackingType,
 } from '../workouts';
 import { hashText } from './hashText';
-import { memoizeByText } from './memoizeByText';
 
 export interface NamedSets {
   name: string;

@@ -1,7 +1,7 @@
 import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
+import { memoizeByText } from '../memoization';
 import { createCellError } from './cells';
-import { memoizeByText } from './memoizeByText';
 import type { Cell, Row } from './table';
 
 const ISO_DATE = /^\d{4}-\d\d-\d\d/;

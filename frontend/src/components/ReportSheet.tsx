@@ -9,8 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { INLINE_ERROR } from '../hooks/data/createQueryClient';
 import { useCallableMutation } from '../hooks/data/useCallable';
 import { showToast } from '../store/toast';
-import { RadioGroup } from './RadioGroup';
-import { Button, ErrorNotice, Sheet, Text } from './ui';
+import { Button, ErrorNotice, RadioGroup, Sheet, Text } from './ui';
 
 interface ReportSheetProps extends ReportTarget {
   onClose: () => void;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsSuspended, useSetSuspensionMutation } from '../hooks/community/useModeration';
-import { showToast } from '../store/toast';
+import { showUndoToast } from '../store/toast';
 import { Avatar, Badge, Button, Row, Stack, Text } from './ui';
 
 interface SuspendableMemberRowProps {
@@ -14,16 +14,13 @@ export function SuspendableMemberRow({
   member: { id: userId, username },
   caption,
 }: SuspendableMemberRowProps): ReactElement {
-  const { t } = useTranslation(['community', 'common']);
+  const { t } = useTranslation('community');
   const isSuspended = useIsSuspended(userId);
   const setSuspension = useSetSuspensionMutation();
 
-  function showUndoToast(): void {
+  function offerUndo(): void {
     const reinstateMember = (): void => setSuspension.mutate({ userId, isSuspended: false });
-    showToast({
-      message: t('suspensions.suspended', { username }),
-      action: { label: t('common:undo'), onPress: reinstateMember },
-    });
+    showUndoToast(t('suspensions.suspended', { username }), reinstateMember);
   }
 
   return (
@@ -42,7 +39,7 @@ export function SuspendableMemberRow({
           accessibilityLabel={t('suspensions.suspendMember', { username })}
           isDisabled={setSuspension.isPending}
           onPress={() =>
-            setSuspension.mutate({ userId, isSuspended: true }, { onSuccess: showUndoToast })
+            setSuspension.mutate({ userId, isSuspended: true }, { onSuccess: offerUndo })
           }
         />
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../hooks/app/useIsOnline';
 import { useQueueItems } from '../hooks/sync/useSyncQueue';
 import { useAppNavigation } from '../navigation/routes';
-import { Notice } from './ui';
+import { Notice, OfflineNotice } from './ui';
 
 /** For screens that work offline: reports refused changes, or else a missing connection. */
 export function SyncNotice(): ReactNode {
@@ -21,7 +21,5 @@ export function SyncNotice(): ReactNode {
       />
     );
   }
-  return isOnline ? null : (
-    <Notice icon="cloud-offline-outline" color="warning" message={t('sync.offline')} />
-  );
+  return isOnline ? null : <OfflineNotice message={t('sync.offline')} />;
 }

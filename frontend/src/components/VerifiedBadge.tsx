@@ -1,4 +1,5 @@
 import type { Role } from '@fuelmark/domain/accounts';
+import { isVerifiedRole } from '@fuelmark/domain/directory';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { Icon } from './ui';
 /** The check mark after a name. Renders nothing unless `role` is trainer or studio. */
 export function VerifiedBadge({ role, size = 16 }: { role: Role; size?: number }): ReactNode {
   const { t } = useTranslation('community');
-  if (role !== 'trainer' && role !== 'studio') return null;
+  if (!isVerifiedRole(role)) return null;
   return (
     <View accessible role="img" aria-label={t(`verified.${role}`)}>
       <Icon name="checkmark-circle" color="info" size={size} />

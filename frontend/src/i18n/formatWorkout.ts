@@ -28,7 +28,7 @@ export function formatVolume(kilograms: number, unit: LoadUnit): string {
   return formatNumber(kilograms / toKilograms({ value: 1, unit }));
 }
 
-function formatDistance(distance: Distance, unit: LoadUnit): string {
+function formatSetDistance(distance: Distance, unit: LoadUnit): string {
   return `${formatNumber(convertDistance(distance, unit), 2)} ${t(`units.${DISTANCE_UNITS[unit]}`)}`;
 }
 
@@ -66,7 +66,7 @@ export function formatSet({ load, reps, distance, seconds }: LoggedSet, unit: Lo
   if (load && reps !== null) parts.push(`${formatLoad(load, unit)} × ${reps}`);
   else if (load) parts.push(formatLoad(load, unit));
   else if (reps !== null) parts.push(t('repCount', { count: reps }));
-  if (distance) parts.push(formatDistance(distance, unit));
+  if (distance) parts.push(formatSetDistance(distance, unit));
   if (seconds !== null) parts.push(formatSeconds(seconds));
   return parts.join(' · ') || t('sets.completed');
 }
@@ -84,7 +84,7 @@ export function formatRecordValue(type: RecordType, value: number, unit: LoadUni
     case 'seconds':
       return formatSeconds(value);
     case 'distance':
-      return formatDistance({ value, unit: 'm' }, unit);
+      return formatSetDistance({ value, unit: 'm' }, unit);
   }
 }
 

@@ -2,7 +2,8 @@ import { useApplyPendingInvite } from '../hooks/invites/useApplyPendingInvite';
 import { usePurchaseSync } from '../hooks/pro/usePurchases';
 import { useFlaggedListQuery } from '../hooks/products/useProducts';
 import { useDraftResolver } from '../hooks/scan/useDraftResolver';
-import { useWorkoutTasks } from '../hooks/workouts/useWorkoutTasks';
+import { useSummaryListener } from '../hooks/workouts/useExerciseSummaries';
+import { useWorkoutTimer } from '../hooks/workouts/useWorkoutTimer';
 
 /** Runs the background work of a signed-in account, whichever screen is open. */
 export function SessionTasks(): null {
@@ -10,7 +11,8 @@ export function SessionTasks(): null {
   useFlaggedListQuery();
   useDraftResolver();
   usePurchaseSync();
-  useWorkoutTasks();
+  useSummaryListener();
+  useWorkoutTimer();
   useApplyPendingInvite();
   return null;
 }

@@ -52,7 +52,7 @@ export interface ScreenDefinition<Name extends RouteName> {
 
 /** One feature's screens. */
 export type ScreenRegistry<Params> = {
-  [Name in keyof Params & RouteName]?: ScreenDefinition<Name>;
+  [Name in keyof Params & RouteName]: ScreenDefinition<Name>;
 };
 
 export function useAppNavigation(): NativeStackNavigationProp<RootStackParams> {

@@ -28,4 +28,4 @@ export function closeProSheets(): void {
 }
 
 /** `hasAiConsent` on the profile cannot tell a refusal from a question that was never asked. */
-export const aiConsentStore = defineAccountStore('aiConsent', () => ({ hasAnswered: false }));
+export const getAiConsentStore = defineAccountStore('aiConsent', () => ({ hasAnswered: false }));

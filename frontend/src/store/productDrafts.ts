@@ -17,7 +17,7 @@ export interface ProductDraft {
   photoId: string | null;
 }
 
-export const productDraftsStore = defineAccountStore<{ drafts: ProductDraft[] }>(
+export const getProductDraftsStore = defineAccountStore<{ drafts: ProductDraft[] }>(
   'productDrafts',
   () => ({ drafts: [] }),
 );

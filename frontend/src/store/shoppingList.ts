@@ -1,7 +1,7 @@
 import { defineAccountStore } from './accountStore';
 
 /** The checked ingredients of one plan's shopping list. */
-export const shoppingListStore = defineAccountStore<{
+export const getShoppingListStore = defineAccountStore<{
   planId: string | null;
   checkedIds: string[];
 }>('shoppingList', () => ({ planId: null, checkedIds: [] }));

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { i18n } from '../i18n';
 import { getErrorMessage } from '../i18n/messages';
 
 export interface Toast {
@@ -21,6 +22,10 @@ function replaceToast(toast: Toast | null): void {
 
 export function showToast(toast: Toast): void {
   replaceToast(toast);
+}
+
+export function showUndoToast(message: string, onUndo: () => void, onExpire?: () => void): void {
+  showToast({ message, action: { label: i18n.t('undo'), onPress: onUndo, onExpire } });
 }
 
 export function showErrorToast(error: unknown): void {

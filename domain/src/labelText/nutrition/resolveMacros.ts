@@ -1,5 +1,7 @@
 import { sumBy } from '../../numbers';
 import {
+  getMacronutrientKcal,
+  KCAL_PER_GRAM,
   MACRO_KEYS,
   type MacroKey,
   type Macros,
@@ -8,7 +10,6 @@ import {
 } from '../../nutrition';
 import type { Reading } from './readings';
 
-const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9, fiber: 2 };
 /** Panels round each figure, and foods differ from the general factors. */
 const ENERGY_TOLERANCE = { kcal: 9, share: 0.12 };
 const WEIGHT_TOLERANCE = { grams: 1.5, share: 0.4 };
@@ -29,10 +30,7 @@ function fitsServingWeight(
 
 function fitsEnergy({ kcal, protein, carbs, fat, fiber }: Macros): boolean {
   if (kcal === null) return true;
-  const computedKcal =
-    (protein ?? 0) * KCAL_PER_GRAM.protein +
-    (carbs ?? 0) * KCAL_PER_GRAM.carbs +
-    (fat ?? 0) * KCAL_PER_GRAM.fat;
+  const computedKcal = getMacronutrientKcal({ protein, carbs, fat });
   const tolerance = ENERGY_TOLERANCE.kcal + ENERGY_TOLERANCE.share * kcal;
   // North American panels count fiber among the carbohydrates; others list it apart.
   const minKcal = computedKcal - Math.min(fiber ?? 0, carbs ?? 0) * KCAL_PER_GRAM.carbs - tolerance;

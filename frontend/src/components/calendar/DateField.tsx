@@ -14,17 +14,17 @@ interface DateFieldProps {
 }
 
 export function DateField({ date, onChange }: DateFieldProps): ReactElement {
-  const { t } = useTranslation('workouts');
+  const { t } = useTranslation();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const dateText = formatRelativeDate(date, today);
   return (
     <Stack style={styles.field}>
       <Text variant="label" aria-hidden>
-        {t('form.date')}
+        {t('calendar.date')}
       </Text>
       <Touchable
-        label={t('form.dateLabel', { date: dateText })}
+        label={t('calendar.dateLabel', { date: dateText })}
         onPress={() => setIsOpen(true)}
         style={styles.frame}
       >
@@ -34,7 +34,7 @@ export function DateField({ date, onChange }: DateFieldProps): ReactElement {
         <Icon name="calendar-outline" color="secondaryText" />
       </Touchable>
       {isOpen && (
-        <Sheet title={t('form.date')} onClose={() => setIsOpen(false)}>
+        <Sheet title={t('calendar.date')} onClose={() => setIsOpen(false)}>
           <MonthCalendar
             selectedDate={date}
             today={today}

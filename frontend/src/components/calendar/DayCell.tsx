@@ -6,7 +6,6 @@ import { Text, Touchable } from '../ui';
 import { colors, getTint, heights, radii, spacing } from '../../constants/theme';
 import { formatDate } from '../../i18n/format';
 
-export const DAYS_PER_WEEK = 7;
 const DOT_SIZE = 5;
 /** Seven cells must fit in one row. */
 const MAX_FONT_SCALE = 1.4;
@@ -32,7 +31,7 @@ export function DayCell({
   isDateLogged,
   onSelect,
 }: DayCellProps): ReactElement {
-  const { t } = useTranslation('workouts');
+  const { t } = useTranslation();
   // Creating a date format is slow on Hermes, and every new entry renders each cell again.
   const dateName = useMemo(() => formatDate(date, 'weekdayMonthDay'), [date]);
   const weekdayInitial = useMemo(

@@ -1,12 +1,18 @@
-import { addLocalDays, getWeekStart, listLocalDates, type LocalDate } from '@fuelmark/domain/dates';
+import {
+  addLocalDays,
+  DAYS_PER_WEEK,
+  getMonthStart,
+  getWeekStart,
+  listLocalDates,
+  type LocalDate,
+} from '@fuelmark/domain/dates';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Row, Stack, Text } from '../ui';
 import { heights } from '../../constants/theme';
 import { formatDate } from '../../i18n/format';
-import { type CalendarProps, DayCell, DAYS_PER_WEEK } from './DayCell';
-import { getMonthStart } from './getMonthStart';
+import { type CalendarProps, DayCell } from './DayCell';
 
 const MAX_WEEK_COUNT = 6;
 
@@ -16,7 +22,7 @@ interface MonthCalendarProps extends CalendarProps {
 
 /** A month with a dot on each logged date, which the system's date picker cannot show. */
 export function MonthCalendar({ onMonthChange, ...props }: MonthCalendarProps): ReactElement {
-  const { t } = useTranslation('workouts');
+  const { t } = useTranslation();
   const [monthStart, setMonthStart] = useState(() => getMonthStart(props.selectedDate));
   const nextMonthStart = getMonthStart(monthStart, 1);
   const firstWeekStart = getWeekStart(monthStart);

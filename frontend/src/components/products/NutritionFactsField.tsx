@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useZodForm } from '../../hooks/app/useZodForm';
 import { formatServing, joinDetails } from '../../i18n/format';
 import { MacroStrip } from '../MacroStrip';
-import { NutritionFields } from '../NutritionFields';
+import { NutritionFields } from '../forms/NutritionFields';
 import {
   Button,
   Columns,

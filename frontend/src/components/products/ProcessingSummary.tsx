@@ -1,11 +1,9 @@
-import type { Product } from '@fuelmark/domain/products';
+import { PROCESSING_LEVELS, type Product } from '@fuelmark/domain/products';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { Card, Columns, Row, Text } from '../ui';
-
-const PROCESSING_LEVELS = [1, 2, 3, 4];
 
 export function ProcessingSummary({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation('scan');

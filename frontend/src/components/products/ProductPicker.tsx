@@ -2,9 +2,8 @@ import { getProductSearchPrefix, type Product } from '@fuelmark/domain/products'
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductLookup } from '../../hooks/products/useProductLookup';
-import { EmptyState, List, ListRow, QueryView, SearchField, Toolbar } from '../ui';
-import { ProductIcon } from './ProductIcon';
-import { TierBadge } from './TierBadge';
+import { EmptyState, List, QueryView, SearchField, Toolbar } from '../ui';
+import { ProductRow } from './ProductRow';
 
 interface ProductPickerProps {
   autoFocus?: boolean;
@@ -47,24 +46,5 @@ export function ProductPicker({ autoFocus, onSelect, children }: ProductPickerPr
         />
       )}
     </>
-  );
-}
-
-interface ProductRowProps {
-  product: Product;
-  /** Default: the brand. */
-  subtitle?: string;
-  onPress: () => void;
-}
-
-export function ProductRow({ product, subtitle, onPress }: ProductRowProps): ReactElement {
-  return (
-    <ListRow
-      title={product.name}
-      subtitle={subtitle ?? product.brand}
-      leading={<ProductIcon kind={product.kind} />}
-      detail={<TierBadge tier={product.tier} />}
-      onPress={onPress}
-    />
   );
 }

@@ -41,6 +41,11 @@ export interface SelectProps<Option, Value = Option> {
   onChange: (value: Value) => void;
 }
 
+export interface RadioProps<Option> extends Omit<SelectProps<Option>, 'value'> {
+  /** null while nothing is selected. */
+  value: Option | null;
+}
+
 /** Selects any number of options, on wrapping lines. */
 export function ChipGroup<Option extends string>({
   options,
@@ -66,13 +71,36 @@ export function ChipGroup<Option extends string>({
   );
 }
 
-/** Selects one option, on a line that scrolls to the screen's edges. */
-export function ChipBar<Option extends string | number>({
+function RadioChipOptions<Option extends string | number>({
   options,
   getLabel,
   value,
   onChange,
-}: SelectProps<Option>): ReactElement {
+}: RadioProps<Option>): ReactElement[] {
+  return options.map((option) => (
+    <Chip
+      key={option}
+      role="radio"
+      label={getLabel(option)}
+      isSelected={option === value}
+      onPress={() => onChange(option)}
+    />
+  ));
+}
+
+/** Selects one option, on wrapping lines. */
+export function RadioChips<Option extends string | number>(
+  props: RadioProps<Option>,
+): ReactElement {
+  return (
+    <Row gap="sm" role="radiogroup" isWrapping>
+      <RadioChipOptions {...props} />
+    </Row>
+  );
+}
+
+/** Selects one option, on a line that scrolls to the screen's edges. */
+export function ChipBar<Option extends string | number>(props: SelectProps<Option>): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -81,15 +109,7 @@ export function ChipBar<Option extends string | number>({
       style={styles.bar}
       contentContainerStyle={styles.barContent}
     >
-      {options.map((option) => (
-        <Chip
-          key={option}
-          role="radio"
-          label={getLabel(option)}
-          isSelected={option === value}
-          onPress={() => onChange(option)}
-        />
-      ))}
+      <RadioChipOptions {...props} />
     </ScrollView>
   );
 }

@@ -8,12 +8,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useExerciseSearch } from '../../hooks/workouts/useExerciseSearch';
-import { Button, EmptyState, FixedScreen, Header, List } from '../ui';
+import { Button, EmptyState, FixedScreen, FullScreenSheet, Header, List } from '../ui';
 import { CustomExerciseSheet } from './CustomExerciseSheet';
 import { ExerciseFilterBar } from './ExerciseFilterBar';
 import { ExerciseGuideSheet } from './ExerciseGuideSheet';
 import { ExerciseOption } from './ExerciseOption';
-import { FullScreenSheet } from './FullScreenSheet';
 
 const NO_FILTER: ExerciseFilter = { query: '', group: 'all', equipment: 'any' };
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatClock } from '@fuelmark/domain/workoutDrafts';
-import { Chip, Row } from '../ui';
+import { RadioChips } from '../ui';
 
 const PRESET_SECONDS = [0, 15, 30, 45, 60, 90, 120, 150, 180, 240, 300];
 
@@ -16,16 +16,11 @@ export function RestOptions({ restSeconds, onChange }: RestOptionsProps): ReactE
     (first, second) => first - second,
   );
   return (
-    <Row gap="sm" role="radiogroup" isWrapping>
-      {options.map((seconds) => (
-        <Chip
-          key={seconds}
-          role="radio"
-          label={seconds === 0 ? t('rest.off') : formatClock(seconds)}
-          isSelected={seconds === restSeconds}
-          onPress={() => onChange(seconds)}
-        />
-      ))}
-    </Row>
+    <RadioChips
+      options={options}
+      getLabel={(seconds) => (seconds === 0 ? t('rest.off') : formatClock(seconds))}
+      value={restSeconds}
+      onChange={onChange}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import type { AuditEntry } from '@fuelmark/domain/audit';
 import { useFocusEffect } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import {
   buildAuditLogQuery,
@@ -15,7 +15,8 @@ export const ADMIN_KEY = ['admin'];
 
 /** Each return to the screen invalidates the admin queries, since any tool can change them. */
 export function useQueueCountsQuery(): Loadable<QueueCounts> {
-  const { firestore, queryClient } = useSession();
+  const { firestore } = useSession();
+  const queryClient = useQueryClient();
   useFocusEffect(
     useCallback(() => void queryClient.invalidateQueries({ queryKey: ADMIN_KEY }), [queryClient]),
   );

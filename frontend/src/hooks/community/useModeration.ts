@@ -4,7 +4,7 @@ import {
   setSuspensionContract,
   type Suspension,
 } from '@fuelmark/domain/reports';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   buildOpenReportsQuery,
   buildSuspensionsQuery,
@@ -36,7 +36,7 @@ export function useIsSuspended(userId: string): boolean {
 }
 
 export function useResolveReportMutation(): CallableMutation<typeof resolveReportContract> {
-  const { queryClient } = useSession();
+  const queryClient = useQueryClient();
   return useCallableMutation(resolveReportContract, {
     invalidatedKeys: [REPORTS_KEY],
     // Another admin may have closed the report.

@@ -8,6 +8,7 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
+  useQueryClient,
 } from '@tanstack/react-query';
 import { fetchVerification, type Verification } from '../../services/directory/verificationQueries';
 import { callFunction } from '../../services/firebase/callFunction';
@@ -40,14 +41,15 @@ export function useOwnVerificationQuery(): Loadable<Verification | null> {
 }
 
 export function useApplyMutation(): UseMutationResult<unknown, Error, ApplicationWithEvidence> {
-  const { functions, queryClient } = useSession();
+  const { functions } = useSession();
+  const queryClient = useQueryClient();
   const { uploadPhoto } = usePhotoStore();
   return useMutation({
     meta: INLINE_ERROR,
     mutationFn: async ({ evidence, ...application }: ApplicationWithEvidence) =>
       callFunction(functions, applyForVerificationContract, {
         ...application,
-        evidencePhotoKey: typeof evidence === 'string' ? evidence : await uploadPhoto(evidence),
+        evidencePhotoKey: await uploadPhoto(evidence),
       }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: DIRECTORY_KEY }),
   });

@@ -7,7 +7,7 @@ import {
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { callFunction } from '../../services/firebase/callFunction';
-import { showErrorToast, showToast } from '../../store/toast';
+import { showErrorToast, showUndoToast } from '../../store/toast';
 import { useUser } from '../accounts/useUser';
 import { useServices } from '../app/useServices';
 import { INLINE_ERROR } from '../data/createQueryClient';
@@ -46,20 +46,17 @@ interface InviteCodeReplacer {
 
 /** Replaces the account's invite code, and offers to undo that in a toast. */
 export function useReplaceInviteCode(): InviteCodeReplacer {
-  const { t } = useTranslation(['market', 'common']);
+  const { t } = useTranslation('market');
   const { referredByCode: previousCode } = useUser();
   const { mutateAsync: setInviteCode, isPending } = useSetInviteCodeMutation();
 
   async function replaceCode(code: string | null): Promise<void> {
     if (code === previousCode) return;
     const { inviter } = await setInviteCode({ code });
-    showToast({
-      message: inviter ? t('invite.applied', { username: inviter.username }) : t('invite.removed'),
-      action: {
-        label: t('common:undo'),
-        onPress: () => void setInviteCode({ code: previousCode }).catch(showErrorToast),
-      },
-    });
+    showUndoToast(
+      inviter ? t('invite.applied', { username: inviter.username }) : t('invite.removed'),
+      () => void setInviteCode({ code: previousCode }).catch(showErrorToast),
+    );
   }
 
   return { replaceCode, isReplacing: isPending };

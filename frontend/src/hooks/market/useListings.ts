@@ -26,7 +26,7 @@ import { INLINE_ERROR } from '../data/createQueryClient';
 import type { Loadable, Paged } from '../data/loadable';
 import { type CallableMutation, useCallableMutation } from '../data/useCallable';
 import { usePagedQuery } from '../data/usePagedQuery';
-import { type Photo, usePhotoStore } from '../media/usePhotos';
+import { type PhotoValue, usePhotoStore } from '../media/usePhotos';
 import { productKeys } from '../products/useProducts';
 
 const LISTINGS_KEY = ['listings'];
@@ -75,8 +75,7 @@ export function useMarketItemQuery(
   });
 }
 
-/** `photo` is a newly picked photo, or the media key of the listing's current one. */
-type ListingDraft = Omit<SaveListingRequest, 'photoKey'> & { photo: Photo | string | null };
+type ListingDraft = Omit<SaveListingRequest, 'photoKey'> & { photo: PhotoValue };
 
 export function useSaveListingMutation(): UseMutationResult<void, Error, ListingDraft> {
   const { functions } = useSession();
@@ -84,7 +83,7 @@ export function useSaveListingMutation(): UseMutationResult<void, Error, Listing
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async ({ photo, ...request }) => {
-      const photoKey = typeof photo === 'string' || !photo ? photo : await uploadPhoto(photo);
+      const photoKey = photo && (await uploadPhoto(photo));
       await callFunction(functions, saveListingContract, { ...request, photoKey });
       await queryClient.invalidateQueries({ queryKey: LISTINGS_KEY });
     },

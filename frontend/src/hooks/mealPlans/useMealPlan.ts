@@ -8,6 +8,7 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { callFunction } from '../../services/firebase/callFunction';
@@ -30,7 +31,8 @@ export function useLatestMealPlanQuery(): UseQueryResult<MealPlan | null> {
 }
 
 export function useGenerateMealPlanMutation(): UseMutationResult<MealPlan, Error, MealPlanRequest> {
-  const { functions, queryClient } = useSession();
+  const { functions } = useSession();
+  const queryClient = useQueryClient();
   const startDate = useToday();
   const requestConsent = useAiConsent('plan');
   return useMutation({
@@ -44,7 +46,7 @@ export function useGenerateMealPlanMutation(): UseMutationResult<MealPlan, Error
 }
 
 export function useSwapMealMutation(): CallableMutation<typeof swapMealContract> {
-  const { queryClient } = useSession();
+  const queryClient = useQueryClient();
   return useCallableMutation(swapMealContract, {
     onSuccess: (plan) => queryClient.setQueryData(LATEST_PLAN_KEY, plan),
   });

@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { formatMealTarget } from '../../i18n/formatMeals';
 import type { MealTarget } from '../../navigation/params/meals';
 import { playHaptic } from '../../services/haptics';
-import { showErrorToast, showToast } from '../../store/toast';
-import { type Photo, usePhotoStore } from '../media/usePhotos';
+import { showErrorToast, showUndoToast } from '../../store/toast';
+import { type PhotoValue, usePhotoStore } from '../media/usePhotos';
 import { useSyncedWriter } from '../sync/useSyncedWriter';
 import { useLocalEntries } from './useMealEntries';
 
 /** Each function resolves to true once the change is on the device. A failure shows a toast. */
 interface EntryActions {
   /** `photo` is a new photo, `entry.photoKey` to keep the stored one, or null to remove it. */
-  saveEntry: (entry: MealEntry, photo: Photo | string | null) => Promise<boolean>;
+  saveEntry: (entry: MealEntry, photo: PhotoValue) => Promise<boolean>;
   moveEntry: (entry: MealEntry, target: MealTarget) => Promise<boolean>;
   deleteEntry: (entry: MealEntry) => Promise<boolean>;
 }
 
 export function useEntryActions(): EntryActions {
-  const { t } = useTranslation(['meals', 'common']);
+  const { t } = useTranslation('meals');
   const { saveRecord, deleteWithUndo } = useSyncedWriter(mealEntriesCollection);
   const { queuePhoto, deletePhoto } = usePhotoStore();
   const localEntries = useLocalEntries();
@@ -30,8 +30,7 @@ export function useEntryActions(): EntryActions {
   return {
     async saveEntry(entry, photo) {
       try {
-        const photoKey =
-          photo === null || typeof photo === 'string' ? photo : await queuePhoto(photo);
+        const photoKey = photo && (await queuePhoto(photo));
         if (!(await saveRecord({ ...entry, photoKey }))) return false;
         if (photoKey !== entry.photoKey) deleteUnsharedPhoto(entry);
         playHaptic('success');
@@ -45,10 +44,9 @@ export function useEntryActions(): EntryActions {
     async moveEntry(entry, target) {
       if (!(await saveRecord({ ...entry, ...target }))) return false;
       playHaptic('success');
-      showToast({
-        message: t('entry.moved', { name: entry.name, meal: formatMealTarget(target) }),
-        action: { label: t('common:undo'), onPress: () => saveRecord(entry) },
-      });
+      showUndoToast(t('entry.moved', { name: entry.name, meal: formatMealTarget(target) }), () =>
+        saveRecord(entry),
+      );
       return true;
     },
 

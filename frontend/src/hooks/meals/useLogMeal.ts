@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { formatMealTarget } from '../../i18n/formatMeals';
 import type { MealTarget } from '../../navigation/params/meals';
 import { playHaptic } from '../../services/haptics';
-import { showErrorToast, showToast } from '../../store/toast';
+import { showErrorToast, showUndoToast } from '../../store/toast';
 import { useSession } from '../app/useSession';
 import { type Photo, usePhotoStore } from '../media/usePhotos';
 
@@ -25,7 +25,7 @@ type LogMeal = (portions: readonly Portion[], options: LogMealOptions) => Promis
 
 /** Logs one entry for each portion, and confirms it in a toast with Undo. Works offline. */
 export function useLogMeal(): LogMeal {
-  const { t } = useTranslation(['meals', 'common']);
+  const { t } = useTranslation('meals');
   const { userId, sync } = useSession();
   const { queuePhoto, deletePhoto } = usePhotoStore();
 
@@ -51,17 +51,14 @@ export function useLogMeal(): LogMeal {
       );
       await Promise.all(entries.map((entry) => sync.saveRecord(mealEntriesCollection, entry)));
       playHaptic('success');
-      showToast({
-        message: t('added', {
+      showUndoToast(
+        t('added', {
           count: portions.length,
           name: portions[0]?.name ?? '',
           meal: formatMealTarget({ date, slot }),
         }),
-        action: {
-          label: t('common:undo'),
-          onPress: () => deleteMeal(entries, photoKey).catch(showErrorToast),
-        },
-      });
+        () => deleteMeal(entries, photoKey).catch(showErrorToast),
+      );
       return true;
     } catch (error) {
       showErrorToast(error);

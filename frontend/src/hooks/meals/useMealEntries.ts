@@ -1,10 +1,11 @@
 import type { LocalDate } from '@fuelmark/domain/dates';
 import { mealEntriesCollection, type MealEntry } from '@fuelmark/domain/meals';
 import { isTombstone } from '@fuelmark/domain/sync';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { RecordMap } from '../../services/sync/RecordCache';
 import { useSession } from '../app/useSession';
+import { useFetchPagesWhile } from '../data/useFetchPagesWhile';
 import { type SyncedRecords, useLocalRecords, useSyncedRecords } from '../sync/useSyncedRecords';
 
 const PAGE_SIZE = 500;
@@ -12,12 +13,7 @@ const PAGE_SIZE = 500;
 /** Returns every entry from `from` to `to`. Totals need all of them, so it loads each page. */
 export function useMealEntries(from: LocalDate, to: LocalDate): SyncedRecords<MealEntry> {
   const query = useSyncedRecords(mealEntriesCollection, { from, to, pageSize: PAGE_SIZE });
-  const shouldFetchMore = query.hasNextPage && !query.isFetchingNextPage && !query.error;
-  const entryCount = query.data?.length;
-  const fetchNextPage = useEffectEvent(query.fetchNextPage);
-  useEffect(() => {
-    if (shouldFetchMore) fetchNextPage();
-  }, [shouldFetchMore, entryCount]);
+  useFetchPagesWhile(query, true);
   return query;
 }
 

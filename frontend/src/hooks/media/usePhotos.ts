@@ -1,4 +1,3 @@
-import { AppError } from '@fuelmark/domain/errors';
 import { buildMediaKey, type PhotoKind } from '@fuelmark/domain/media';
 import {
   useMutation,
@@ -11,7 +10,7 @@ import { openSettings } from 'expo-linking';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { getErrorMessage } from '../../i18n/messages';
+import { getErrorMessage, getErrorReason } from '../../i18n/messages';
 import type { Photo, PhotoSource } from '../../services/media/photoPicker';
 import { getPhotoKey } from '../../services/sync/queueItem';
 import { showToast } from '../../store/toast';
@@ -21,11 +20,15 @@ import { INLINE_ERROR } from '../data/createQueryClient';
 
 export type { Photo, PhotoSource };
 
-export interface PhotoStore {
+/** A newly picked photo, or the media key of a stored one. */
+export type PhotoValue = Photo | string | null;
+
+/** A `photo` that is a media key is stored already, and is returned as it is. */
+interface PhotoStore {
   /** Stores the photo on the device for the sync queue to upload. Returns its media key. */
-  queuePhoto: (photo: Photo) => Promise<string>;
+  queuePhoto: (photo: Photo | string) => Promise<string>;
   /** Uploads the photo now, for a callable that names it. Returns its media key. */
-  uploadPhoto: (photo: Photo) => Promise<string>;
+  uploadPhoto: (photo: Photo | string) => Promise<string>;
   /** Queues the deletion of a photo that only its owner can read. */
   deletePhoto: (mediaKey: string) => Promise<void>;
 }
@@ -36,12 +39,15 @@ export function usePhotoStore(): PhotoStore {
   return useMemo(
     () => ({
       async queuePhoto(photo) {
+        if (typeof photo === 'string') return photo;
         const mediaKey = buildMediaKey(userId, photo.id);
         await sync.savePhoto(toByteArray(photo.base64), mediaKey);
         return mediaKey;
       },
-      uploadPhoto: (photo) =>
-        media.putMedia(toByteArray(photo.base64), buildMediaKey(userId, photo.id)),
+      async uploadPhoto(photo) {
+        if (typeof photo === 'string') return photo;
+        return media.putMedia(toByteArray(photo.base64), buildMediaKey(userId, photo.id));
+      },
       deletePhoto: (mediaKey) => sync.deletePhoto(mediaKey),
     }),
     [media, sync, userId],
@@ -58,7 +64,7 @@ export function usePickPhotoMutation(
     meta: INLINE_ERROR,
     mutationFn: (source: PhotoSource) => photoPicker.pickPhoto(source, kind),
     onError: (error) => {
-      const isDenied = error instanceof AppError && error.reason === 'cameraPermissionDenied';
+      const isDenied = getErrorReason(error) === 'cameraPermissionDenied';
       const action = isDenied ? { label: t('openSettings'), onPress: openSettings } : undefined;
       showToast({ message: getErrorMessage(error), isError: true, action });
     },

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@fuelmark/domain/dates';
 import { type AiFeature, getModelAvailabilityContract } from '@fuelmark/domain/pro';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { callFunction } from '../../services/firebase/callFunction';
-import { aiConsentStore, useProSheetsStore } from '../../store/proSheets';
+import { getAiConsentStore, useProSheetsStore } from '../../store/proSheets';
 import { useUser } from '../accounts/useUser';
 import { useAccountStore } from '../app/useAccountStore';
 import { useSession } from '../app/useSession';
@@ -16,9 +16,10 @@ export type ConsentStatus = 'granted' | 'declined' | 'noModel';
  * After a refusal only `photo` asks again, because it has no built-in alternative.
  */
 export function useAiConsent(feature: AiFeature): () => Promise<ConsentStatus> {
-  const { functions, queryClient } = useSession();
+  const { functions } = useSession();
+  const queryClient = useQueryClient();
   const { hasAiConsent } = useUser();
-  const consentStore = useAccountStore(aiConsentStore);
+  const consentStore = useAccountStore(getAiConsentStore);
   const availabilityQuery = queryOptions({
     queryKey: [getModelAvailabilityContract.name],
     queryFn: () => callFunction(functions, getModelAvailabilityContract, {}),

@@ -1,6 +1,6 @@
 import type { BarcodeKeys } from '@fuelmark/domain/barcodes';
-import { buildScanEvent, type Product, SCAN_EVENTS } from '@fuelmark/domain/products';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { buildScanEvent, type Product, scanEventsCollection } from '@fuelmark/domain/products';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { findProductByBarcode } from '../../services/products/productQueries';
 import { useSession } from '../app/useSession';
@@ -10,8 +10,9 @@ import { useSyncedWriter } from '../sync/useSyncedWriter';
 
 /** Finds a barcode's product and records the scan. null means that the server has none. */
 export function useBarcodeLookupMutation(): UseMutationResult<Product | null, Error, BarcodeKeys> {
-  const { firestore, queryClient } = useSession();
-  const { saveRecord } = useSyncedWriter(SCAN_EVENTS);
+  const { firestore } = useSession();
+  const queryClient = useQueryClient();
+  const { saveRecord } = useSyncedWriter(scanEventsCollection);
 
   async function findProduct(barcodeKeys: BarcodeKeys): Promise<Product | null> {
     const cached = barcodeKeys

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@fuelmark/domain/dates';
 import { isConnectionError } from '@fuelmark/domain/errors';
-import { buildScanEvent, type Product, SCAN_EVENTS } from '@fuelmark/domain/products';
-import { useQuery } from '@tanstack/react-query';
+import { buildScanEvent, type Product, scanEventsCollection } from '@fuelmark/domain/products';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { findProductByBarcode } from '../../services/products/productQueries';
 import type { ProductDraft } from '../../store/productDrafts';
@@ -16,7 +16,8 @@ const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 /** Resolves offline drafts at the start, on reconnection, on foreground and at intervals. */
 export function useDraftResolver(): void {
   const { t } = useTranslation(['scan', 'common']);
-  const { firestore, queryClient, sync } = useSession();
+  const { firestore, sync } = useSession();
+  const queryClient = useQueryClient();
   const { findDraft, readDraftPhoto, removeDraft, saveDraft } = useDraftActions();
   const createProduct = useCreateProduct();
   const pendingDrafts = useProductDrafts().filter((draft) => draft.status !== 'unknown');
@@ -33,7 +34,7 @@ export function useDraftResolver(): void {
     if (existing) {
       cacheProduct(queryClient, existing);
       await sync.saveRecord(
-        SCAN_EVENTS,
+        scanEventsCollection,
         buildScanEvent(existing, {
           id: draft.scanEventId,
           at: draft.scannedAt,

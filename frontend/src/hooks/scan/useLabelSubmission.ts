@@ -4,9 +4,9 @@ import {
   createProductContract,
   type CreateProductResponse,
   type ProductLabel,
-  SCAN_EVENTS,
+  scanEventsCollection,
 } from '@fuelmark/domain/products';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { isConnectionError } from '@fuelmark/domain/errors';
 import { callFunction } from '../../services/firebase/callFunction';
 import type { ProductDraft } from '../../store/productDrafts';
@@ -36,7 +36,8 @@ export function useReadLabelMutation(
 
 /** Returns a function that creates the product, queues its label photo and removes the draft. */
 export function useCreateProduct(): (confirmed: ConfirmedLabel) => Promise<CreateProductResponse> {
-  const { functions, queryClient, sync, userId } = useSession();
+  const { functions, sync, userId } = useSession();
+  const queryClient = useQueryClient();
   const { queuePhoto } = usePhotoStore();
   const { removeDraft } = useDraftActions();
   return async ({ draft, label, photo }) => {
@@ -47,7 +48,7 @@ export function useCreateProduct(): (confirmed: ConfirmedLabel) => Promise<Creat
       labelPhotoKey: photo && buildMediaKey(userId, photo.id),
     });
     cacheProduct(queryClient, response.product);
-    await sync.cache.mergeRecords(SCAN_EVENTS, [response.scanEvent]);
+    await sync.cache.mergeRecords(scanEventsCollection, [response.scanEvent]);
     if (photo && response.createdProduct) await queuePhoto(photo).catch(showErrorToast);
     await removeDraft(draft);
     return response;

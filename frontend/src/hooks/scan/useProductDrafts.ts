@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createDraftPhotos } from '../../services/products/draftPhotos';
-import { type ProductDraft, productDraftsStore } from '../../store/productDrafts';
+import { type ProductDraft, getProductDraftsStore } from '../../store/productDrafts';
 import { useAccountState, useAccountStore } from '../app/useAccountStore';
 import { useServices } from '../app/useServices';
 import { useSession } from '../app/useSession';
@@ -15,11 +15,11 @@ interface DraftActions {
 }
 
 export function useProductDrafts(): ProductDraft[] {
-  return useAccountState(productDraftsStore, (state) => state.drafts);
+  return useAccountState(getProductDraftsStore, (state) => state.drafts);
 }
 
 export function useDraftActions(): DraftActions {
-  const store = useAccountStore(productDraftsStore);
+  const store = useAccountStore(getProductDraftsStore);
   const photos = createDraftPhotos(useServices().documentFiles, useSession().userId);
 
   function findDraft(barcodeKey: string): ProductDraft | undefined {

@@ -1,8 +1,7 @@
 import type { RecordDraft, SyncedCollection, SyncedRecord } from '@fuelmark/domain/sync';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { playHaptic } from '../../services/haptics';
-import { showErrorToast, showToast } from '../../store/toast';
+import { showErrorToast, showUndoToast } from '../../store/toast';
 import { useSession } from '../app/useSession';
 
 /** Each function resolves to true once the change is on the device. A failure shows a toast. */
@@ -26,7 +25,6 @@ async function reportFailure(write: Promise<void>): Promise<boolean> {
 export function useSyncedWriter<Item extends SyncedRecord>(
   collection: SyncedCollection<Item>,
 ): SyncedWriter<Item> {
-  const { t } = useTranslation();
   const { sync } = useSession();
   return useMemo(() => {
     const saveRecord = (draft: RecordDraft<Item>): Promise<boolean> =>
@@ -39,12 +37,9 @@ export function useSyncedWriter<Item extends SyncedRecord>(
       async deleteWithUndo(record, message, onUndoExpire) {
         if (!(await deleteRecord(record.id))) return false;
         playHaptic('warning');
-        showToast({
-          message,
-          action: { label: t('undo'), onPress: () => saveRecord(record), onExpire: onUndoExpire },
-        });
+        showUndoToast(message, () => saveRecord(record), onUndoExpire);
         return true;
       },
     };
-  }, [collection, sync, t]);
+  }, [collection, sync]);
 }

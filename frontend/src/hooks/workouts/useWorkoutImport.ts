@@ -5,7 +5,7 @@ import {
   parseWorkoutHistory,
   type WorkoutHistory,
 } from '@fuelmark/domain/workoutImport';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { callFunction } from '../../services/firebase/callFunction';
 import { playHaptic } from '../../services/haptics';
 import { useServices } from '../app/useServices';
@@ -31,7 +31,8 @@ export function usePickHistoryMutation(): UseMutationResult<WorkoutHistory | nul
 export function useImportHistoryMutation(
   onProgress: (sentCount: number) => void,
 ): UseMutationResult<number, Error, WorkoutHistory> {
-  const { functions, queryClient } = useSession();
+  const { functions } = useSession();
+  const queryClient = useQueryClient();
   return useMutation({
     meta: INLINE_ERROR,
     mutationFn: async (history) => {

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { HISTORY_PAGE_SIZE } from '../../services/workouts/workoutQueries';
 import type { Loadable } from '../data/loadable';
 import { type SyncedRecords, useSyncedRecords } from '../sync/useSyncedRecords';
-import { useFetchPagesWhile } from './useFetchPagesWhile';
+import { useFetchPagesWhile } from '../data/useFetchPagesWhile';
 
 /** From UTC-12 to UTC+14. A log keeps the date of the time zone in which it was logged. */
 const MAX_ZONE_DIFFERENCE_MS = 26 * HOUR_MS;

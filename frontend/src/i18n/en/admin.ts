@@ -181,7 +181,6 @@ export const admin = {
     operator: 'Operator',
     actions: auditActions,
   },
-  errors: {},
   validation: {
     aliasInvalid: 'Put each name on its own line, without commas, colons or brackets.',
     additiveCodeInvalid: 'Use numbers like E171 or 924a.',

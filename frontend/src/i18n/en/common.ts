@@ -27,6 +27,13 @@ export const common = {
     message: 'What you entered hasn’t been saved.',
     keepEditing: 'Keep editing',
   },
+  calendar: {
+    date: 'Date',
+    dateLabel: 'Date: {{date}}',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    logged: '{{date}}, logged',
+  },
   time: {
     justNow: 'just now',
     minutesAgo: '{{count}} min ago',

@@ -142,5 +142,4 @@ export const community = {
     reportResolved: 'That report is already closed.',
     adminNotSuspendable: 'A moderator can’t be suspended.',
   },
-  validation: {},
 } as const;

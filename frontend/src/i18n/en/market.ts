@@ -78,7 +78,6 @@ export const market = {
     emptyTitle: 'No listings yet',
     emptyMessage: 'List a product to put it in the Market.',
     chooseProduct: 'Choose a product',
-    searchProducts: 'Search products',
     searchTitle: 'Find the product to list',
     searchMessage: 'Search by name or barcode, or create a product that isn’t in Fuelmark yet.',
     createProduct: 'Create a product',

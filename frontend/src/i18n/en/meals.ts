@@ -170,6 +170,5 @@ export const meals = {
     hint: 'An estimate from standard equations, not medical advice. Your measurements aren’t stored.',
     submit: 'Use these targets',
   },
-  errors: {},
   validation: { targetBelowMinorMinimum: 'Under 18, the target is 2,000 kcal or more.' },
 } as const;

@@ -95,5 +95,4 @@ export const pro = {
     workoutNoAlternative: 'No other exercise fits here with your equipment and sore areas.',
     workoutDraftExpired: 'Newer workouts replaced this one. Regenerate to continue.',
   },
-  validation: {},
 } as const;

@@ -150,8 +150,6 @@ export const workouts = {
   form: {
     createTitle: 'Log workout',
     editTitle: 'Edit workout',
-    date: 'Date',
-    dateLabel: 'Date: {{date}}',
     duration: 'Duration',
     minutesUnit: 'min',
     exercises: 'Exercises',
@@ -187,9 +185,6 @@ export const workouts = {
   },
   calendar: {
     title: 'Calendar',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
-    logged: '{{date}}, logged',
     empty: 'No workout on this day',
   },
   saved: {

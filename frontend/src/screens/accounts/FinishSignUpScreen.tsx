@@ -1,7 +1,7 @@
 import { createAccountContract } from '@fuelmark/domain/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UsernameField } from '../../components/CredentialFields';
+import { UsernameField } from '../../components/forms/CredentialFields';
 import { Button, ErrorNotice, Screen, TabHeader, Text } from '../../components/ui';
 import {
   useFinishSignUpMutation,

@@ -1,7 +1,7 @@
 import { passwordResetSchema } from '@fuelmark/domain/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmailField } from '../../components/CredentialFields';
+import { EmailField } from '../../components/forms/CredentialFields';
 import { Button, EmptyState, ErrorNotice, Header, Screen, Text } from '../../components/ui';
 import { usePasswordResetMutation } from '../../hooks/accounts/useAuthentication';
 import { useZodForm } from '../../hooks/app/useZodForm';

@@ -2,7 +2,7 @@ import { profileFormSchema, toProfileForm } from '@fuelmark/domain/accounts';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PROFILE_FIELD_NAMES, ProfileField } from '../../components/ProfileField';
+import { PROFILE_FIELD_NAMES, ProfileField } from '../../components/forms/ProfileField';
 import {
   Button,
   Columns,

@@ -1,7 +1,7 @@
 import { signInSchema } from '@fuelmark/domain/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmailField, PasswordField } from '../../components/CredentialFields';
+import { EmailField, PasswordField } from '../../components/forms/CredentialFields';
 import { Button, ErrorNotice, Stack } from '../../components/ui';
 import { useSignInMutation } from '../../hooks/accounts/useAuthentication';
 import { useServerFieldErrors } from '../../hooks/app/useServerFieldErrors';

@@ -2,7 +2,7 @@ import { signUpSchema } from '@fuelmark/domain/accounts';
 import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmailField, PasswordField, UsernameField } from '../../components/CredentialFields';
+import { EmailField, PasswordField, UsernameField } from '../../components/forms/CredentialFields';
 import { PendingInviteField } from '../../components/invites/PendingInviteField';
 import { Button, ErrorNotice, Stack, Text } from '../../components/ui';
 import { useSignUpMutation } from '../../hooks/accounts/useAuthentication';

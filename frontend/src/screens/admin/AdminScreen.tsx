@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import {
   ErrorNotice,
   Header,
   IconTile,
   LinkRow,
   ListCard,
+  OfflineNotice,
   Row,
   Screen,
   Section,

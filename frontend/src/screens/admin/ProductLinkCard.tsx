@@ -1,6 +1,6 @@
 import type { Product } from '@fuelmark/domain/products';
 import type { ReactElement } from 'react';
-import { ProductRow } from '../../components/products/ProductPicker';
+import { ProductRow } from '../../components/products/ProductRow';
 import { ListCard } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/routes';
 

@@ -4,7 +4,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { IconButton, TextField } from '../../components/ui';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { radii } from '../../constants/theme';
 import { useUser } from '../../hooks/accounts/useUser';
 import { useHaptics } from '../../hooks/app/useHaptics';

@@ -3,13 +3,13 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { PillButton } from '../../components/PillButton';
 import {
   EmptyState,
   FixedScreen,
+  OfflineNotice,
   OfflineState,
   PagedList,
+  PillButton,
   TabHeader,
   Toolbar,
 } from '../../components/ui';

@@ -3,7 +3,7 @@ import type { WorkoutLog } from '@fuelmark/domain/workouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Chip, IconTile, Row, Stack, SwitchRow } from '../../components/ui';
+import { Card, IconTile, RadioChips, Stack, SwitchRow } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useExerciseSummaries } from '../../hooks/workouts/useExerciseSummaries';
 import { WorkoutSummaryPanel } from './WorkoutSummaryPanel';
@@ -19,7 +19,9 @@ export function LinkedWorkoutField({ logs, value, onChange }: LinkedWorkoutField
   const { t } = useTranslation('community', { keyPrefix: 'compose' });
   const exerciseSummaries = useExerciseSummaries();
   const [newestLog] = logs;
-  const linkedLog = logs.find(({ id }) => id === value);
+  const findLog = (logId: string | null): WorkoutLog | undefined =>
+    logs.find(({ id }) => id === logId);
+  const linkedLog = findLog(value);
   if (!newestLog) return null;
   return (
     <Card gap="none" style={styles.card}>
@@ -33,17 +35,12 @@ export function LinkedWorkoutField({ logs, value, onChange }: LinkedWorkoutField
       {linkedLog && (
         <Stack style={styles.preview}>
           {logs.length > 1 && (
-            <Row gap="sm" role="radiogroup" isWrapping>
-              {logs.map(({ id, title }) => (
-                <Chip
-                  key={id}
-                  role="radio"
-                  label={title}
-                  isSelected={id === value}
-                  onPress={() => onChange(id)}
-                />
-              ))}
-            </Row>
+            <RadioChips
+              options={logs.map(({ id }) => id)}
+              getLabel={(logId) => findLog(logId)?.title ?? ''}
+              value={value}
+              onChange={onChange}
+            />
           )}
           <WorkoutSummaryPanel workout={summarizeWorkout(linkedLog, exerciseSummaries)} />
         </Stack>

@@ -5,7 +5,7 @@ import { ReportSheet } from '../../components/ReportSheet';
 import { ActionSheet } from '../../components/ui';
 import { useSession } from '../../hooks/app/useSession';
 import { useSetBlockMutation } from '../../hooks/community/useBlocks';
-import { showToast } from '../../store/toast';
+import { showUndoToast } from '../../store/toast';
 import { DeleteContentSheet } from './DeleteContentSheet';
 
 interface MenuState {
@@ -24,7 +24,7 @@ export interface ContentMenu {
 
 /** The menu that reports, blocks or deletes, and the sheets that follow it. */
 export function useContentMenu(onPostDeleted?: () => void): ContentMenu {
-  const { t } = useTranslation(['community', 'common']);
+  const { t } = useTranslation('community');
   const { userId } = useSession();
   const setBlock = useSetBlockMutation();
   const [menu, setMenu] = useState<MenuState | null>(null);
@@ -32,12 +32,9 @@ export function useContentMenu(onPostDeleted?: () => void): ContentMenu {
 
   function blockAuthor({ authorId, authorUsername }: FeedContent): void {
     const unblockAuthor = (): void => setBlock.mutate({ userId: authorId, isBlocked: false });
-    const showUndoToast = (): void =>
-      showToast({
-        message: t('blocks.blocked', { username: authorUsername }),
-        action: { label: t('common:undo'), onPress: unblockAuthor },
-      });
-    setBlock.mutate({ userId: authorId, isBlocked: true }, { onSuccess: showUndoToast });
+    const offerUndo = (): void =>
+      showUndoToast(t('blocks.blocked', { username: authorUsername }), unblockAuthor);
+    setBlock.mutate({ userId: authorId, isBlocked: true }, { onSuccess: offerUndo });
   }
 
   function renderSheet(state: MenuState): ReactNode {

@@ -8,7 +8,7 @@ import {
   Card,
   EmptyState,
   Header,
-  QueryView,
+  QueryScreen,
   Screen,
   Section,
   SkeletonCards,
@@ -31,55 +31,55 @@ export function DirectoryProfileScreen({
   const profileQuery = useDirectoryProfileQuery(userId);
   const requestQuery = useLatestRequestQuery(userId);
   const latestRequest = requestQuery.data ?? null;
-  const profile = profileQuery.data;
-
-  if (!profile) {
-    return (
-      <Screen header={<Header />}>
-        <QueryView query={profileQuery} skeleton={<SkeletonCards heights={[190, 220]} />}>
-          {() => (
-            <EmptyState
-              icon="compass"
-              title={t('unlistedTitle')}
-              action={{ label: t('browse'), onPress: () => navigation.popTo('Directory') }}
-            />
-          )}
-        </QueryView>
-      </Screen>
-    );
-  }
 
   return (
-    <Screen
-      header={<Header />}
-      backdrop={
-        <LinearGradient
-          colors={[getTint('accent', 0.2), getTint('accent', 0)]}
-          style={styles.backdrop}
+    <QueryScreen
+      query={profileQuery}
+      skeleton={<SkeletonCards heights={[190, 220]} />}
+      notFound={
+        <EmptyState
+          icon="compass"
+          title={t('unlistedTitle')}
+          action={{ label: t('browse'), onPress: () => navigation.popTo('Directory') }}
         />
       }
-      footer={
-        isOwnProfile ? (
-          <Button label={t('edit')} onPress={() => navigation.navigate('EditDirectoryProfile')} />
-        ) : (
-          <ContactButton profile={profile} latestRequest={latestRequest} />
-        )
-      }
-      onRefresh={() => Promise.all([profileQuery.refetch(), requestQuery.refetch()])}
     >
-      <ProfileHeading profile={profile} />
-      <ProfileAboutCard profile={profile} />
-      {latestRequest && (
-        <Section
-          title={t('yourRequest')}
-          trailing={<RequestStatusBadge status={latestRequest.status} />}
+      {(profile) => (
+        <Screen
+          header={<Header />}
+          backdrop={
+            <LinearGradient
+              colors={[getTint('accent', 0.2), getTint('accent', 0)]}
+              style={styles.backdrop}
+            />
+          }
+          footer={
+            isOwnProfile ? (
+              <Button
+                label={t('edit')}
+                onPress={() => navigation.navigate('EditDirectoryProfile')}
+              />
+            ) : (
+              <ContactButton profile={profile} latestRequest={latestRequest} />
+            )
+          }
+          onRefresh={() => Promise.all([profileQuery.refetch(), requestQuery.refetch()])}
         >
-          <Card>
-            <RequestThread request={latestRequest} />
-          </Card>
-        </Section>
+          <ProfileHeading profile={profile} />
+          <ProfileAboutCard profile={profile} />
+          {latestRequest && (
+            <Section
+              title={t('yourRequest')}
+              trailing={<RequestStatusBadge status={latestRequest.status} />}
+            >
+              <Card>
+                <RequestThread request={latestRequest} />
+              </Card>
+            </Section>
+          )}
+        </Screen>
       )}
-    </Screen>
+    </QueryScreen>
   );
 }
 

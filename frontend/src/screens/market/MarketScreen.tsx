@@ -4,11 +4,11 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import {
   ChipBar,
   EmptyState,
   FixedScreen,
+  OfflineNotice,
   PagedList,
   TabHeader,
   Toolbar,

@@ -1,9 +1,7 @@
 import { LISTING_SORTS, type ListingSort } from '@fuelmark/domain/listings';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PillButton } from '../../components/PillButton';
-import { RadioGroup } from '../../components/RadioGroup';
-import { type IconName, Sheet } from '../../components/ui';
+import { type IconName, PillButton, RadioGroup, Sheet } from '../../components/ui';
 
 const SORT_ICONS: Record<ListingSort, IconName> = {
   tier: 'swap-vertical',

@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MacroStrip } from '../../components/MacroStrip';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import {
   Button,
   ChipGroup,
@@ -15,6 +14,7 @@ import {
   Header,
   Icon,
   Notice,
+  OfflineNotice,
   QueryView,
   Row,
   Screen,
@@ -24,7 +24,7 @@ import {
   Text,
   TouchableCard,
 } from '../../components/ui';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useUser } from '../../hooks/accounts/useUser';
 import { useToday } from '../../hooks/app/useClock';
 import { useIsOnline } from '../../hooks/app/useIsOnline';

@@ -17,7 +17,7 @@ import {
   Screen,
   Stack,
 } from '../../components/ui';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useClientId } from '../../hooks/app/useClientId';
 import { useZodForm } from '../../hooks/app/useZodForm';
 import { useLogMeal } from '../../hooks/meals/useLogMeal';

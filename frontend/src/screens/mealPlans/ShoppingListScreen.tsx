@@ -7,12 +7,12 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet } from 'react-native';
-import { QueryScreen } from '../../components/QueryScreen';
 import {
   Button,
   Header,
   Icon,
   ListCard,
+  QueryScreen,
   Screen,
   Section,
   Text,
@@ -21,7 +21,7 @@ import {
 import { spacing } from '../../constants/theme';
 import { useAccountState, useAccountStore } from '../../hooks/app/useAccountStore';
 import { useLatestMealPlanQuery } from '../../hooks/mealPlans/useMealPlan';
-import { shoppingListStore } from '../../store/shoppingList';
+import { getShoppingListStore } from '../../store/shoppingList';
 import { showErrorToast } from '../../store/toast';
 
 export function ShoppingListScreen(): ReactElement {
@@ -69,9 +69,9 @@ function ShoppingList({ plan }: { plan: MealPlan }): ReactElement {
 }
 
 function ShoppingItem({ planId, item }: { planId: string; item: PlannedIngredient }): ReactElement {
-  const store = useAccountStore(shoppingListStore);
+  const store = useAccountStore(getShoppingListStore);
   const isChecked = useAccountState(
-    shoppingListStore,
+    getShoppingListStore,
     (state) => state.planId === planId && state.checkedIds.includes(item.id),
   );
 

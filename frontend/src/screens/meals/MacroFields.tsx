@@ -1,10 +1,9 @@
-import { type MacroKey, MACRONUTRIENTS } from '@fuelmark/domain/nutrition';
+import type { MacroKey } from '@fuelmark/domain/nutrition';
 import type { ReactElement } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Columns, FormTextField, type TextFieldProps } from '../../components/ui';
-
-const MACRONUTRIENT_ROWS = [MACRONUTRIENTS.slice(0, 2), MACRONUTRIENTS.slice(2)];
+import { MacronutrientFields } from '../../components/forms/MacronutrientFields';
+import { FormTextField, type TextFieldProps } from '../../components/ui';
 
 interface MacroFieldsProps<Values extends Record<MacroKey, string>, Output> {
   control: Control<Values, unknown, Output>;
@@ -17,24 +16,18 @@ export function MacroFields<Values extends Record<MacroKey, string>, Output>({
   kcalFieldProps,
 }: MacroFieldsProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const renderField = (key: MacroKey): ReactElement => (
-    <FormTextField
-      key={key}
-      control={control}
-      name={key as FieldPath<Values>}
-      label={t(`macros.${key}`)}
-      unit={t(key === 'kcal' ? 'units.kcal' : 'units.grams')}
-      keyboardType="decimal-pad"
-      selectTextOnFocus
-      {...(key === 'kcal' && kcalFieldProps)}
-    />
-  );
   return (
     <>
-      {renderField('kcal')}
-      {MACRONUTRIENT_ROWS.map((row) => (
-        <Columns key={row.join()}>{row.map(renderField)}</Columns>
-      ))}
+      <FormTextField
+        control={control}
+        name={'kcal' as FieldPath<Values>}
+        label={t('macros.kcal')}
+        unit={t('units.kcal')}
+        keyboardType="decimal-pad"
+        selectTextOnFocus
+        {...kcalFieldProps}
+      />
+      <MacronutrientFields control={control} selectTextOnFocus />
     </>
   );
 }

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text } from '../../components/ui';
 import { useUpdateProfileMutation } from '../../hooks/accounts/useUser';
 import { useAccountStore } from '../../hooks/app/useAccountStore';
-import { aiConsentStore, closeProSheets, type ConsentRequest } from '../../store/proSheets';
+import { getAiConsentStore, closeProSheets, type ConsentRequest } from '../../store/proSheets';
 import { FeatureList } from './FeatureList';
 
 /** Dismissing the sheet declines only the current request. */
 export function AiConsentSheet({ feature, onAnswer }: ConsentRequest): ReactElement {
   const { t } = useTranslation('pro');
-  const consentStore = useAccountStore(aiConsentStore);
+  const consentStore = useAccountStore(getAiConsentStore);
   const profileUpdate = useUpdateProfileMutation();
 
   function closeSheet(isGranted: boolean): void {

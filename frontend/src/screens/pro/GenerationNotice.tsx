@@ -1,8 +1,7 @@
 import { AppError } from '@fuelmark/domain/errors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { ErrorNotice, Notice } from '../../components/ui';
+import { ErrorNotice, Notice, OfflineNotice } from '../../components/ui';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { getErrorMessage } from '../../i18n/messages';
 

@@ -3,7 +3,7 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, IconButton, Row, Text } from '../../components/ui';
+import { Card, Row, Stepper, Text } from '../../components/ui';
 import { colors, heights, spacing } from '../../constants/theme';
 import { formatMinutes } from '../../i18n/formatWorkout';
 
@@ -19,30 +19,25 @@ export function MinutesCard({ value, onChange }: MinutesCardProps): ReactElement
   const { t } = useTranslation('pro');
   return (
     <Card gap="none" style={styles.card}>
-      <Row justify="space-between">
-        <IconButton
-          icon="remove"
-          variant="raised"
-          haptic="light"
-          label={t('generate.shorter')}
-          isDisabled={value <= MIN_WORKOUT_MINUTES}
-          onPress={() => onChange(value - STEP_MINUTES)}
-        />
+      <Stepper
+        decrease={{
+          label: t('generate.shorter'),
+          isDisabled: value <= MIN_WORKOUT_MINUTES,
+          onPress: () => onChange(value - STEP_MINUTES),
+        }}
+        increase={{
+          label: t('generate.longer'),
+          isDisabled: value >= MAX_WORKOUT_MINUTES,
+          onPress: () => onChange(value + STEP_MINUTES),
+        }}
+      >
         <Text variant="display" aria-live="polite">
           {value}
           <Text variant="row" color="secondaryText" style={styles.unit}>
             {` ${t('generate.minutesUnit')}`}
           </Text>
         </Text>
-        <IconButton
-          icon="add"
-          variant="raised"
-          haptic="light"
-          label={t('generate.longer')}
-          isDisabled={value >= MAX_WORKOUT_MINUTES}
-          onPress={() => onChange(value + STEP_MINUTES)}
-        />
-      </Row>
+      </Stepper>
       <Row>
         <Text variant="caption" aria-hidden>
           {MIN_WORKOUT_MINUTES}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import {
   Button,
   ErrorNotice,
   IconButton,
   IconTile,
+  OfflineNotice,
   Row,
   Sheet,
   Stack,

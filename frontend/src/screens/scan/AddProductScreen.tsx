@@ -5,8 +5,16 @@ import type { CreateProductResponse } from '@fuelmark/domain/products';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProductLabelFields } from '../../components/products/ProductLabelFields';
-import { Button, ErrorNotice, Header, Notice, Screen, Text } from '../../components/ui';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
+import {
+  Button,
+  ErrorNotice,
+  Header,
+  Notice,
+  OfflineNotice,
+  Screen,
+  Text,
+} from '../../components/ui';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useHaptics } from '../../hooks/app/useHaptics';
 import { useZodForm } from '../../hooks/app/useZodForm';
 import { useConfirmLabelMutation } from '../../hooks/scan/useLabelSubmission';
@@ -85,7 +93,7 @@ export function AddProductScreen({ navigation, route }: ScreenProps<'AddProduct'
       </Text>
       <LabelPhotoPreview photo={photo} isReading={reading.isPending} onPickPhoto={pickPhoto} />
       {isConnectionError(reading.error) ? (
-        <Notice icon="cloud-offline-outline" color="warning" message={t('confirm.photoSaved')} />
+        <OfflineNotice message={t('confirm.photoSaved')} />
       ) : (
         <ErrorNotice error={reading.error} />
       )}

@@ -7,46 +7,44 @@ import { type Product, PRODUCT_ERROR_REASONS } from '@fuelmark/domain/products';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PhotoField } from '../../components/PhotoField';
+import { PhotoField } from '../../components/forms/PhotoField';
 import { NutritionFactsField } from '../../components/products/NutritionFactsField';
 import {
   Button,
-  Chip,
   EmptyState,
   FormTextField,
   Header,
-  QueryView,
-  Row,
+  QueryScreen,
+  RadioChips,
   Screen,
   Section,
   Text,
 } from '../../components/ui';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useZodForm } from '../../hooks/app/useZodForm';
 import type { Photo } from '../../hooks/media/usePhotos';
 import { useProductQuery } from '../../hooks/products/useProducts';
 import { useReportProductErrorMutation } from '../../hooks/products/useReportProductError';
-import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
-import { showToast } from '../../store/toast';
+import type { ScreenProps } from '../../navigation/routes';
 
 export function ReportProductErrorScreen({
   route,
 }: ScreenProps<'ReportProductError'>): ReactElement {
   const { t } = useTranslation('scan');
   const productQuery = useProductQuery(route.params.productId);
-  if (productQuery.data) return <ErrorReportForm product={productQuery.data} />;
   return (
-    <Screen header={<Header title={t('report.title')} />}>
-      <QueryView query={productQuery}>
-        {() => <EmptyState icon="barcode-outline" title={t('detail.removedTitle')} />}
-      </QueryView>
-    </Screen>
+    <QueryScreen
+      title={t('report.title')}
+      query={productQuery}
+      notFound={<EmptyState icon="barcode-outline" title={t('detail.removedTitle')} />}
+    >
+      {(product) => <ErrorReportForm product={product} />}
+    </QueryScreen>
   );
 }
 
 function ErrorReportForm(props: { product: Product }): ReactElement {
   const { t } = useTranslation('scan');
-  const navigation = useAppNavigation();
   // Changes are found against the version that filled the form, not against a refetched one.
   const [product] = useState(props.product);
   const [photo, setPhoto] = useState<Photo | null>(null);
@@ -57,14 +55,8 @@ function ErrorReportForm(props: { product: Product }): ReactElement {
   });
   const { field: reason } = useController({ control, name: 'reason' });
   const { field: nutrition } = useController({ control, name: 'nutrition' });
-  const { discardSheet, allowExit } = useDiscardGuard(formState.isDirty || photo !== null);
+  const { discardSheet, closeForm } = useDiscardGuard(formState.isDirty || photo !== null);
   const reportError = useReportProductErrorMutation();
-
-  function confirmReport(): void {
-    allowExit();
-    navigation.goBack();
-    showToast({ message: t('report.sent') });
-  }
 
   const submitForm = handleSubmit((values) => {
     const changes = findProductChanges(product, values);
@@ -72,7 +64,7 @@ function ErrorReportForm(props: { product: Product }): ReactElement {
     if (isEmpty) return setError('details', { message: t('report.empty') });
     reportError.mutate(
       { productId: product.id, reason: values.reason, details: values.details, changes, photo },
-      { onSuccess: confirmReport },
+      { onSuccess: () => closeForm(t('report.sent')) },
     );
   });
 
@@ -85,17 +77,12 @@ function ErrorReportForm(props: { product: Product }): ReactElement {
     >
       <Text color="secondaryText">{t('report.message', { name: product.name })}</Text>
       <Section title={t('report.reasonTitle')}>
-        <Row gap="sm" isWrapping>
-          {PRODUCT_ERROR_REASONS.map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={t(`report.reasons.${option}`)}
-              isSelected={option === reason.value}
-              onPress={() => reason.onChange(option)}
-            />
-          ))}
-        </Row>
+        <RadioChips
+          options={PRODUCT_ERROR_REASONS}
+          getLabel={(option) => t(`report.reasons.${option}`)}
+          value={reason.value}
+          onChange={reason.onChange}
+        />
       </Section>
       {(reason.value === 'wrongIngredients' || formState.errors.ingredientsText) && (
         <FormTextField

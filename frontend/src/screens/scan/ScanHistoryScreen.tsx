@@ -1,4 +1,4 @@
-import { SCAN_EVENTS } from '@fuelmark/domain/products';
+import { scanEventsCollection } from '@fuelmark/domain/products';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncNotice } from '../../components/SyncNotice';
@@ -23,7 +23,7 @@ export function ScanHistoryScreen({ navigation }: ScreenProps<'ScanHistory'>): R
   const now = useNow();
   const drafts = useProductDrafts();
   const history = useScanHistory();
-  const { deleteWithUndo } = useSyncedWriter(SCAN_EVENTS);
+  const { deleteWithUndo } = useSyncedWriter(scanEventsCollection);
   return (
     <FixedScreen header={<Header title={t('history.title')} />}>
       <PagedList

@@ -1,7 +1,7 @@
 import { signInSchema } from '@fuelmark/domain/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PasswordField } from '../../components/CredentialFields';
+import { PasswordField } from '../../components/forms/CredentialFields';
 import {
   Button,
   ErrorNotice,

@@ -1,31 +1,23 @@
 import { profileFormSchema, toProfileForm } from '@fuelmark/domain/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PROFILE_FIELD_NAMES, ProfileField } from '../../components/ProfileField';
+import { PROFILE_FIELD_NAMES, ProfileField } from '../../components/forms/ProfileField';
 import { Button, Header, Screen, Section } from '../../components/ui';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useUpdateProfileMutation, useUser } from '../../hooks/accounts/useUser';
 import { useZodForm } from '../../hooks/app/useZodForm';
-import type { ScreenProps } from '../../navigation/routes';
-import { showToast } from '../../store/toast';
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'accounts', 'common']);
   const { control, formState, handleSubmit } = useZodForm(
     profileFormSchema,
     toProfileForm(useUser()),
   );
-  const { discardSheet, allowExit } = useDiscardGuard(formState.isDirty);
+  const { discardSheet, closeForm } = useDiscardGuard(formState.isDirty);
   const updateProfile = useUpdateProfileMutation();
 
-  function confirmSave(): void {
-    allowExit();
-    navigation.goBack();
-    showToast({ message: t('aboutYou.saved') });
-  }
-
   const submitForm = handleSubmit((answers) =>
-    updateProfile.mutate(answers, { onSuccess: confirmSave }),
+    updateProfile.mutate(answers, { onSuccess: () => closeForm(t('aboutYou.saved')) }),
   );
   return (
     <Screen

@@ -1,3 +1,4 @@
+import { isTombstone } from '@fuelmark/domain/sync';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -26,7 +27,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
   const queueAction = useQueueActionMutation();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const isDeletion =
-    item.kind === 'record' ? 'isDeleted' in item.record : item.kind === 'photoDeletion';
+    item.kind === 'record' ? isTombstone(item.record) : item.kind === 'photoDeletion';
   const kindName = t(`sync.kinds.${item.kind === 'record' ? item.collection.name : 'photo'}`);
   const recordName = findRecordName(item);
   return (

@@ -10,7 +10,7 @@ import {
   Screen,
   Text,
 } from '../../components/ui';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { APP_VERSION } from '../../constants/appVersion';
 import { useUser } from '../../hooks/accounts/useUser';
 import { useClientId } from '../../hooks/app/useClientId';

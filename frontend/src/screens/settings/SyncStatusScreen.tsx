@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, FixedScreen, Header, List, Notice } from '../../components/ui';
+import { Button, EmptyState, FixedScreen, Header, List, OfflineNotice } from '../../components/ui';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useQueueActionMutation, useQueueItems } from '../../hooks/sync/useSyncQueue';
 import { QueueItemCard } from './QueueItemCard';
@@ -29,15 +29,7 @@ export function SyncStatusScreen(): ReactElement {
       <List
         layout="cards"
         items={items.map((item) => ({ id: item.key, item }))}
-        header={
-          !isOnline && (
-            <Notice
-              icon="cloud-offline-outline"
-              color="warning"
-              message={t('common:sync.offline')}
-            />
-          )
-        }
+        header={!isOnline && <OfflineNotice message={t('common:sync.offline')} />}
         empty={
           <EmptyState
             icon="cloud-done"

@@ -7,11 +7,9 @@ import {
 import type { FlaggedAdditive } from '@fuelmark/domain/products';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormFooter } from '../../../components/FormFooter';
-import { QueryScreen } from '../../../components/QueryScreen';
-import { RemovalButton } from '../../../components/RemovalButton';
-import { Header, Screen } from '../../../components/ui';
-import { useFormExit } from '../../../components/useFormExit';
+import { FormFooter } from '../../../components/forms/FormFooter';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
+import { Header, QueryScreen, RemovalButton, Screen } from '../../../components/ui';
 import {
   useCurrentFlaggedListQuery,
   useRemoveAdditiveMutation,
@@ -51,7 +49,7 @@ function AdditiveForm({ title, additives, additiveId }: AdditiveFormProps): Reac
     additiveFormSchema,
     getAdditiveFormValues(stored),
   );
-  const { discardSheet, closeForm } = useFormExit(formState.isDirty);
+  const { discardSheet, closeForm } = useDiscardGuard(formState.isDirty);
   const saveAdditive = useSaveAdditiveMutation();
   const removal = useRemoveAdditiveMutation();
 

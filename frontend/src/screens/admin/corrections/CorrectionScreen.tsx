@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryScreen } from '../../../components/QueryScreen';
-import { RemovalButton } from '../../../components/RemovalButton';
 import {
   Badge,
   Button,
@@ -9,6 +7,8 @@ import {
   Columns,
   Header,
   Notice,
+  QueryScreen,
+  RemovalButton,
   Row,
   Screen,
   Text,

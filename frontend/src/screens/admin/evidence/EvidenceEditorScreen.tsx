@@ -8,25 +8,25 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/calendar/DateField';
-import { QueryScreen } from '../../../components/QueryScreen';
-import { RadioGroup } from '../../../components/RadioGroup';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import {
   Button,
   FormTextField,
   Header,
   ListCard,
   Notice,
+  QueryScreen,
+  RadioGroup,
   Screen,
   Section,
 } from '../../../components/ui';
-import { useFormExit } from '../../../components/useFormExit';
 import { useSetEvidenceMutation } from '../../../hooks/admin/useScoringTools';
 import { useToday } from '../../../hooks/app/useClock';
 import { useHaptics } from '../../../hooks/app/useHaptics';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import { useProductQuery } from '../../../hooks/products/useProducts';
 import type { ScreenProps } from '../../../navigation/routes';
-import { showToast } from '../../../store/toast';
+import { showUndoToast } from '../../../store/toast';
 import { ProductLinkCard } from '../ProductLinkCard';
 
 export function EvidenceEditorScreen({ route }: ScreenProps<'AdminEvidenceEditor'>): ReactElement {
@@ -49,7 +49,7 @@ function EvidenceForm({ product }: { product: Product }): ReactElement {
   );
   const { field: type } = useController({ control, name: 'type' });
   const { field: date } = useController({ control, name: 'date' });
-  const { discardSheet, closeForm } = useFormExit(formState.isDirty);
+  const { discardSheet, closeForm } = useDiscardGuard(formState.isDirty);
   const setEvidence = useSetEvidenceMutation();
 
   function confirmSave({ tier }: Product): void {
@@ -107,20 +107,14 @@ function RemoveEvidenceButton({
   productId,
   evidence,
 }: RemoveEvidenceButtonProps): ReactElement | null {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation('admin');
   const playHaptic = useHaptics();
   const setEvidence = useSetEvidenceMutation();
   if (!evidence) return null;
 
-  function showUndoToast(): void {
+  function offerUndo(): void {
     playHaptic('warning');
-    showToast({
-      message: t('evidence.removed'),
-      action: {
-        label: t('common:undo'),
-        onPress: () => setEvidence.mutate({ productId, evidence }),
-      },
-    });
+    showUndoToast(t('evidence.removed'), () => setEvidence.mutate({ productId, evidence }));
   }
 
   return (
@@ -130,9 +124,7 @@ function RemoveEvidenceButton({
       icon="trash-outline"
       label={t('evidence.remove')}
       isLoading={setEvidence.isPending}
-      onPress={() =>
-        setEvidence.mutate({ productId, evidence: null }, { onSuccess: showUndoToast })
-      }
+      onPress={() => setEvidence.mutate({ productId, evidence: null }, { onSuccess: offerUndo })}
     />
   );
 }

@@ -1,7 +1,8 @@
 import type { Product, TierEvidence } from '@fuelmark/domain/products';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProductPicker, ProductRow } from '../../../components/products/ProductPicker';
+import { ProductPicker } from '../../../components/products/ProductPicker';
+import { ProductRow } from '../../../components/products/ProductRow';
 import { EmptyState, FixedScreen, Header, PagedList, Section } from '../../../components/ui';
 import { useProductsWithEvidenceQuery } from '../../../hooks/admin/useScoringTools';
 import { formatDate } from '../../../i18n/format';

@@ -5,7 +5,7 @@ import {
 } from '@fuelmark/domain/directory';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextPromptSheet } from '../../../components/TextPromptSheet';
+import { TextPromptSheet } from '../../../components/forms/TextPromptSheet';
 import { Button, Columns, ErrorNotice } from '../../../components/ui';
 import { useReviewMutation } from '../../../hooks/admin/useVerificationReviews';
 import { useHaptics } from '../../../hooks/app/useHaptics';

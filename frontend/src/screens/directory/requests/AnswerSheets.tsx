@@ -1,7 +1,7 @@
 import { contactMessageSchema, type ContactRequest } from '@fuelmark/domain/directory';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextPromptSheet } from '../../../components/TextPromptSheet';
+import { TextPromptSheet } from '../../../components/forms/TextPromptSheet';
 import { Button, ErrorNotice, Inset, Sheet, SwitchRow, Text } from '../../../components/ui';
 import { useHaptics } from '../../../hooks/app/useHaptics';
 import { useSetBlockMutation } from '../../../hooks/community/useBlocks';

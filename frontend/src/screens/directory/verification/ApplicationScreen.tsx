@@ -4,18 +4,18 @@ import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { FormFooter } from '../../../components/FormFooter';
-import { PhotoField, type PhotoValue } from '../../../components/PhotoField';
-import { QueryScreen } from '../../../components/QueryScreen';
+import { FormFooter } from '../../../components/forms/FormFooter';
+import { PhotoField } from '../../../components/forms/PhotoField';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import {
   FormTextField,
   Header,
+  QueryScreen,
   Screen,
   SegmentedControl,
   Stack,
   Text,
 } from '../../../components/ui';
-import { useFormExit } from '../../../components/useFormExit';
 import { spacing } from '../../../constants/theme';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import {
@@ -23,6 +23,7 @@ import {
   useOwnVerificationQuery,
   type Verification,
 } from '../../../hooks/directory/useVerification';
+import type { PhotoValue } from '../../../hooks/media/usePhotos';
 import { getValidationMessage } from '../../../i18n/messages';
 import { ProfileDetailsFields } from './ProfileDetailsFields';
 
@@ -71,7 +72,7 @@ function ApplicationForm({ defaultValues }: { defaultValues: FormValues }): Reac
     control,
     name: 'evidence',
   });
-  const { discardSheet, closeForm } = useFormExit(formState.isDirty);
+  const { discardSheet, closeForm } = useDiscardGuard(formState.isDirty);
   const submission = useApplyMutation();
   const submitForm = form.handleSubmit((application) =>
     submission.mutate(application, { onSuccess: () => closeForm(t('sent')) }),

@@ -2,10 +2,9 @@ import { type DirectoryProfile, profileDetailsSchema } from '@fuelmark/domain/di
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormFooter } from '../../../components/FormFooter';
-import { QueryScreen } from '../../../components/QueryScreen';
-import { Header, Screen } from '../../../components/ui';
-import { useFormExit } from '../../../components/useFormExit';
+import { FormFooter } from '../../../components/forms/FormFooter';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
+import { Header, QueryScreen, Screen } from '../../../components/ui';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import {
   useOwnVerificationQuery,
@@ -18,16 +17,16 @@ export function EditDirectoryProfileScreen(): ReactElement {
   const verificationQuery = useOwnVerificationQuery();
   return (
     <QueryScreen title={t('profile.edit')} query={verificationQuery}>
-      {({ profile }) => <ProfileForm profile={profile} />}
+      {({ profile }) => <ProfileDetailsForm profile={profile} />}
     </QueryScreen>
   );
 }
 
-function ProfileForm({ profile }: { profile: DirectoryProfile }): ReactElement {
+function ProfileDetailsForm({ profile }: { profile: DirectoryProfile }): ReactElement {
   const { t } = useTranslation(['directory', 'common']);
   const { bio, specialties, city, location } = profile;
   const form = useZodForm(profileDetailsSchema, { bio, specialties, city, location });
-  const { discardSheet, closeForm } = useFormExit(form.formState.isDirty);
+  const { discardSheet, closeForm } = useDiscardGuard(form.formState.isDirty);
   const updateDetails = useUpdateDetailsMutation();
   const submitForm = form.handleSubmit((details) =>
     updateDetails.mutate(details, { onSuccess: () => closeForm(t('profile.saved')) }),

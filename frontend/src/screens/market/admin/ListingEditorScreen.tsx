@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryScreen } from '../../../components/QueryScreen';
+import { QueryScreen } from '../../../components/ui';
 import { useMarketItemQuery } from '../../../hooks/market/useListings';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ListingForm } from './ListingForm';

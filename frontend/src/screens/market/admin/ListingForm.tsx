@@ -4,27 +4,26 @@ import type { Product } from '@fuelmark/domain/products';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PhotoField, type PhotoValue } from '../../../components/PhotoField';
-import { ProductIcon } from '../../../components/products/ProductIcon';
-import { TierBadge } from '../../../components/products/TierBadge';
-import { RemovalButton } from '../../../components/RemovalButton';
+import { PhotoField } from '../../../components/forms/PhotoField';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
+import { ProductRow } from '../../../components/products/ProductRow';
 import {
   Button,
   Columns,
   FormTextField,
   Header,
   ListCard,
-  ListRow,
+  RemovalButton,
   Screen,
   Section,
   SegmentedControl,
 } from '../../../components/ui';
-import { useFormExit } from '../../../components/useFormExit';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import {
   useRemoveListingMutation,
   useSaveListingMutation,
 } from '../../../hooks/market/useListings';
+import type { PhotoValue } from '../../../hooks/media/usePhotos';
 
 interface ListingFormProps {
   product: Product;
@@ -44,7 +43,7 @@ export function ListingForm({ product, listing }: ListingFormProps): ReactElemen
   const { field: currency } = useController({ control, name: 'currency' });
   const storedPhotoKey = listing?.photoKey ?? null;
   const [photo, setPhoto] = useState<PhotoValue>(storedPhotoKey);
-  const { discardSheet, closeForm } = useFormExit(isDirty || photo !== storedPhotoKey);
+  const { discardSheet, closeForm } = useDiscardGuard(isDirty || photo !== storedPhotoKey);
 
   const submitForm = handleSubmit((offer) => {
     const stock = dirtyFields.stock ? offer.stock : null;
@@ -66,12 +65,7 @@ export function ListingForm({ product, listing }: ListingFormProps): ReactElemen
       }
     >
       <ListCard>
-        <ListRow
-          title={product.name}
-          subtitle={product.brand}
-          leading={<ProductIcon kind={product.kind} />}
-          detail={<TierBadge tier={product.tier} />}
-        />
+        <ProductRow product={product} />
       </ListCard>
       <PhotoField
         label={t('addPhoto')}

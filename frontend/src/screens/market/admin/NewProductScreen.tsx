@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProductLabelFields } from '../../../components/products/ProductLabelFields';
 import { Button, ErrorNotice, FormTextField, Header, Screen } from '../../../components/ui';
-import { useDiscardGuard } from '../../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { useServerFieldErrors } from '../../../hooks/app/useServerFieldErrors';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import { useCreateAdminProductMutation } from '../../../hooks/market/useListings';

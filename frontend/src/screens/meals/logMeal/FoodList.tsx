@@ -8,7 +8,7 @@ import {
   EmptyState,
   ErrorNotice,
   List,
-  Notice,
+  OfflineNotice,
   SkeletonRows,
   Text,
 } from '../../../components/ui';
@@ -91,7 +91,7 @@ export function FoodList({
           {isOnline ? (
             <ErrorNotice error={error} onRetry={refetch} />
           ) : (
-            <Notice icon="cloud-offline-outline" color="warning" message={t('search.offline')} />
+            <OfflineNotice message={t('search.offline')} />
           )}
           {!isCreateButtonFirst && createButton}
           {filter === 'all' && (

@@ -6,7 +6,7 @@ import {
 } from '@fuelmark/domain/nutrition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NutritionFields } from '../../../components/NutritionFields';
+import { NutritionFields } from '../../../components/forms/NutritionFields';
 import { NutritionPanelReader } from '../../../components/products/NutritionPanelReader';
 import { Button, Sheet, Text } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks/app/useIsOnline';

@@ -6,9 +6,9 @@ import {
 } from '@fuelmark/domain/nutrition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NutritionFields } from '../../../components/NutritionFields';
+import { NutritionFields } from '../../../components/forms/NutritionFields';
 import { Button, FormTextField, Header, IconButton, Screen, Text } from '../../../components/ui';
-import { useDiscardGuard } from '../../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { useClientId } from '../../../hooks/app/useClientId';
 import { useNow } from '../../../hooks/app/useClock';
 import { useHaptics } from '../../../hooks/app/useHaptics';

@@ -8,7 +8,7 @@ import {
 import { hasKnownMacros, UNKNOWN_MACROS } from '@fuelmark/domain/nutrition';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PhotoField } from '../../../components/PhotoField';
+import { PhotoField } from '../../../components/forms/PhotoField';
 import {
   Badge,
   Button,
@@ -19,7 +19,7 @@ import {
   ListRow,
   Screen,
 } from '../../../components/ui';
-import { useDiscardGuard } from '../../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { useClientId } from '../../../hooks/app/useClientId';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import { useLogMeal } from '../../../hooks/meals/useLogMeal';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, FieldError, IconButton, Row, Stack, Text, TextInput } from '../../../components/ui';
+import { Chip, FieldError, Row, Stack, Stepper, Text, TextInput } from '../../../components/ui';
 import { colors, heights, radii, spacing, typography } from '../../../constants/theme';
 import { formatServing } from '../../../i18n/format';
 import type { PortionDraft } from './usePortionDraft';
@@ -12,14 +12,10 @@ export function AmountField({ draft }: { draft: PortionDraft }): ReactElement {
   const hasServingSize = draft.serving.servingSize !== '' || draft.serving.servingGrams !== null;
   return (
     <Stack>
-      <Row gap="sm">
-        <IconButton
-          icon="remove"
-          variant="raised"
-          haptic="light"
-          label={t('portion.decrease')}
-          onPress={() => draft.applyStep(-1)}
-        />
+      <Stepper
+        decrease={{ label: t('portion.decrease'), onPress: () => draft.applyStep(-1) }}
+        increase={{ label: t('portion.increase'), onPress: () => draft.applyStep(1) }}
+      >
         <Row
           gap="sm"
           isFlexible
@@ -41,14 +37,7 @@ export function AmountField({ draft }: { draft: PortionDraft }): ReactElement {
               : t('portion.servingUnit', { count: draft.portion?.servings ?? 0 })}
           </Text>
         </Row>
-        <IconButton
-          icon="add"
-          variant="raised"
-          haptic="light"
-          label={t('portion.increase')}
-          onPress={() => draft.applyStep(1)}
-        />
-      </Row>
+      </Stepper>
       {draft.error ? <FieldError message={draft.error} /> : null}
       {hasServingSize && <UnitChips draft={draft} />}
     </Stack>

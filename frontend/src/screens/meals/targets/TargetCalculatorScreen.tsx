@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MacroStrip } from '../../../components/MacroStrip';
 import { Button, Card, Header, Screen, Text } from '../../../components/ui';
-import { useDiscardGuard } from '../../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { useUser } from '../../../hooks/accounts/useUser';
 import { useNow } from '../../../hooks/app/useClock';
 import { useZodForm } from '../../../hooks/app/useZodForm';

@@ -1,9 +1,8 @@
 import { parseDecimal } from '@fuelmark/domain/numbers';
-import { mapMacroKeys } from '@fuelmark/domain/nutrition';
+import { getMacronutrientKcal, mapMacroKeys } from '@fuelmark/domain/nutrition';
 import {
   createTargetsFormSchema,
   DEFAULT_TARGETS,
-  getMacronutrientKcal,
   type Targets,
   toTargetsForm,
 } from '@fuelmark/domain/targets';
@@ -16,12 +15,12 @@ import {
   LinkRow,
   ListCard,
   Notice,
-  QueryView,
+  QueryScreen,
   Screen,
   SkeletonCards,
   Text,
 } from '../../../components/ui';
-import { useDiscardGuard } from '../../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { useToday } from '../../../hooks/app/useClock';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import { useIsMinor, useSaveTargets, useTargetsQuery } from '../../../hooks/meals/useTargets';
@@ -32,18 +31,20 @@ import { MacroFields } from '../MacroFields';
 export function TargetsScreen(): ReactElement {
   const { t } = useTranslation('meals');
   const targetsQuery = useTargetsQuery(useToday());
-  const targets = targetsQuery.data;
-  // The key resets the form when the calculator saves other targets.
-  if (targets)
-    return (
-      <TargetsEditor key={Object.values(toTargetsForm(targets)).join()} initialTargets={targets} />
-    );
   return (
-    <Screen header={<Header title={t('targets.title')} />}>
-      <QueryView query={targetsQuery} skeleton={<SkeletonCards heights={[68, 72, 72, 72]} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen
+      title={t('targets.title')}
+      query={targetsQuery}
+      skeleton={<SkeletonCards heights={[68, 72, 72, 72]} />}
+    >
+      {(targets) => (
+        <TargetsEditor
+          // The key resets the form when the calculator saves other targets.
+          key={Object.values(toTargetsForm(targets)).join()}
+          initialTargets={targets}
+        />
+      )}
+    </QueryScreen>
   );
 }
 

@@ -1,5 +1,5 @@
 import { countByProcessingLevel, type MealEntry } from '@fuelmark/domain/meals';
-import { processingLevelSchema } from '@fuelmark/domain/products';
+import { PROCESSING_LEVELS } from '@fuelmark/domain/products';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, StatStrip, Text } from '../../../components/ui';
@@ -16,7 +16,7 @@ export function ProcessingCard({ entries }: { entries: readonly MealEntry[] }): 
         {t('processing.title')}
       </Text>
       <StatStrip
-        stats={[...processingLevelSchema.values].map((level) => {
+        stats={PROCESSING_LEVELS.map((level) => {
           const entryCount = countByProcessingLevel(entries, level);
           return {
             value: formatNumber(entryCount),

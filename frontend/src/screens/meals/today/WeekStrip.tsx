@@ -1,12 +1,13 @@
 import {
   addLocalDays,
   countDaysBetween,
+  DAYS_PER_WEEK,
   getWeekStart,
   listLocalDates,
 } from '@fuelmark/domain/dates';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import { type CalendarProps, DayCell, DAYS_PER_WEEK } from '../../../components/calendar/DayCell';
+import { type CalendarProps, DayCell } from '../../../components/calendar/DayCell';
 import { Row } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 

@@ -1,8 +1,7 @@
-import type { LocalDate } from '@fuelmark/domain/dates';
+import { DAYS_PER_WEEK, type LocalDate } from '@fuelmark/domain/dates';
 import { getDailyAverage, type TrendDay, type TrendMetric } from '@fuelmark/domain/meals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DAYS_PER_WEEK } from '../../../components/calendar/DayCell';
 import { BarChart } from '../../../components/charts/BarChart';
 import { Card, Row, Stack, Text } from '../../../components/ui';
 import { formatDate, formatGrams, formatNumber } from '../../../i18n/format';

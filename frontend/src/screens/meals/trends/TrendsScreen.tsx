@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   Header,
-  Notice,
+  OfflineNotice,
   QueryView,
   Screen,
   SegmentedControl,
@@ -40,9 +40,7 @@ export function TrendsScreen({ navigation }: ScreenProps<'Trends'>): ReactElemen
         value={dayCount}
         onChange={setDayCount}
       />
-      {!isOnline && !isComplete && (
-        <Notice icon="cloud-offline-outline" color="warning" message={t('trends.offline')} />
-      )}
+      {!isOnline && !isComplete && <OfflineNotice message={t('trends.offline')} />}
       <QueryView query={entriesQuery} skeleton={<SkeletonCards heights={[220, 170, 170]} />}>
         {(entries) =>
           entries.length === 0 ? (

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { useHaptics } from '../../../hooks/app/useHaptics';
 import { useProgramDraft } from '../../../hooks/trainers/useProgramDrafts';
 import { useAppNavigation } from '../../../navigation/routes';
-import { showToast } from '../../../store/toast';
+import { showToast, showUndoToast } from '../../../store/toast';
 
 /** Each change is stored on the device at once. */
 export interface ProgramEditor extends ProgramDraft {
@@ -31,7 +31,7 @@ export interface ProgramEditor extends ProgramDraft {
 }
 
 export function useProgramEditor(initialDraft: ProgramDraft): ProgramEditor {
-  const { t } = useTranslation(['trainers', 'common']);
+  const { t } = useTranslation('trainers');
   const navigation = useAppNavigation();
   const playHaptic = useHaptics();
   const [unstoredDraft, setUnstoredDraft] = useState(initialDraft);
@@ -51,7 +51,7 @@ export function useProgramEditor(initialDraft: ProgramDraft): ProgramEditor {
     openWorkout,
     offerUndo(message) {
       playHaptic('warning');
-      showToast({ message, action: { label: t('common:undo'), onPress: () => storeDraft(draft) } });
+      showUndoToast(message, () => storeDraft(draft));
     },
     addWorkout(content, days = []) {
       if (draft.program.workouts.length >= MAX_WORKOUTS_PER_PROGRAM) {

@@ -1,12 +1,12 @@
 import type { ClientActivity, ClientSummary } from '@fuelmark/domain/trainers';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice } from '../../../components/OfflineNotice';
 import {
   Badge,
   Button,
   EmptyState,
   Header,
+  OfflineNotice,
   QueryView,
   Screen,
   SegmentedControl,

@@ -6,7 +6,7 @@ import { useUser } from '../../../hooks/accounts/useUser';
 import { useRemoveClientMutation } from '../../../hooks/trainers/useDashboard';
 import { useAssignProgramMutation } from '../../../hooks/trainers/usePrograms';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useCloseWithToast } from '../useCloseWithToast';
+import { useCloseWithToast } from '../../../hooks/app/useCloseWithToast';
 
 export function ClientMenuButton({ client }: { client: ClientSummary }): ReactElement {
   const { t } = useTranslation('trainers');

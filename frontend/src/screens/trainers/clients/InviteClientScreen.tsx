@@ -19,7 +19,7 @@ import { useInviteLink } from '../../../hooks/invites/useInviteLink';
 import { useInviteClientMutation } from '../../../hooks/trainers/useDashboard';
 import type { ScreenProps } from '../../../navigation/routes';
 import { TrainerGate } from '../dashboard/TrainerGate';
-import { useCloseWithToast } from '../useCloseWithToast';
+import { useCloseWithToast } from '../../../hooks/app/useCloseWithToast';
 
 export function InviteClientScreen({ route }: ScreenProps<'InviteClient'>): ReactElement {
   return (
@@ -45,7 +45,7 @@ function InvitationForm({ initialUsername }: { initialUsername: string }): React
   });
   const submitForm = handleSubmit((request) =>
     inviteClient.mutate(request, {
-      onSuccess: () => closeWithToast(t('invite.sent', request), 'success'),
+      onSuccess: () => closeWithToast(t('invite.sent', request)),
     }),
   );
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice } from '../../../components/OfflineNotice';
 import { EarningsPanel } from '../../../components/referrals/EarningsPanel';
 import {
   Button,
   FixedScreen,
   Header,
   IconButton,
+  OfflineNotice,
   Screen,
   SegmentedControl,
 } from '../../../components/ui';

@@ -1,7 +1,7 @@
 import type { ClientLink } from '@fuelmark/domain/trainers';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet } from '../../../components/ui';
+import { RemovalButton } from '../../../components/ui';
 import { useLeaveTrainerMutation } from '../../../hooks/trainers/useCoaching';
 import { showToast } from '../../../store/toast';
 
@@ -11,24 +11,16 @@ export function LeaveTrainerButton({ link }: { link: ClientLink }): ReactElement
   const leaveTrainer = useLeaveTrainerMutation(() =>
     showToast({ message: t('myTrainer.stopped', { username }) }),
   );
-  const [isConfirming, setIsConfirming] = useState(false);
+
   return (
-    <>
-      <Button
-        variant="danger"
-        label={t('myTrainer.stop', { username })}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('myTrainer.stopTitle', { username })}
-          message={t('myTrainer.stopMessage')}
-          confirmLabel={t('myTrainer.stopConfirm')}
-          isLoading={leaveTrainer.isPending}
-          onConfirm={() => leaveTrainer.mutate({ trainerId, clientId })}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <RemovalButton
+      icon="exit-outline"
+      label={t('myTrainer.stop', { username })}
+      title={t('myTrainer.stopTitle', { username })}
+      message={t('myTrainer.stopMessage')}
+      confirmLabel={t('myTrainer.stopConfirm')}
+      isLoading={leaveTrainer.isPending}
+      onConfirm={() => leaveTrainer.mutate({ trainerId, clientId })}
+    />
   );
 }

@@ -18,7 +18,7 @@ import {
   useLeaveTrainerMutation,
 } from '../../../hooks/trainers/useCoaching';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useCloseWithToast } from '../useCloseWithToast';
+import { useCloseWithToast } from '../../../hooks/app/useCloseWithToast';
 import { SharingSection } from './SharingSection';
 
 export function TrainerInvitationScreen({ route }: ScreenProps<'TrainerInvitation'>): ReactElement {
@@ -35,7 +35,7 @@ export function TrainerInvitationScreen({ route }: ScreenProps<'TrainerInvitatio
   const acceptInvitation = (): void =>
     acceptTrainer.mutate(
       { trainerId, sharing, today },
-      { onSuccess: () => closeWithToast(t('invitation.accepted', { username }), 'success') },
+      { onSuccess: () => closeWithToast(t('invitation.accepted', { username })) },
     );
   const declineInvitation = (): void =>
     leaveTrainer.mutate(

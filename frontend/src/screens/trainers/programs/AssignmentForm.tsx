@@ -6,7 +6,7 @@ import { Avatar, Button, FixedScreen, List, Section } from '../../../components/
 import { useToday } from '../../../hooks/app/useClock';
 import { useAssignProgramMutation } from '../../../hooks/trainers/usePrograms';
 import { NoClientsState } from '../EmptyStates';
-import { useCloseWithToast } from '../useCloseWithToast';
+import { useCloseWithToast } from '../../../hooks/app/useCloseWithToast';
 import { OptionRow } from './OptionRow';
 import { ProgramField } from './ProgramField';
 import { StartDateField } from './StartDateField';
@@ -36,7 +36,7 @@ export function AssignmentForm({
   function submitAssignment(): void {
     assignProgram.mutate(
       { clientIds, assignment: { programId: program.id, startDate } },
-      { onSuccess: () => closeWithToast(t('assign.assigned', { name: program.name }), 'success') },
+      { onSuccess: () => closeWithToast(t('assign.assigned', { name: program.name })) },
     );
   }
 

@@ -6,7 +6,7 @@ import { ActionSheet, ConfirmSheet, IconButton } from '../../../components/ui';
 import { useProgramDraft } from '../../../hooks/trainers/useProgramDrafts';
 import { useDeleteProgramMutation } from '../../../hooks/trainers/usePrograms';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useCloseWithToast } from '../useCloseWithToast';
+import { useCloseWithToast } from '../../../hooks/app/useCloseWithToast';
 
 export function ProgramMenuButton({ program }: { program: ProgramContent }): ReactElement {
   const { t } = useTranslation(['trainers', 'common']);

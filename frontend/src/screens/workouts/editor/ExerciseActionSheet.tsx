@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ui';
 import { listOrderActions } from '../../../components/workouts/listOrderActions';
 import { useAppNavigation } from '../../../navigation/routes';
-import { showToast } from '../../../store/toast';
+import { showUndoToast } from '../../../store/toast';
 import type { EditorActions } from './editorActions';
 
 export type MenuPage = 'actions' | 'guide' | 'plates' | 'rest' | 'swap';
@@ -34,7 +34,7 @@ export function ExerciseActionSheet({
   onOpenPage,
   onClose,
 }: ExerciseActionSheetProps): ReactElement {
-  const { t } = useTranslation(['workouts', 'common']);
+  const { t } = useTranslation('workouts');
   const navigation = useAppNavigation();
   const { key, exerciseId, name, tracking } = exercise;
   const index = exercises.indexOf(exercise);
@@ -59,10 +59,7 @@ export function ExerciseActionSheet({
 
   function removeExercise(): void {
     updateExercises((drafts) => removeByKey(drafts, key));
-    showToast({
-      message: t('exerciseMenu.removed', { name }),
-      action: { label: t('common:undo'), onPress: restoreExercise },
-    });
+    showUndoToast(t('exerciseMenu.removed', { name }), restoreExercise);
   }
 
   return (

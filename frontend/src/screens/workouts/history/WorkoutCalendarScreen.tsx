@@ -1,8 +1,7 @@
-import { addLocalDays, type LocalDate } from '@fuelmark/domain/dates';
+import { addLocalDays, getMonthStart, type LocalDate } from '@fuelmark/domain/dates';
 import { getPeriodTotals } from '@fuelmark/domain/workoutProgress';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getMonthStart } from '../../../components/calendar/getMonthStart';
 import { MonthCalendar } from '../../../components/calendar/MonthCalendar';
 import { SyncNotice } from '../../../components/SyncNotice';
 import {

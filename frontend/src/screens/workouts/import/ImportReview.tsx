@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  Chip,
   EmptyState,
   ErrorNotice,
   Header,
   ProgressBar,
-  Row,
+  RadioChips,
   Screen,
   Text,
 } from '../../../components/ui';
@@ -95,17 +94,12 @@ export function ImportReview({
         <Card gap="sm">
           <Text variant="cardTitle">{t('import.unitQuestion')}</Text>
           <Text variant="caption">{t('import.unitHint')}</Text>
-          <Row gap="sm" role="radiogroup">
-            {LOAD_UNITS.map((option) => (
-              <Chip
-                key={option}
-                role="radio"
-                label={t(`units.${option}`)}
-                isSelected={option === unit}
-                onPress={() => setUnit(option)}
-              />
-            ))}
-          </Row>
+          <RadioChips
+            options={LOAD_UNITS}
+            getLabel={(option) => t(`units.${option}`)}
+            value={unit}
+            onChange={setUnit}
+          />
         </Card>
       )}
       {!history.needsUnit && <ImportContents history={history} />}

@@ -20,25 +20,22 @@ import {
   Section,
   Text,
 } from '../../../components/ui';
-import { useDiscardGuard } from '../../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { useClientId } from '../../../hooks/app/useClientId';
 import { useNow, useToday } from '../../../hooks/app/useClock';
-import { useHaptics } from '../../../hooks/app/useHaptics';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import { useSyncedWriter } from '../../../hooks/sync/useSyncedWriter';
 import { useExerciseDefaults } from '../../../hooks/workouts/useExerciseDefaults';
 import type { ScreenProps } from '../../../navigation/routes';
-import { showToast } from '../../../store/toast';
 import { ExerciseList } from '../editor/ExerciseList';
 import { validateSets } from '../editor/validateSets';
 
-export function LogWorkoutScreen({ navigation, route }: ScreenProps<'LogWorkout'>): ReactElement {
+export function LogWorkoutScreen({ route }: ScreenProps<'LogWorkout'>): ReactElement {
   const { t } = useTranslation('workouts');
   const log = route.params?.log;
   const newId = useClientId();
   const now = useNow();
   const today = useToday();
-  const playHaptic = useHaptics();
   const getDefaults = useExerciseDefaults();
   const { saveRecord } = useSyncedWriter(workoutLogsCollection);
 
@@ -57,7 +54,7 @@ export function LogWorkoutScreen({ navigation, route }: ScreenProps<'LogWorkout'
   );
   const [exercises, setExercises] = useState(initialExercises);
   const editorActions = useMemo(() => ({ updateExercises: setExercises, checklist: null }), []);
-  const { discardSheet, allowExit } = useDiscardGuard(
+  const { discardSheet, closeForm } = useDiscardGuard(
     formState.isDirty || exercises !== initialExercises,
   );
 
@@ -65,10 +62,7 @@ export function LogWorkoutScreen({ navigation, route }: ScreenProps<'LogWorkout'
     if (!validateSets(exercises)) return;
     const identity = log ?? createLogIdentity(newId, values.minutes, now);
     if (!(await saveRecord(buildLogFromForm(identity, values, exercises)))) return;
-    playHaptic('success');
-    showToast({ message: t('form.saved') });
-    allowExit();
-    if (navigation.isFocused()) navigation.goBack();
+    closeForm(t('form.saved'));
   });
 
   return (

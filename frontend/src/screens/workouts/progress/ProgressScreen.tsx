@@ -19,7 +19,7 @@ import { useWorkoutHistory } from '../../../hooks/workouts/useWorkoutLogs';
 import type { ScreenProps } from '../../../navigation/routes';
 import { SummaryRow } from './SummaryRow';
 import { ToolsButton } from './ToolsButton';
-import { TrendCard } from './TrendCard';
+import { WeeklyTrendCard } from './WeeklyTrendCard';
 
 const TREND_WEEK_COUNT = 12;
 
@@ -47,7 +47,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
           !isSearching && (
             <>
               {recentLogs.length > 0 && (
-                <TrendCard logs={recentLogs} weekCount={TREND_WEEK_COUNT} />
+                <WeeklyTrendCard logs={recentLogs} weekCount={TREND_WEEK_COUNT} />
               )}
               {summaries.length > 0 && <Section title={t('progress.exercises')} />}
             </>

@@ -16,7 +16,7 @@ import {
   Section,
   Text,
 } from '../../../components/ui';
-import { useDiscardGuard } from '../../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { BlockListEditor } from '../../../components/workouts/BlockListEditor';
 import { useClientId } from '../../../hooks/app/useClientId';
 import { useNow } from '../../../hooks/app/useClock';

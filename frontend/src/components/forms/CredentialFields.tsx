@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, type FormTextFieldProps, IconButton } from './ui';
+import { FormTextField, type FormTextFieldProps, IconButton } from '../ui';
 
 type CredentialFieldProps<Values extends FieldValues, Output> = Omit<
   FormTextFieldProps<Values, Output>,

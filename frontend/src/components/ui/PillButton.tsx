@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, heights, radii, spacing } from '../constants/theme';
-import { Icon, type IconName, Text, Touchable } from './ui';
+import { colors, heights, radii, spacing } from '../../constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface PillButtonProps {
   icon: IconName;

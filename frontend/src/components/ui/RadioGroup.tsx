@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { heights, spacing } from '../constants/theme';
-import { Icon, Stack, Text, Touchable } from './ui';
-
-interface RadioGroupProps<Option> {
-  options: readonly Option[];
-  getLabel: (option: Option) => string;
-  value: Option | null;
-  onChange: (option: Option) => void;
-}
+import { heights, spacing } from '../../constants/theme';
+import type { RadioProps } from './Chip';
+import { Icon } from './Icon';
+import { Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** Selects one option from a vertical list. */
 export function RadioGroup<Option extends string>({
@@ -16,7 +13,7 @@ export function RadioGroup<Option extends string>({
   getLabel,
   value,
   onChange,
-}: RadioGroupProps<Option>): ReactElement {
+}: RadioProps<Option>): ReactElement {
   return (
     <Stack gap="none" role="radiogroup">
       {options.map((option) => (

@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { type Control, Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, FormTextField } from './ui';
+import { ChipGroup, FormTextField } from '../ui';
 
 export const PROFILE_FIELD_NAMES = [
   'birthYear',

@@ -2,7 +2,7 @@ import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useBackButton } from '../../hooks/app/useBackButton';
-import { Stack } from '../ui';
+import { Stack } from './Layout';
 
 const SNAP_POINTS = ['100%'];
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { Paged } from '../data/loadable';
+import type { Paged } from './loadable';
 
 /** Fetches further pages of `query` for as long as `needsMore` is true. */
 export function useFetchPagesWhile(query: Paged<unknown>, needsMore: boolean): void {

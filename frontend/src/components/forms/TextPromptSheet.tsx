@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
-import { useZodForm } from '../hooks/app/useZodForm';
-import { Button, ErrorNotice, FormTextField, Sheet, type TextFieldProps } from './ui';
+import { useZodForm } from '../../hooks/app/useZodForm';
+import { Button, ErrorNotice, FormTextField, Sheet, type TextFieldProps } from '../ui';
 
 interface TextPromptSheetProps {
   title: string;

@@ -3,14 +3,11 @@ import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../constants/theme';
-import { type Photo, usePickPhotoMutation } from '../hooks/media/usePhotos';
-import { PhotoSourceSheet } from './PhotoSourceSheet';
-import { StoredPhoto } from './StoredPhoto';
-import { FieldError, IconButton, IconTile, ListCard, ListRow, Stack } from './ui';
-
-/** A newly picked photo, or the media key of a stored one. */
-export type PhotoValue = Photo | string | null;
+import { colors, radii, spacing } from '../../constants/theme';
+import { type Photo, type PhotoValue, usePickPhotoMutation } from '../../hooks/media/usePhotos';
+import { PhotoSourceSheet } from '../PhotoSourceSheet';
+import { StoredPhoto } from '../StoredPhoto';
+import { FieldError, IconButton, IconTile, ListCard, ListRow, Stack } from '../ui';
 
 interface PhotoFieldProps {
   /** The action while there is no photo, such as "Add a photo". */

@@ -10,13 +10,13 @@ import { WeeklyChart } from '../WeeklyChart';
 
 const MEASURES = ['minutes', 'setCount', 'volumeKilograms'] as const;
 
-interface TrendCardProps {
+interface WeeklyTrendCardProps {
   /** The logs of the last `weekCount` weeks. */
   logs: readonly WorkoutLog[];
   weekCount: number;
 }
 
-export function TrendCard({ logs, weekCount }: TrendCardProps): ReactElement {
+export function WeeklyTrendCard({ logs, weekCount }: WeeklyTrendCardProps): ReactElement {
   const { t } = useTranslation('workouts');
   const unit = useWeightUnit();
   const [measure, setMeasure] = useState<keyof LogTotals>('minutes');

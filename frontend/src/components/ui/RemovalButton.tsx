@@ -1,9 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { Button, ConfirmSheet } from './ui';
-import { useHaptics } from '../hooks/app/useHaptics';
+import { useHaptics } from '../../hooks/app/useHaptics';
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
+import type { IconName } from './Icon';
 
 interface RemovalButtonProps {
   label: string;
+  icon?: IconName;
+  /** Default: `label`. */
+  confirmLabel?: string;
   title: string;
   message: string;
   isLoading: boolean;
@@ -13,6 +18,8 @@ interface RemovalButtonProps {
 /** A destructive button that asks first, with `title` and `message`. */
 export function RemovalButton({
   label,
+  icon = 'trash-outline',
+  confirmLabel = label,
   onConfirm,
   ...sheetProps
 }: RemovalButtonProps): ReactElement {
@@ -29,14 +36,14 @@ export function RemovalButton({
       <Button
         variant="danger"
         size="small"
-        icon="trash-outline"
+        icon={icon}
         label={label}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmSheet
           {...sheetProps}
-          confirmLabel={label}
+          confirmLabel={confirmLabel}
           onConfirm={confirmRemoval}
           onClose={() => setIsConfirming(false)}
         />

@@ -1,15 +1,11 @@
-import {
-  MACRONUTRIENTS,
-  type NutritionFacts,
-  type NutritionForm,
-} from '@fuelmark/domain/nutrition';
+import type { NutritionFacts, NutritionForm } from '@fuelmark/domain/nutrition';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Columns, FormTextField, SegmentedControl, Stack } from './ui';
+import { Button, Columns, FormTextField, SegmentedControl, Stack } from '../ui';
+import { MacronutrientFields } from './MacronutrientFields';
 
 const BASES = ['serving', 'per100Grams'] as const;
-const MACRONUTRIENT_ROWS = [MACRONUTRIENTS.slice(0, 2), MACRONUTRIENTS.slice(2)];
 
 /** The fields of nutritionFormSchema. */
 export function NutritionFields({
@@ -59,20 +55,7 @@ export function NutritionFields({
           />
         }
       />
-      {MACRONUTRIENT_ROWS.map((row) => (
-        <Columns key={row.join()}>
-          {row.map((name) => (
-            <FormTextField
-              key={name}
-              control={control}
-              name={name}
-              label={t(`macros.${name}`)}
-              unit={t('units.grams')}
-              keyboardType="decimal-pad"
-            />
-          ))}
-        </Columns>
-      ))}
+      <MacronutrientFields control={control} />
     </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, FieldError } from './ui';
+import { Button, ErrorNotice, FieldError } from '../ui';
 
 interface FormFooterProps {
   label: string;

@@ -1,12 +1,15 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from './ui';
+import { useCloseWithToast } from '../../hooks/app/useCloseWithToast';
+import { ConfirmSheet } from '../ui';
 
 interface DiscardGuard {
   /** Render it in the screen. */
   discardSheet: ReactNode;
-  /** Call it after a save, before navigating away. */
+  /** Goes back without the question, and shows `message` as a toast. */
+  closeForm: (message: string) => void;
+  /** Call it after a save, before leaving in another way than closeForm. */
   allowExit: () => void;
 }
 
@@ -14,6 +17,7 @@ interface DiscardGuard {
 export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeWithToast = useCloseWithToast();
   const isExitAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -22,9 +26,15 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
     else setBlockedAction(data.action);
   });
 
+  function allowExit(): void {
+    isExitAllowedRef.current = true;
+  }
+
   return {
-    allowExit: () => {
-      isExitAllowedRef.current = true;
+    allowExit,
+    closeForm(message) {
+      allowExit();
+      closeWithToast(message);
     },
     discardSheet: blockedAction && (
       <ConfirmSheet

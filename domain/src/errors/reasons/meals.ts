@@ -1,1 +1,0 @@
-export const MEALS_ERROR_CODES = {} as const;

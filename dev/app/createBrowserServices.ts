@@ -15,10 +15,13 @@ import { createMemoryStorage } from '../fakes/memoryStorage';
 import { chooseOutcomeInBrowser } from '../fakes/purchaseDialogs';
 import { createStorageFileStore } from '../fakes/storageFileStore';
 import { connectEmulators, getEmulatorAppSettings } from './emulatorConnection';
+import { simulateTextScale } from './simulateTextScale';
 
 export function createBrowserServices(): AppServices {
   // Inputs in a sheet call this, which react-native-web has only under its former name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  const textScale = sessionStorage.getItem('textScale');
+  if (textScale) simulateTextScale(Number(textScale));
   const settings = getEmulatorAppSettings(location.hostname);
   const firebase = createFirebaseClients(settings.firebase, browserLocalPersistence);
   connectEmulators(firebase, location.hostname);

@@ -28,6 +28,10 @@
       textarea {
         field-sizing: content;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background: #fff !important;
+      }
     </style>
   </head>
   <body>

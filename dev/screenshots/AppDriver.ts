@@ -9,6 +9,8 @@ const ANIMATION_DURATION_MS = 700;
 
 /** Operates the browser preview as a user does: by role and label. */
 export class AppDriver {
+  arePageErrorsAllowed = false;
+
   constructor(
     readonly page: Page,
     private readonly outputDirectory: string,
@@ -66,6 +68,11 @@ export class AppDriver {
   /** Leaves further requests to `server` unanswered, to show loading states. */
   async stallRequests(server: 'firestore' | 'functions'): Promise<void> {
     await this.page.route(`http://127.0.0.1:${getPort(server)}/**`, () => {});
+  }
+
+  /** For a scenario that crashes the app on purpose. Otherwise a page error fails the scenario. */
+  allowPageErrors(): void {
+    this.arePageErrorsAllowed = true;
   }
 
   async saveScreenshot(name: string): Promise<void> {

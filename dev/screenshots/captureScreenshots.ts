@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [--width 320] [feature | feature/scenario]...
+// Usage: npm run screenshots -- [--width 320] [--text-scale 2] [feature | feature/scenario]...
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -17,9 +17,11 @@ const EXPECTED_CONSOLE_ERRORS = /Failed to load resource|Could not reach Cloud F
 
 const { values: options, positionals: filters } = parseArgs({
   allowPositionals: true,
-  options: { width: { type: 'string', default: '390' } },
+  options: { width: { type: 'string', default: '390' }, 'text-scale': { type: 'string' } },
 });
 const width = Number(options.width);
+const textScale = options['text-scale'];
+const outputDirectory = path.join('screenshots', textScale ? `${width}-text-${textScale}` : `${width}`);
 
 async function launchBrowser(): Promise<Browser> {
   const executablePath = process.env.CHROMIUM_PATH ?? findCommand('chromium');
@@ -49,21 +51,28 @@ async function runScenario(
   });
   context.setDefaultTimeout(20_000);
   await routeRequests(context);
+  if (textScale) {
+    await context.addInitScript((value) => sessionStorage.setItem('textScale', value), textScale);
+  }
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-  page.on('pageerror', (error) => console.error(`  page error: ${error.message}`));
+  const app = new AppDriver(page, path.join(outputDirectory, feature));
+  let pageErrorCount = 0;
+  function reportPageError(message: string): void {
+    if (app.arePageErrorsAllowed || EXPECTED_CONSOLE_ERRORS.test(message)) return;
+    pageErrorCount += 1;
+    console.error(`  page error: ${message.slice(0, 400)}`);
+  }
+  page.on('pageerror', (error) => reportPageError(error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !EXPECTED_CONSOLE_ERRORS.test(message.text())) {
-      console.error(`  console error: ${message.text().slice(0, 400)}`);
-    }
+    if (message.type() === 'error') reportPageError(message.text());
   });
-  const app = new AppDriver(page, path.join('screenshots', options.width, feature));
   console.log(`${feature}/${name}`);
   try {
     await page.goto(getPreviewUrl());
     await runSteps(app);
-    return true;
+    return pageErrorCount === 0;
   } catch (error) {
     console.error(`  failed: ${String(error).slice(0, 600)}`);
     await app.saveScreenshot(`failed-${name}`);

@@ -97,4 +97,17 @@ export const scenarios: Scenarios = {
     await app.waitForText('Share with an AI model?');
     await app.saveScreenshot('consent');
   },
+
+  async gentle(app) {
+    await pressGenerateCard(app, (await seedProUser('new_knee')).username);
+    await app.pressControl('Knees', 'checkbox');
+    await app.pressControl('Gentle', 'radio');
+    await app.saveScreenshot('generate-gentle');
+    await app.pressControl('Generate workout');
+    await app.findControl('Regenerate').waitFor();
+    await app.saveScreenshot('workout-gentle');
+    await app.pressControl('Start');
+    await app.findControl('Finish').waitFor();
+    await app.saveScreenshot('workout-gentle-active');
+  },
 };

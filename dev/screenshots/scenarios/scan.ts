@@ -1,5 +1,6 @@
 import { buildBarcodeKey } from '../../../test/support/products';
 import { renderLabelImage } from '../../../test/support/renderLabelImage';
+import { seedUser } from '../../seed/accounts';
 import { SAMPLE_PRODUCTS } from '../../seed/sampleProducts';
 import type { AppDriver, Scenarios } from '../AppDriver';
 import { writeCameraFrame } from '../cameraFrame';
@@ -130,5 +131,50 @@ export const scenarios: Scenarios = {
     await app.pressControl('Scan', 'tab');
     await app.waitForText('Camera access is off');
     await app.saveScreenshot('camera-denied');
+  },
+
+  async unansweredLookup(app) {
+    await openScanTab(app, (await seedUser('weak_signal')).username);
+    await app.waitForText('No scans yet');
+    await app.stallRequests('firestore');
+    await app.stallRequests('functions');
+    await typeBarcode(app, buildBarcodeKey());
+    await app.saveScreenshot('lookup-loading');
+    await app.pressControl('Save a draft');
+    await pickLabelPhoto(app, 'From library', 'INGREDIENTS: Sugar, citric acid, Yellow 5.');
+    await app.waitForText('Reading the label');
+    await app.saveScreenshot('label-loading');
+    await app.pressControl('Type it instead');
+    await app.fillField('Ingredients', 'Sugar, citric acid, Yellow 5');
+    await app.fillField('Name', 'Lemon drops');
+    await app.pressControl('Confirm and score');
+    await app.saveScreenshot('label-submitting');
+    await app.waitForText('1 flagged ingredient');
+  },
+
+  async newProductForMeal(app) {
+    await writeCameraFrame(buildBarcodeKey().slice(1));
+    await app.page.context().grantPermissions(['camera']);
+    await app.signIn((await seedUser('scans_lunch')).username);
+    await app.pressControl('Log meal');
+    await app.pressControl('Scan a barcode');
+    await app.waitForText('You found a new one');
+    await app.pressControl('Type it instead');
+    await app.fillField('Ingredients', 'Chickpeas, tahini, lemon juice, salt');
+    await app.fillField('Name', 'Lemon hummus');
+    await app.pressControl('Confirm and score');
+    await app.pressControl('Log without nutrition');
+    await app.saveScreenshot('new-product-portion');
+    await app.pressControl(/^Add to (breakfast|lunch|dinner|snack)/);
+    await app.saveScreenshot('new-product-logged');
+  },
+
+  async addToMealLog(app) {
+    const { username } = await seedUser('logs_a_bar');
+    await openScanTab(app, username, buildBarcodeKey(SAMPLE_PRODUCTS.berryBar.serialNumber));
+    await app.pressControl('Add to meal log');
+    await app.saveScreenshot('product-portion');
+    await app.pressControl(/^Add to (breakfast|lunch|dinner|snack)/);
+    await app.saveScreenshot('product-logged');
   },
 };

@@ -5,6 +5,7 @@ import { DAY_MS } from '@fuelmark/domain/dates';
 import { seedUser } from '../../seed/accounts';
 import { BASE_STRENGTH } from '../../seed/samplePrograms';
 import { seedClient, seedInvitation, seedProgram } from '../../seed/trainers';
+import { seedLifter } from '../../seed/workouts';
 import type { AppDriver, Scenarios } from '../AppDriver';
 
 function seedTrainer(username: string): Promise<User> {
@@ -178,5 +179,61 @@ export const scenarios: Scenarios = {
     await app.pressControl('Stop training');
     await app.waitForText('No trainer yet');
     await app.saveScreenshot('my-trainer-empty');
+  },
+
+  async programActions(app) {
+    const trainer = await seedTrainer('omar_coach');
+    await Promise.all([seedLifter(trainer), seedProgram(trainer, BASE_STRENGTH)]);
+    await openDashboard(app, trainer.username);
+    await app.pressControl('Programs', 'radio');
+    await app.pressControl('Base strength');
+    await app.pressControl('Program options');
+    await app.pressControl('Duplicate');
+    await app.saveScreenshot('builder-duplicate');
+    await app.pressControl('Next');
+    await app.pressControl('Copy a saved workout');
+    await app.saveScreenshot('builder-copy-saved');
+    await app.pressControl('Upper body');
+    await app.findControl('Options for Upper body').waitFor();
+    await app.pressControl('Discard draft');
+    await app.waitForText('Draft discarded');
+    await app.saveScreenshot('builder-discarded');
+    await app.pressControl('Program options');
+    await app.pressControl('Delete');
+    await app.saveScreenshot('program-delete');
+    await app.pressControl('Delete program');
+    await app.waitForText('No programs yet');
+    await app.saveScreenshot('dashboard-programs-empty');
+  },
+
+  async manyClients(app) {
+    const trainer = await seedTrainer('busy_coach');
+    const program = await seedProgram(trainer, BASE_STRENGTH);
+    const usernames = ['ali', 'bea', 'cy', 'dot', 'eli', 'fay'].flatMap((name) =>
+      ['bikes', 'hikes', 'rows', 'skis', 'swims'].map((sport) => `${name}_${sport}`),
+    );
+    await Promise.all(
+      usernames.map(async (username, index) =>
+        seedClient(trainer, await seedUser(username), { dayCount: index % 9, program }),
+      ),
+    );
+    await openDashboard(app, trainer.username);
+    await app.waitForText('Needs a check-in');
+    await app.saveScreenshot('dashboard-30-clients');
+    await app.findControl('Search clients', 'textbox').pressSequentially('Fay_s');
+    await app.saveScreenshot('dashboard-search');
+    await app.fillField('Search clients', 'zed');
+    await app.waitForText('No client has that name');
+    await app.saveScreenshot('dashboard-no-match');
+  },
+
+  async inviteFromRequest(app) {
+    await openDashboard(app, 'trainer');
+    await app.pressControl(/contact requests?$/);
+    await app.pressControl('Invite grace_h as a client');
+    await app.saveScreenshot('invite-from-request');
+    await app.pressControl('Send invitation');
+    await app.waitForText('Invitation sent to grace_h');
+    await app.saveScreenshot('invite-from-request-sent');
   },
 };

@@ -19,7 +19,7 @@ export const scan = {
     title: 'Scan a barcode',
     hint: 'Point at a barcode',
     lookingUp: 'Looking it up…',
-    torch: 'Torch',
+    torch: 'Flashlight',
   },
   cameraDenied: {
     title: 'Camera access is off',

@@ -18,7 +18,7 @@ const PORT_OFFSETS = {
   website: 10,
   expo: 11,
 };
-export type ServerName = keyof typeof PORT_OFFSETS;
+type ServerName = keyof typeof PORT_OFFSETS;
 export const SERVER_NAMES = Object.keys(PORT_OFFSETS) as ServerName[];
 
 export function getBasePort(): number {

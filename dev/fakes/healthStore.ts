@@ -1,9 +1,7 @@
 import { DAY_MS } from '@fuelmark/domain/dates';
 import { clampValue, createRandomSource } from '@fuelmark/domain/numbers';
 import type { HealthStore, Period } from '@fuelmark/frontend/src/services/health/healthStore';
-import { z } from 'zod';
-
-const outcomeSchema = z.enum(['granted', 'denied', 'unavailable']);
+import { parsePermissionOutcome } from './permissionOutcome';
 
 /** Returns the same count for the same day. Today's grows with the time of day. */
 function getSampleStepCount({ start }: Period): number {
@@ -13,7 +11,7 @@ function getSampleStepCount({ start }: Period): number {
 
 /** `outcomeName` is `granted` (the default), `denied` or `unavailable`. */
 export function createFakeHealthStore(outcomeName?: string | null): HealthStore {
-  const outcome = outcomeSchema.parse(outcomeName ?? 'granted');
+  const outcome = parsePermissionOutcome(outcomeName);
   return {
     isAvailable: async () => outcome !== 'unavailable',
     requestStepsAccess: async () => {},

@@ -1,19 +1,17 @@
 import type { Coordinates } from '@fuelmark/domain/directory';
 import { AppError } from '@fuelmark/domain/errors';
 import type { LocationProvider } from '@fuelmark/frontend/src/services/location';
-import { z } from 'zod';
+import { parsePermissionOutcome } from './permissionOutcome';
 
 /** Downtown Portland, Oregon, where most of the sample profiles are. */
 const SAMPLE_LOCATION: Coordinates = { lat: 45.52, lng: -122.68 };
-
-const outcomeSchema = z.enum(['granted', 'denied', 'unavailable']);
 
 /** `outcomeName` is `granted` (the default), `denied` or `unavailable`. */
 export function createFakeLocationProvider(
   outcomeName?: string | null,
   location = SAMPLE_LOCATION,
 ): LocationProvider {
-  const outcome = outcomeSchema.parse(outcomeName ?? 'granted');
+  const outcome = parsePermissionOutcome(outcomeName);
   return {
     async getApproximateLocation() {
       if (outcome === 'granted') return location;

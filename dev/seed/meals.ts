@@ -1,5 +1,4 @@
-import { getUserCollection } from '@fuelmark/backend/src/platform/firestore';
-import { addLocalDays, DAY_MS, HOUR_MS, toLocalDate } from '@fuelmark/domain/dates';
+import { DAY_MS, HOUR_MS } from '@fuelmark/domain/dates';
 import {
   addDate,
   buildMealEntry,
@@ -13,20 +12,17 @@ import type { DailySteps } from '@fuelmark/domain/steps';
 import type { SyncedCollectionName, SyncedRecord } from '@fuelmark/domain/sync';
 import type { Targets, TargetsChange } from '@fuelmark/domain/targets';
 import { getFirestore } from 'firebase-admin/firestore';
+import { getPastDate } from '../../test/support/getPastDate';
+import { seedCollection } from '../../test/support/seedCollection';
 import type { SeedUsers } from './accounts';
 import { LENTIL_SOUP, SAMPLE_DAYS, type SampleDay } from './sampleMeals';
 
-const getPastDate = (dayCount: number): string => addLocalDays(toLocalDate(Date.now()), -dayCount);
-
-async function seedRecords<Item extends SyncedRecord>(
+function seedRecords<Item extends SyncedRecord>(
   userId: string,
   collectionName: SyncedCollectionName,
   records: readonly Item[],
 ): Promise<void> {
-  const batch = getFirestore().batch();
-  for (const record of records)
-    batch.set(getUserCollection(userId, collectionName).doc(record.id), record);
-  await batch.commit();
+  return seedCollection(`users/${userId}/${collectionName}`, records);
 }
 
 /** Writes the logged dates first, so that each entry's trigger ends after one read. */

@@ -1,4 +1,4 @@
-export type PackageShape = 'tub' | 'pouch' | 'bottle' | 'box';
+type PackageShape = 'tub' | 'pouch' | 'bottle' | 'box';
 
 /** On an 800 by 600 canvas: the body, and the lid or seal on top of it. */
 const OUTLINES: Record<PackageShape, { body: string; top: string }> = {

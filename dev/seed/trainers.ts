@@ -10,7 +10,6 @@ import {
   type LocalDate,
   MINUTE_MS,
   parseLocalDate,
-  toLocalDate,
 } from '@fuelmark/domain/dates';
 import {
   findWorkout,
@@ -27,12 +26,9 @@ import {
   type WorkoutLog,
 } from '@fuelmark/domain/workouts';
 import { randomUUID } from 'node:crypto';
+import { getPastDate } from '../../test/support/getPastDate';
 import { seedUser, type SeedUsers } from './accounts';
 import { BASE_STRENGTH, GENTLE_START } from './samplePrograms';
-
-function getPastDate(dayCount: number): LocalDate {
-  return addLocalDays(toLocalDate(Date.now()), -dayCount);
-}
 
 function buildCompletedLog(
   { id, title, blocks }: ProgramWorkout,

@@ -12,7 +12,7 @@ import {
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { createDevice, createServices } from './device';
-import { createUser, PASSWORD } from './server';
+import { ADMIN, createUser, PASSWORD, readCollection } from './server';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -24,7 +24,7 @@ beforeAll(() => {
 });
 afterEach(() => killApp());
 
-export async function killApp() {
+async function killApp() {
   if (!runningApp) return;
   await runningApp.tree.unmountAsync();
   await deleteApp(runningApp.services.firebase.auth.app);
@@ -83,6 +83,39 @@ export async function fillField(label, text) {
   );
 }
 
+/** Starts the app as `user`, and presses the Profile row `rowTitle`. Returns the device. */
+export async function openFromProfile(user, rowTitle, device = createDevice()) {
+  await launchApp(device, user);
+  await pressControl('Profile');
+  await pressControl(rowTitle);
+  return device;
+}
+
+/** Starts the app as a new admin, and opens the Moderation tool `label`. Returns the admin. */
+export async function openAdminTool(label) {
+  const admin = await createUser(ADMIN);
+  await openFromProfile(admin, 'Moderation');
+  await pressControl(label);
+  return admin;
+}
+
+export async function expectLabel(label) {
+  expect((await screen.findAllByLabelText(label))[0]).toBeOnTheScreen();
+}
+
+export function expectFieldValue(label, expected) {
+  return waitFor(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(expected));
+}
+
+/** Waits until the user's `collectionName` on the server matches `expected`. */
+export function expectStored(user, collectionName, expected) {
+  return waitFor(
+    async () =>
+      expect(await readCollection(`users/${user.id}/${collectionName}`)).toMatchObject(expected),
+    { timeout: 60_000, interval: 250 },
+  );
+}
+
 export async function expectText(text) {
   expect(
     (await screen.findAllByText(text, {}, { onTimeout: appendVisibleText }))[0],
@@ -99,4 +132,19 @@ export async function scanBarcode(barcodeKey) {
     type: 'ean13',
     data: barcodeKey.slice(1),
   });
+}
+
+/** Holds back the next request to the callable `name`. Returns the function that sends it. */
+export function delayCallable(name) {
+  const sendRequest = fetch;
+  let releaseRequest;
+  const released = new Promise((resolve) => (releaseRequest = resolve));
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    if (String(url).endsWith(`/${name}`)) {
+      fetchSpy.mockRestore();
+      await released;
+    }
+    return sendRequest(url, options);
+  });
+  return releaseRequest;
 }

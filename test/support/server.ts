@@ -8,6 +8,7 @@ import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import {
   collection,
   connectFirestoreEmulator,
+  deleteDoc,
   doc,
   getDocFromServer,
   getDocsFromServer,
@@ -48,6 +49,7 @@ export async function readCollection(path) {
 }
 
 export const writeDocument = (path, data) => setDoc(doc(ownerFirestore, path), data);
+export const deleteDocument = (path) => deleteDoc(doc(ownerFirestore, path));
 export const updateDocument = (path, data) => updateDoc(doc(ownerFirestore, path), data);
 
 export async function createAuthUser({ id, email }) {

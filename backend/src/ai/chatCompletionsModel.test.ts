@@ -42,7 +42,7 @@ async function expectModelFailure(reply, message = /./) {
 }
 
 describe('the request', () => {
-  it('constrains the reply to the JSON schema', async () => {
+  test('constrains the reply to the JSON schema', async () => {
     await sendRequest([VALID_REPLY]);
     expect(server.requests[0].body).toMatchObject({
       max_tokens: 50,
@@ -53,7 +53,7 @@ describe('the request', () => {
     });
   });
 
-  it('repeats the schema in the system prompt', async () => {
+  test('repeats the schema in the system prompt', async () => {
     await sendRequest([VALID_REPLY]);
     expect(server.requests[0].body.messages).toEqual([
       {
@@ -64,7 +64,7 @@ describe('the request', () => {
     ]);
   });
 
-  it('carries an image as a JPEG data URI', async () => {
+  test('carries an image as a JPEG data URI', async () => {
     await sendRequest([VALID_REPLY], { request: { ...REQUEST, jpegBase64: 'anBlZw==' } });
     expect(server.requests[0].body.messages[1].content).toEqual([
       { type: 'text', text: 'One color.' },
@@ -72,12 +72,12 @@ describe('the request', () => {
     ]);
   });
 
-  it('has no Authorization header without an API key', async () => {
+  test('has no Authorization header without an API key', async () => {
     await sendRequest([VALID_REPLY]);
     expect(server.requests[0].headers).not.toHaveProperty('authorization');
   });
 
-  it('is not sent on to a redirect location', async () => {
+  test('is not sent on to a redirect location', async () => {
     const redirect = replyWithStatus(307, '', { Location: '/elsewhere' });
     await expectModelFailure(sendRequest([redirect, VALID_REPLY]), /status=307/);
     expect(server.requests).toHaveLength(1);
@@ -85,11 +85,11 @@ describe('the request', () => {
 });
 
 describe('the reply', () => {
-  it('is returned as parsed JSON', async () => {
+  test('is returned as parsed JSON', async () => {
     await expect(sendRequest([VALID_REPLY])).resolves.toEqual(OUTPUT);
   });
 
-  it.each([
+  test.each([
     ['is truncated', replyWithContent(JSON.stringify(OUTPUT), 'length')],
     ['has content that is not JSON', replyWithContent('Sure! Red.')],
     ['breaks the schema', replyWithContent('{"colors":"red"}')],
@@ -101,14 +101,14 @@ describe('the reply', () => {
     await expectModelFailure(sendRequest([reply]));
   });
 
-  it.each([
+  test.each([
     ['never starts', () => {}],
     ['stalls after its headers', (response) => response.writeHead(200).write('{"choices":')],
   ])('times out when it %s', async (_description, reply) => {
     await expectModelFailure(sendRequest([reply], { timeoutMs: 200 }), /TimeoutError/);
   });
 
-  it('is left out of the log of a failure', async () => {
+  test('is left out of the log of a failure', async () => {
     await expectModelFailure(sendRequest([replyWithContent('private text')]));
     expect(logger.warn).toHaveBeenLastCalledWith('The model request threw SyntaxError.', {
       requestName: 'colors',
@@ -117,21 +117,21 @@ describe('the reply', () => {
 });
 
 describe('retries', () => {
-  it.each([429, 503])('recover from status %i', async (status) => {
+  test.each([429, 503])('recover from status %i', async (status) => {
     await expect(sendRequest([replyWithStatus(status), VALID_REPLY])).resolves.toEqual(OUTPUT);
   });
 
-  it('end after three attempts', async () => {
+  test('end after three attempts', async () => {
     await expectModelFailure(sendRequest([replyWithStatus(503, 'Loading model')]), /status=503/);
     expect(server.requests).toHaveLength(3);
   });
 
-  it.each([400, 401, 500])('do not follow status %i', async (status) => {
+  test.each([400, 401, 500])('do not follow status %i', async (status) => {
     await expectModelFailure(sendRequest([replyWithStatus(status), VALID_REPLY]));
     expect(server.requests).toHaveLength(1);
   });
 
-  it.each(['3600', 'Fri, 01 Jan 2100 00:00:00 GMT'])(
+  test.each(['3600', 'Fri, 01 Jan 2100 00:00:00 GMT'])(
     'do not start when Retry-After (%s) is past the timeout',
     async (retryAfter) => {
       const overloaded = replyWithStatus(429, '', { 'Retry-After': retryAfter });
@@ -141,7 +141,7 @@ describe('retries', () => {
 });
 
 describe('createConfiguredModel', () => {
-  it('uses the address, model and key of the environment', async () => {
+  test('uses the address, model and key of the environment', async () => {
     server = await startChatCompletionsServer([VALID_REPLY]);
     const environment = { AI_BASE_URL: `${server.baseUrl}/`, AI_MODEL: 'small', AI_API_KEY: 'key' };
     await createConfiguredModel(environment).generateJson(REQUEST);
@@ -153,11 +153,11 @@ describe('createConfiguredModel', () => {
     });
   });
 
-  it('returns null without AI_BASE_URL', () => {
+  test('returns null without AI_BASE_URL', () => {
     expect(createConfiguredModel({})).toBeNull();
   });
 
-  it('names a missing variable', () => {
+  test('names a missing variable', () => {
     expect(() => createConfiguredModel({ AI_BASE_URL: 'https://example.com/v1' })).toThrow(
       'AI_MODEL',
     );

@@ -46,7 +46,7 @@ const TABLES = {
   thickener: THICKENERS,
 };
 
-export type AdditiveFunction = keyof typeof TABLES;
+type AdditiveFunction = keyof typeof TABLES;
 
 export interface Additive {
   /** `e` and the first code, such as `e330`. */

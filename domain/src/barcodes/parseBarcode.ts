@@ -4,7 +4,7 @@ import { GTIN_LENGTH, hasValidCheckDigit, isInStoreCode } from './gtin';
 /** The symbologies on retail packages, by expo-camera's names. */
 export const BARCODE_TYPES = ['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14'] as const;
 
-export type BarcodeProblem = 'barcodeFormat' | 'barcodeCheckDigit' | 'barcodeInStore';
+type BarcodeProblem = 'barcodeFormat' | 'barcodeCheckDigit' | 'barcodeInStore';
 
 /** The GTIN-14 keys to look up, most likely first. A new product takes the first. */
 export type BarcodeKeys = [string, ...string[]];

@@ -37,7 +37,7 @@ const GROUP_PREDICATES = {
   custom: (exercise): boolean => !isCatalogExercise(exercise),
 } satisfies Record<string, ExercisePredicate>;
 
-export type ExerciseGroup = keyof typeof GROUP_PREDICATES;
+type ExerciseGroup = keyof typeof GROUP_PREDICATES;
 export const EXERCISE_GROUPS = Object.keys(GROUP_PREDICATES) as ExerciseGroup[];
 export const EQUIPMENT_FILTERS = ['any', 'none', ...EQUIPMENT] as const;
 

@@ -7,7 +7,7 @@ export type ExerciseCategory = 'strength' | 'core' | 'cardio' | 'warmUp' | 'stre
 type Difficulty = 'gentle' | 'beginner' | 'intermediate' | 'advanced';
 
 /** `reclined` is on a bench or a machine; `floor` and `kneeling` need getting down and up. */
-export type Position = 'standing' | 'seated' | 'reclined' | 'floor' | 'kneeling' | 'suspended';
+type Position = 'standing' | 'seated' | 'reclined' | 'floor' | 'kneeling' | 'suspended';
 
 const COMPOUND_PATTERNS = [
   'olympicLift',

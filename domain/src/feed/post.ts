@@ -9,7 +9,7 @@ export const MAX_FEED_TEXT_LENGTH = 500;
 export const MAX_BLOCK_COUNT = 500;
 
 /** What other members see of a role. An admin appears as a member. */
-export type PublicRole = Exclude<Role, 'admin'>;
+type PublicRole = Exclude<Role, 'admin'>;
 export const PUBLIC_ROLES: readonly PublicRole[] = ['member', 'trainer', 'studio'];
 
 /** Copied to each post and comment, because members cannot read each other's user documents. */

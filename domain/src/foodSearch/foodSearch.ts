@@ -23,7 +23,7 @@ const LEADING_GENERIC_COUNT = 4;
 const MIN_SUGGESTION_COUNT = 15;
 
 /** The foods that one user's device holds. */
-export interface PersonalFoods {
+interface PersonalFoods {
   /** One entry for each food, in rank order. */
   recentEntries: readonly MealEntry[];
   ownFoods: readonly OwnFood[];

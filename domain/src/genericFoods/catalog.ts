@@ -3,7 +3,7 @@ import { STAPLES } from './staples';
 import FOOD_ROWS from './usdaFoods.generated.json';
 
 /** What the search index needs of a food. The rest of its row is parsed only when it is shown. */
-export interface FoodListing {
+interface FoodListing {
   id: string;
   name: string;
   keywords: string;

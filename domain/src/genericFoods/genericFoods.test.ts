@@ -9,16 +9,16 @@ function searchNames(query: string): string[] {
 }
 
 describe('the generic food catalog', () => {
-  it('has a USDA food for every staple', () => {
+  test('has a USDA food for every staple', () => {
     expect(STAPLES.filter(([usdaNumber]) => getGenericFood(usdaNumber) === null)).toEqual([]);
   });
 
-  it.each(['id', 'name'] as const)('gives each food its own %s', (field) => {
+  test.each(['id', 'name'] as const)('gives each food its own %s', (field) => {
     const values = listFoods().map((food) => food[field]);
     expect(new Set(values).size).toBe(values.length);
   });
 
-  it('has valid macros and portions for every food', () => {
+  test('has valid macros and portions for every food', () => {
     const invalidFoods = listFoods()
       .map(({ id }) => getGenericFood(id)!)
       .filter(
@@ -29,7 +29,7 @@ describe('the generic food catalog', () => {
     expect(invalidFoods).toEqual([]);
   });
 
-  it('gives a staple its plain name, everyday portions and USDA macros', () => {
+  test('gives a staple its plain name, everyday portions and USDA macros', () => {
     expect(getGenericFood('09040')).toMatchObject({
       name: 'Banana',
       macrosPer100Grams: { kcal: 89, protein: 1.1, carbs: 22.8, fat: 0.3, fiber: 2.6 },
@@ -37,34 +37,34 @@ describe('the generic food catalog', () => {
     });
   });
 
-  it('keeps missing fiber unknown', () => {
+  test('keeps missing fiber unknown', () => {
     expect(searchGenericFoods('tempeh', 1)[0]?.macrosPer100Grams.fiber).toBeNull();
   });
 
-  it('keeps a measured zero', () => {
+  test('keeps a measured zero', () => {
     expect(searchGenericFoods('butter', 1)[0]?.macrosPer100Grams.fiber).toBe(0);
   });
 
-  it('returns null for an unknown id', () => {
+  test('returns null for an unknown id', () => {
     expect(getGenericFood('00000')).toBeNull();
   });
 
-  it('stays within its 450 KB bundle budget', () => {
+  test('stays within its 450 KB bundle budget', () => {
     expect(JSON.stringify(FOOD_ROWS).length).toBeLessThanOrEqual(450_000);
   });
 
-  it('holds only ASCII, which Hermes stores in one byte a character', () => {
+  test('holds only ASCII, which Hermes stores in one byte a character', () => {
     expect(FOOD_ROWS.filter((row) => /[^ -~]/.test(row))).toEqual([]);
   });
 });
 
 describe('searchGenericFoods', () => {
-  it.each(['egg', 'eggs'])('lists plain egg before eggnog for %s', (query) => {
+  test.each(['egg', 'eggs'])('lists plain egg before eggnog for %s', (query) => {
     const names = searchGenericFoods(query, 500).map(({ name }) => name);
     expect(names.indexOf('Eggnog')).toBeGreaterThan(names.indexOf('Egg, boiled'));
   });
 
-  it.each([
+  test.each([
     ['egg', 'Egg, boiled'],
     ['eggs', 'Egg, boiled'],
     ['chiken breast', 'Chicken breast, cooked'],
@@ -88,7 +88,7 @@ describe('searchGenericFoods', () => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
 
-  it('offers no unrelated food for one that the catalog lacks', () => {
+  test('offers no unrelated food for one that the catalog lacks', () => {
     expect(searchNames('sushi')).toEqual([]);
   });
 });

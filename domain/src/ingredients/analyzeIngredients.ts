@@ -14,7 +14,7 @@ export const ANALYZER_VERSION = 1;
 /** A longer phrase is a list whose commas are missing. */
 const MAX_INGREDIENT_WORD_COUNT = 9;
 
-export interface IngredientHighlight extends TextRange {
+interface IngredientHighlight extends TextRange {
   additiveId: string;
   isFlagged: boolean;
 }

@@ -5,7 +5,7 @@ import { ENGLISH_WORDS } from './vocabulary/english';
 import { FRENCH_WORDS } from './vocabulary/french';
 import { OTHER_LANGUAGE_WORDS } from './vocabulary/otherLanguages';
 
-export type LabelLanguage = 'english' | 'french' | 'other';
+type LabelLanguage = 'english' | 'french' | 'other';
 
 /** A shorter list may name only foods that the vocabulary lacks, such as `Shilajit resin`. */
 const MIN_JUDGED_WORD_COUNT = 5;

@@ -7,7 +7,7 @@ import { findStatements } from './statements';
 import { tokenizeLabel } from './tokens';
 import { RESTRICTED_FOODS } from './vocabulary/restrictedFoods';
 
-export interface ListedRestriction {
+interface ListedRestriction {
   restriction: Restriction;
   /** `mayContain` when only a warning about traces names the food. */
   presence: 'listed' | 'mayContain';

@@ -15,7 +15,7 @@ export interface AdditiveMatch extends Span {
   additiveId: string;
 }
 
-export interface FlaggedName {
+interface FlaggedName {
   additiveId: string;
   name: string;
   isExclusion: boolean;

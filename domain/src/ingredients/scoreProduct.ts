@@ -12,7 +12,7 @@ import { normalizeSearchText } from '../text';
 import { analyzeIngredients, ANALYZER_VERSION } from './analyzeIngredients';
 import { findIngredientsProblem } from './readability';
 
-export interface ScoringContext {
+interface ScoringContext {
   flaggedList: { version: number; additives: readonly FlaggedAdditive[] };
   now: number;
 }

@@ -8,7 +8,7 @@ import { findStatements } from './statements';
 import { CONJUNCTIONS, type TextRange, type Token, tokenizeLabel } from './tokens';
 
 /** "Does the label say `suggestedText`?" about the text in the range. */
-export interface SpellingQuestion extends TextRange {
+interface SpellingQuestion extends TextRange {
   additiveId: string;
   printedText: string;
   suggestedText: string;

@@ -14,7 +14,7 @@ export const offerSchema = z.object({
 export type Offer = z.infer<typeof offerSchema>;
 
 /** Copied from the product, so that one query sorts, filters and shows a page of listings. */
-export interface ListedProduct extends Pick<Product, 'name' | 'brand' | 'kind' | 'tier'> {
+interface ListedProduct extends Pick<Product, 'name' | 'brand' | 'kind' | 'tier'> {
   productId: string;
   tierRank: number;
 }

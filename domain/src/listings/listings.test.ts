@@ -4,6 +4,8 @@ const NOW = Date.UTC(2027, 5, 1);
 
 test.each([
   ['supplement', 5, 2012, 'adultsOnly'],
+  ['supplement', 5, 2010, 'adultsOnly'],
+  ['supplement', 5, 2009, null],
   ['food', 5, 2012, null],
   ['supplement', 5, 1990, null],
   ['supplement', 5, null, null],

@@ -5,7 +5,7 @@ function listDislikedNames(dislikes: string): string[] {
 }
 
 describe('findDislikedRecipes', () => {
-  it.each([
+  test.each([
     ['mushrooms', "Lentil shepherd's pie"],
     ['I really hate MUSHROOMS!', "Lentil shepherd's pie"],
     ['brocoli', 'Ginger tofu with brown rice'],
@@ -22,7 +22,7 @@ describe('findDislikedRecipes', () => {
     expect(listDislikedNames(dislikes)).toContain(recipeName);
   });
 
-  it.each([
+  test.each([
     ['eggs', 'Pasta with eggplant and tomato'],
     ['olives', 'Vegetable paella'],
     ['peas', 'Apple with peanut butter'],
@@ -31,7 +31,7 @@ describe('findDislikedRecipes', () => {
     expect(listDislikedNames(dislikes)).not.toContain(recipeName);
   });
 
-  it.each(['', ' , ', 'none', 'liver'])('excludes nothing for %j', (dislikes) => {
+  test.each(['', ' , ', 'none', 'liver'])('excludes nothing for %j', (dislikes) => {
     expect(listDislikedNames(dislikes)).toEqual([]);
   });
 });

@@ -2,7 +2,7 @@ import type { Cuisine, MealPlanRequest } from '../mealPlans';
 import type { MealSlot } from '../nutrition';
 import { createPlanningContext, type MealPlanProfile } from './planningContext';
 
-export interface RecipeCandidate {
+interface RecipeCandidate {
   id: string;
   name: string;
   slot: MealSlot;
@@ -12,7 +12,7 @@ export interface RecipeCandidate {
   protein: number;
 }
 
-export interface RecipeCandidates {
+interface RecipeCandidates {
   /** The slot of each meal of a day. A full selection has one recipe for each, for every day. */
   daySlots: MealSlot[];
   recipes: RecipeCandidate[];

@@ -16,11 +16,11 @@ const swappedSamples = samples.flatMap(({ input, plan: originalPlan }) => {
   return plan ? [{ input, plan }] : [];
 });
 
-it('plans 95% of random requests', () => {
+test('plans 95% of random requests', () => {
   expect(samples.length / INPUT_COUNT).toBeGreaterThanOrEqual(0.95);
 });
 
-it('finds an alternative for 90% of random swaps', () => {
+test('finds an alternative for 90% of random swaps', () => {
   expect(swappedSamples.length / samples.length).toBeGreaterThanOrEqual(0.9);
 });
 
@@ -28,12 +28,12 @@ describe.each([
   ['a plan for a random request', samples],
   ['a plan after a random swap', swappedSamples],
 ])('%s', (_title, checkedSamples) => {
-  it.each(Object.entries(MEAL_PLAN_GUARANTEES))('%s', (_guarantee, isKept) => {
+  test.each(Object.entries(MEAL_PLAN_GUARANTEES))('%s', (_guarantee, isKept) => {
     const failedSamples = checkedSamples.filter(({ plan }) => !isKept(plan));
     expect(failedSamples.map(({ input }) => input)).toEqual([]);
   });
 
-  it('gives a minor no day below the calorie target or 2,000 kcal', () => {
+  test('gives a minor no day below the calorie target or 2,000 kcal', () => {
     const failedSamples = checkedSamples.filter(({ input, plan }) => {
       const minKcal = Math.max(2000, input.request.targets.kcal);
       return (

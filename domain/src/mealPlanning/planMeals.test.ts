@@ -16,21 +16,21 @@ function listDinnerIds(result: MealPlanResult): string[] {
 }
 
 describe('planMeals with the built-in selector', () => {
-  it('gives the same plan for the same seed', () => {
+  test('gives the same plan for the same seed', () => {
     expect(planRequest({})).toEqual(planRequest({}));
   });
 
-  it('gives other dinners for another seed', () => {
+  test('gives other dinners for another seed', () => {
     const otherResult = planMeals({ ...buildMealPlanInput(), seed: 2 });
     expect(listDinnerIds(otherResult)).not.toEqual(listDinnerIds(planRequest({})));
   });
 
-  it('plans seven different dinners for the default targets', () => {
+  test('plans seven different dinners for the default targets', () => {
     const targets = { kcal: 2000, protein: 50, carbs: 275, fat: 78, fiber: 28 };
     expect(new Set(listDinnerIds(planRequest({ targets }))).size).toBe(7);
   });
 
-  it('plans a week under every restriction at once', () => {
+  test('plans a week under every restriction at once', () => {
     const result = planRequest({
       restrictions: [...RESTRICTIONS],
       targets: buildTargets(2000, 80),
@@ -38,18 +38,18 @@ describe('planMeals with the built-in selector', () => {
     expect(result.plan?.days).toHaveLength(7);
   });
 
-  it('plans a week with 40% of its calories from protein', () => {
+  test('plans a week with 40% of its calories from protein', () => {
     expect(planRequest({ targets: buildTargets(1800, 180) }).plan?.days).toHaveLength(7);
   });
 
-  it('favors quick dinners when asked', () => {
+  test('favors quick dinners when asked', () => {
     const minutes = listDinners(planRequest({ preferences: ['quick'] })).map(
       (meal) => meal.minutes,
     );
     expect(Math.max(...minutes)).toBeLessThanOrEqual(25);
   });
 
-  it('records the raised calorie target of a minor', () => {
+  test('records the raised calorie target of a minor', () => {
     const input = buildMealPlanInput({ targets: buildTargets(1400, 80) });
     const { plan } = planMeals({ ...input, profile: { goals: ['fatLoss'], isMinor: true } });
     expect(plan?.request.targets.kcal).toBe(2000);
@@ -57,7 +57,7 @@ describe('planMeals with the built-in selector', () => {
 });
 
 describe('planMeals with an impossible request', () => {
-  it.each([0, 1199, 4501])('refuses a target of %d kcal and gives the range', (kcal) => {
+  test.each([0, 1199, 4501])('refuses a target of %d kcal and gives the range', (kcal) => {
     expect(planRequest({ targets: buildTargets(kcal, 60) }).failure).toEqual({
       cause: 'kcalOutOfRange',
       minKcal: 1200,
@@ -65,7 +65,7 @@ describe('planMeals with an impossible request', () => {
     });
   });
 
-  it('says when restrictions and dislikes leave too few recipes', () => {
+  test('says when restrictions and dislikes leave too few recipes', () => {
     const result = planRequest({
       restrictions: [...RESTRICTIONS],
       dislikes: 'onion, garlic, beans',
@@ -73,7 +73,7 @@ describe('planMeals with an impossible request', () => {
     expect(result.failure).toEqual({ cause: 'tooFewRecipes' });
   });
 
-  it('terminates when the remaining recipes share their main ingredients', () => {
+  test('terminates when the remaining recipes share their main ingredients', () => {
     const { request } = buildMealPlanInput({
       dayCount: 3,
       preferences: ['plantForward'],
@@ -95,11 +95,11 @@ describe('planMeals with an impossible request', () => {
       return planRequest({ restrictions: [...restrictions], targets: buildTargets(kcal, grams) });
     }
 
-    it('names the cause', () => {
+    test('names the cause', () => {
       expect(planProtein(protein).failure?.cause).toBe(cause);
     });
 
-    it('suggests a protein target that can be planned', () => {
+    test('suggests a protein target that can be planned', () => {
       const { suggestedProtein } = planProtein(protein).failure as { suggestedProtein: number };
       expect(planProtein(suggestedProtein).failure).toBeNull();
     });
@@ -107,22 +107,22 @@ describe('planMeals with an impossible request', () => {
 });
 
 describe('planMeals with the choice of a language model', () => {
-  it('offers the model only allowed recipes', () => {
+  test('offers the model only allowed recipes', () => {
     const { request, profile } = buildMealPlanInput({ restrictions: ['vegan'], dislikes: 'tofu' });
     const names = listRecipeCandidates(request, profile).recipes.map(({ name }) => name);
     expect(names.filter((name) => /chicken|salmon|tofu/i.test(name))).toEqual([]);
   });
 
-  it('serves the chosen recipes in order', () => {
+  test('serves the chosen recipes in order', () => {
     const dinnerIds = ['beef-tacos', 'turkey-chili', 'vegetable-paella'];
     expect(listDinnerIds(planRequest({ dayCount: 3 }, dinnerIds))).toEqual(dinnerIds);
   });
 
-  it('records the model as the selector', () => {
+  test('records the model as the selector', () => {
     expect(planRequest({}, ['beef-tacos']).plan?.selector).toBe('model');
   });
 
-  it('drops forbidden and unknown ids', () => {
+  test('drops forbidden and unknown ids', () => {
     const result = planRequest({ dayCount: 1, restrictions: ['vegan'] }, [
       'beef-tacos',
       'unknown-recipe',
@@ -131,16 +131,16 @@ describe('planMeals with the choice of a language model', () => {
     expect(listDinnerIds(result)).toEqual(['tempeh-tacos']);
   });
 
-  it('records the built-in selector when no choice is usable', () => {
+  test('records the built-in selector when no choice is usable', () => {
     expect(planRequest({ restrictions: ['vegan'] }, ['beef-tacos']).plan?.selector).toBe('builtIn');
   });
 
-  it('replaces a dinner that the model repeats', () => {
+  test('replaces a dinner that the model repeats', () => {
     const dinnerIds = listDinnerIds(planRequest({ dayCount: 4 }, Array(4).fill('beef-tacos')));
     expect(new Set(dinnerIds).size).toBe(4);
   });
 
-  it('replaces choices that cannot meet the targets', () => {
+  test('replaces choices that cannot meet the targets', () => {
     const lowProteinIds = ['green-mango-smoothie', 'corn-and-potato-chowder', 'vegetable-paella'];
     const result = planRequest({ dayCount: 1, targets: buildTargets(1800, 170) }, lowProteinIds);
     expect(result.failure).toBeNull();

@@ -20,32 +20,32 @@ function listOtherMeals(plan: MealPlanContent) {
 }
 
 describe('swapMeal', () => {
-  it('leaves the other meals as they were', () => {
+  test('leaves the other meals as they were', () => {
     const { plan } = swapAt(originalPlan, DINNER_INDEX);
     expect(listOtherMeals(plan!)).toEqual(listOtherMeals(originalPlan));
   });
 
-  it('offers a new recipe on each of several swaps', () => {
+  test('offers a new recipe on each of several swaps', () => {
     const plans = [originalPlan];
     while (plans.length < 6) plans.push(swapAt(plans.at(-1)!, DINNER_INDEX).plan!);
     expect(new Set(plans.map((plan) => getDinner(plan).recipeId)).size).toBe(6);
   });
 
-  it('works on a stored plan whose recipes have left the catalog', () => {
+  test('works on a stored plan whose recipes have left the catalog', () => {
     const days = originalPlan.days.map(({ meals }) => ({
       meals: meals.map((meal) => ({ ...meal, recipeId: `removed-${meal.recipeId}` })),
     }));
     expect(swapAt({ ...originalPlan, days }, DINNER_INDEX).failure).toBeNull();
   });
 
-  it('says when no other recipe fits', () => {
+  test('says when no other recipe fits', () => {
     const request = { ...originalPlan.request, dislikes: 'olive oil, canola oil, butter' };
     expect(swapAt({ ...originalPlan, request }, DINNER_INDEX).failure).toEqual({
       cause: 'noAlternative',
     });
   });
 
-  it('throws for a meal that the plan does not have', () => {
+  test('throws for a meal that the plan does not have', () => {
     expect(() => swapAt(originalPlan, 9)).toThrow('dayIndex 3, mealIndex 9');
   });
 });

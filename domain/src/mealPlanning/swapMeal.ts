@@ -10,7 +10,7 @@ import {
 } from './planningContext';
 import { rankRecipes } from './rankRecipes';
 
-export interface MealSwapInput {
+interface MealSwapInput {
   plan: MealPlanContent;
   dayIndex: number;
   mealIndex: number;

@@ -3,9 +3,9 @@ import { profileSchema } from '../accounts';
 import { macrosSchema, mapMacroKeys } from '../nutrition';
 
 export const MAX_PLAN_DAYS = 7;
-export const MAX_DISLIKES_LENGTH = 200;
+const MAX_DISLIKES_LENGTH = 200;
 
-export const CUISINES = ['mediterranean', 'asian', 'mexican', 'homestyle'] as const;
+const CUISINES = ['mediterranean', 'asian', 'mexican', 'homestyle'] as const;
 export type Cuisine = (typeof CUISINES)[number];
 
 export const MEAL_PREFERENCES = ['quick', 'plantForward', 'highFiber', ...CUISINES] as const;

@@ -34,7 +34,7 @@ function buildDay(...overrides: Partial<PlannedIngredient>[]): PlannedDay {
 }
 
 describe('formatAmount', () => {
-  it.each([
+  test.each([
     [1 / 3, 'cup', '⅓ cup'],
     [1.5, 'cup', '1½ cups'],
     [2, 'tsp', '2 tsp'],
@@ -47,7 +47,7 @@ describe('formatAmount', () => {
 });
 
 describe('buildShoppingList', () => {
-  it.each([
+  test.each([
     [[0.5, 0.25, 0.5], 'piece', '2'],
     [[1 / 3, 1 / 3, 2 / 3, 2 / 3], 'cup', '2 cups'],
     [[6, 6, 7], 'oz', '1¼ lb'],
@@ -58,7 +58,7 @@ describe('buildShoppingList', () => {
     expect(section?.items.map(formatAmount)).toEqual([expected]);
   });
 
-  it('groups items by aisle in shop order, sorted by name', () => {
+  test('groups items by aisle in shop order, sorted by name', () => {
     const day = buildDay(
       { id: 'cumin', name: 'Cumin', aisle: 'spices' },
       { id: 'onion', name: 'Onion' },
@@ -78,11 +78,11 @@ describe('buildShoppingList', () => {
 describe('mealPlanRequestSchema', () => {
   const { request } = buildMealPlanInput();
 
-  it('accepts a complete request', () => {
+  test('accepts a complete request', () => {
     expect(mealPlanRequestSchema.parse(request)).toEqual(request);
   });
 
-  it.each([
+  test.each([
     ['no days', { dayCount: 0 }],
     ['8 days', { dayCount: 8 }],
     ['an unknown restriction', { restrictions: ['keto'] }],

@@ -2,7 +2,7 @@ import { roundTo, sumBy } from '../numbers';
 import { TEASPOONS_PER_TABLESPOON, type Amount, type AmountUnit } from './amounts';
 import { AISLES, type Aisle, type PlannedDay, type PlannedIngredient } from './mealPlan';
 
-export interface ShoppingListSection {
+interface ShoppingListSection {
   aisle: Aisle;
   items: PlannedIngredient[];
 }

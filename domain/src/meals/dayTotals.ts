@@ -3,7 +3,7 @@ import { type Macros, sumMacros } from '../nutrition';
 import type { ProcessingLevel } from '../products';
 import { getPortionMacros, type Portion } from './portion';
 
-export interface DayTotals {
+interface DayTotals {
   macros: Macros;
   additiveCount: number;
   flagCount: number;

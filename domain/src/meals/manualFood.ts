@@ -23,7 +23,7 @@ export const manualFoodFormSchema = z
     path: ['kcal'],
     error: 'nutritionTooLarge',
   });
-export type ManualFoodForm = z.input<typeof manualFoodFormSchema>;
+type ManualFoodForm = z.input<typeof manualFoodFormSchema>;
 
 export function toManualFoodForm({ name, macros }: ManualFood): ManualFoodForm {
   return {

@@ -3,7 +3,7 @@ import { normalizeSearchText } from '../text';
 /** Punctuation with the space around it. The group keeps it in the result of `split`. */
 const SEPARATOR = /(\s*[,;:.()[\]]\s*)/;
 
-export interface ComparedSegment {
+interface ComparedSegment {
   text: string;
   isDifferent: boolean;
 }

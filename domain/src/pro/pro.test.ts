@@ -3,7 +3,7 @@ import { sumBy } from '../numbers';
 import { buildDefaultWorkoutRequest, extendsProPlan, listWorkoutSections } from '.';
 
 describe('buildDefaultWorkoutRequest', () => {
-  it('preselects the equipment and the injuries of the profile', () => {
+  test('preselects the equipment and the injuries of the profile', () => {
     const profile = { goals: [], equipment: ['bands'], injuries: ['knees'] };
     expect(buildDefaultWorkoutRequest(profile)).toMatchObject({
       equipment: ['bands'],
@@ -11,7 +11,7 @@ describe('buildDefaultWorkoutRequest', () => {
     });
   });
 
-  it.each([
+  test.each([
     [[], 'stretch', 'regular'],
     [['fatLoss'], 'cardio', 'regular'],
     [['endurance', 'recovery'], 'stretch', 'gentle'],
@@ -24,7 +24,7 @@ describe('buildDefaultWorkoutRequest', () => {
 describe('extendsProPlan', () => {
   const now = 100;
 
-  it.each([
+  test.each([
     ['a first purchase', 200, null, true],
     ['a renewal', 300, { expiresAt: 200 }, true],
     ['a purchase that is stored already', 200, { expiresAt: 200 }, false],
@@ -36,12 +36,12 @@ describe('extendsProPlan', () => {
 });
 
 describe('listWorkoutSections', () => {
-  it.each([10, 35, 60, 90])('adds up to the total of a %i-minute request', (minutes) => {
+  test.each([10, 35, 60, 90])('adds up to the total of a %i-minute request', (minutes) => {
     const workout = requireWorkout({ minutes, finish: 'cardio' });
     expect(sumBy(listWorkoutSections(workout), (section) => section.minutes)).toBe(workout.minutes);
   });
 
-  it('omits the finish of a workout without one', () => {
+  test('omits the finish of a workout without one', () => {
     const sections = listWorkoutSections(requireWorkout({ finish: 'none' }));
     expect(sections.map(({ section }) => section)).toEqual(['warmUp', 'main']);
   });

@@ -7,7 +7,7 @@ import {
 } from './measureIngredients';
 import type { Recipe } from './recipeCatalog';
 
-export interface RecipePortion {
+interface RecipePortion {
   meal: PlannedMeal;
   /** Whether the main protein was scaled apart from the other ingredients. */
   hasAdjustedProtein: boolean;

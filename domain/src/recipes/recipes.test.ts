@@ -11,21 +11,21 @@ function getRecipe(name: string): Recipe {
 }
 
 describe('the recipe catalog', () => {
-  it('has at least 110 recipes', () => {
+  test('has at least 110 recipes', () => {
     expect(recipes.length).toBeGreaterThanOrEqual(110);
   });
 
-  it('gives each recipe its own id', () => {
+  test('gives each recipe its own id', () => {
     expect(new Set(recipes.map(({ id }) => id)).size).toBe(recipes.length);
   });
 
-  it('uses every ingredient', () => {
+  test('uses every ingredient', () => {
     expect(new Set(servedIngredients.map(({ id }) => id))).toEqual(
       new Set(Object.keys(INGREDIENTS)),
     );
   });
 
-  it('lists the main protein of a recipe among its ingredients', () => {
+  test('lists the main protein of a recipe among its ingredients', () => {
     const invalidRecipes = recipes.filter(
       ({ mainProtein, ingredients }) =>
         mainProtein && ingredients.every(({ id }) => id !== mainProtein),
@@ -33,12 +33,12 @@ describe('the recipe catalog', () => {
     expect(invalidRecipes).toEqual([]);
   });
 
-  it('computes macros from the USDA values of the ingredients', () => {
+  test('computes macros from the USDA values of the ingredients', () => {
     // 182 g of apple at 52 kcal per 100 g, and 16 g of peanut butter at 598.
     expect(getRecipe('Apple with peanut butter').macros.kcal).toBe(190);
   });
 
-  it.each([
+  test.each([
     ['breakfast', 330, 500],
     ['lunch', 430, 620],
     ['dinner', 500, 680],
@@ -50,7 +50,7 @@ describe('the recipe catalog', () => {
     expect(outliers.map(({ name }) => name)).toEqual([]);
   });
 
-  it.each(MEAL_SLOTS)('keeps at least 7 %s recipes under every restriction at once', (slot) => {
+  test.each(MEAL_SLOTS)('keeps at least 7 %s recipes under every restriction at once', (slot) => {
     const allowedRecipes = recipes.filter(
       (recipe) => recipe.slot === slot && meetsRestrictions(recipe, RESTRICTIONS),
     );
@@ -59,7 +59,7 @@ describe('the recipe catalog', () => {
 });
 
 describe('meetsRestrictions', () => {
-  it.each([
+  test.each([
     ['gluten', 'soy sauce', 'Beef and broccoli'],
     ['soy', 'soy sauce', 'Beef and broccoli'],
     ['gluten', 'oats', 'Apple and cinnamon oatmeal'],
@@ -74,20 +74,32 @@ describe('meetsRestrictions', () => {
   ] as const)('applies the %s restriction to %s', (restriction, _ingredient, recipeName) => {
     expect(meetsRestrictions(getRecipe(recipeName), [restriction])).toBe(false);
   });
+
+  test.each([
+    ['pescatarian', ['fish', 'shellfish', 'dairy', 'egg', 'honey']],
+    ['vegetarian', ['dairy', 'egg', 'honey']],
+    ['vegan', []],
+  ] as const)('of the animal products, a %s diet allows only %j', (restriction, expectedTags) => {
+    const animalTags = ['meat', 'rennet', 'fish', 'shellfish', 'dairy', 'egg', 'honey'] as const;
+    const allowedTags = animalTags.filter((tag) =>
+      meetsRestrictions({ ...recipes[0]!, tags: new Set([tag]) }, [restriction]),
+    );
+    expect(allowedTags).toEqual(expectedTags);
+  });
 });
 
 describe('listPortions', () => {
-  it('uses only amounts that a cook can measure', () => {
+  test('uses only amounts that a cook can measure', () => {
     const amounts = [...new Set(servedIngredients.map(formatAmount))];
     expect(amounts.filter((amount) => !/^\d*[¼⅓½⅔¾]?( [a-z]+)?$/.test(amount))).toEqual([]);
   });
 
-  it('serves one to four whole eggs', () => {
+  test('serves one to four whole eggs', () => {
     const eggs = servedIngredients.filter(({ id }) => id === 'egg');
     expect(new Set(eggs.map(({ quantity }) => quantity))).toEqual(new Set([1, 2, 3, 4]));
   });
 
-  it('serves at most 10 oz of meat or fish', () => {
+  test('serves at most 10 oz of meat or fish', () => {
     const meats = servedIngredients.filter(({ aisle }) => aisle === 'meatAndFish');
     expect(Math.max(...meats.map(({ quantity }) => quantity))).toBe(10);
   });

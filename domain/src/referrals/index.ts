@@ -30,7 +30,7 @@ export interface Earnings extends Record<ReferralState, number> {
 }
 
 /** What one trainer is owed in one currency. */
-export type Payout = Pick<Referral, 'id' | 'trainerUsername' | 'currency' | 'share'>;
+type Payout = Pick<Referral, 'id' | 'trainerUsername' | 'currency' | 'share'>;
 
 /** Rounds to the nearest minor unit, and half a unit up. */
 export function getReferralShare(amount: number): number {

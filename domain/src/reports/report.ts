@@ -26,7 +26,7 @@ export const REASONS_BY_TARGET_TYPE: Record<ReportTarget['targetType'], readonly
   listing: ['misleading', 'unsafe', 'other'],
 };
 
-export interface ReportedAuthor {
+interface ReportedAuthor {
   id: string;
   username: string;
 }

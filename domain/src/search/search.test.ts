@@ -11,7 +11,7 @@ function searchNames(names: string[], query: string): string[] {
 }
 
 describe('toSearchTerms', () => {
-  it.each([
+  test.each([
     ['eggs', 'egg'],
     ['berries', 'berry'],
     ['cookies', 'cookie'],
@@ -24,18 +24,18 @@ describe('toSearchTerms', () => {
 });
 
 describe('createSearchIndex', () => {
-  it('finds a name after every keystroke', () => {
+  test('finds a name after every keystroke', () => {
     const name = 'Strawberries and cream';
     for (let length = 1; length <= name.length; length += 1) {
       expect(searchNames([name], name.slice(0, length))).toEqual([name]);
     }
   });
 
-  it('requires every word, in any order', () => {
+  test('requires every word, in any order', () => {
     expect(searchNames(['Bench press', 'Leg press'], 'press bench')).toEqual(['Bench press']);
   });
 
-  it('ranks a whole subject, then a whole word, then a prefix', () => {
+  test('ranks a whole subject, then a whole word, then a prefix', () => {
     expect(searchNames(['Eggnog', 'Egg noodles', 'Egg, boiled'], 'egg')).toEqual([
       'Egg, boiled',
       'Egg noodles',
@@ -43,54 +43,54 @@ describe('createSearchIndex', () => {
     ]);
   });
 
-  it('ranks a match before the first comma above a match after it', () => {
+  test('ranks a match before the first comma above a match after it', () => {
     expect(searchNames(['Pie, apple', 'Green apple'], 'apple')[0]).toBe('Green apple');
   });
 
-  it('keeps the order of equally good matches', () => {
+  test('keeps the order of equally good matches', () => {
     const names = ['White rice, cooked', 'Wild rice'];
     expect(searchNames(names, 'rice')).toEqual(names);
   });
 
-  it.each(['chiken', 'chikcen', 'chickenn'])('tolerates the typo %s', (query) => {
+  test.each(['chiken', 'chikcen', 'chickenn'])('tolerates the typo %s', (query) => {
     expect(searchNames(['Chicken', 'Chickpeas'], query)).toEqual(['Chicken']);
   });
 
-  it('offers no similar spellings when the query matches as typed', () => {
+  test('offers no similar spellings when the query matches as typed', () => {
     expect(searchNames(['Beef', 'Beer', 'Beet'], 'beer')).toEqual(['Beer']);
   });
 
-  it.each(['', '  ', '?!', 'constructor'])('finds nothing for %j', (query) => {
+  test.each(['', '  ', '?!', 'constructor'])('finds nothing for %j', (query) => {
     expect(searchNames(['Apple'], query)).toEqual([]);
   });
 
-  it('finds an item by a keyword', () => {
+  test('finds an item by a keyword', () => {
     const index = createSearchIndex(toItems(['Squat']), { getKeywords: () => 'legs' });
     expect(index.search('leg', 10)).toEqual([{ name: 'Squat' }]);
   });
 
-  it('finds an item by the prefix of a synonym', () => {
+  test('finds an item by the prefix of a synonym', () => {
     const synonyms = { zucchini: ['courgette'] };
     const index = createSearchIndex(toItems(['Zucchini']), { synonyms });
     expect(index.search('courg', 10)).toEqual([{ name: 'Zucchini' }]);
   });
 
-  it('tolerates swapped letters in a short word', () => {
+  test('tolerates swapped letters in a short word', () => {
     expect(searchNames(['Milk', 'Mint'], 'mlik')).toEqual(['Milk']);
   });
 
-  it('splits two words typed without a space', () => {
+  test('splits two words typed without a space', () => {
     expect(searchNames(['Peanut butter', 'Butter'], 'peanutbutter')).toEqual(['Peanut butter']);
   });
 
-  it('ranks a preferred item above a better match', () => {
+  test('ranks a preferred item above a better match', () => {
     const index = createSearchIndex(toItems(['Apple', 'Apple juice']), {
       isPreferred: ({ name }) => name === 'Apple juice',
     });
     expect(index.search('apple', 1)).toEqual([{ name: 'Apple juice' }]);
   });
 
-  it('finds nothing among no items', () => {
+  test('finds nothing among no items', () => {
     expect(searchNames([], 'apple')).toEqual([]);
   });
 });

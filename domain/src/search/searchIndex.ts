@@ -2,12 +2,12 @@ import { sumBy } from '../numbers';
 import { parseQuery, type TermSpellings } from './parseQuery';
 import { createTermIndex, type SearchDocument, type Synonyms, type TermIndex } from './termIndex';
 
-export interface SearchIndex<Item> {
+interface SearchIndex<Item> {
   /** Returns up to `limit` items that match every word of `query`, best first. */
   search(query: string, limit: number): Item[];
 }
 
-export interface SearchIndexOptions<Item> {
+interface SearchIndexOptions<Item> {
   /** Other words that find an item. They rank below a match in its name. */
   getKeywords?: (item: Item) => string;
   /** A preferred item ranks above every item that is not. */

@@ -10,7 +10,7 @@ export interface SearchDocument {
 }
 
 /** The indexes of the documents that have a term, by field. */
-export type Postings = Record<keyof SearchDocument, number[]>;
+type Postings = Record<keyof SearchDocument, number[]>;
 
 export type TermIndex = SearchableMap<Postings>;
 

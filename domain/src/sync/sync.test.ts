@@ -1,5 +1,12 @@
 import { resolveConflict } from '.';
 
+test('the later edit wins, whichever arrives first', () => {
+  const earlier = { id: 'a', editedAt: 1 };
+  const later = { id: 'a', editedAt: 2 };
+  expect(resolveConflict('mealEntries', earlier, later)).toBe(later);
+  expect(resolveConflict('mealEntries', later, earlier)).toBe(later);
+});
+
 test('a replayed write keeps the stored version', () => {
   const stored = { id: 'a', editedAt: 2 };
   expect(resolveConflict('mealEntries', stored, { ...stored })).toBe(stored);

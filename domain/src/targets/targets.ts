@@ -15,7 +15,7 @@ const targetsSchema = z.object({
 });
 /** For one day. */
 export type Targets = z.infer<typeof targetsSchema>;
-export type TargetsForm = Record<MacroKey, string>;
+type TargetsForm = Record<MacroKey, string>;
 
 /** The US Daily Values. */
 export const DEFAULT_TARGETS: Targets = { kcal: 2000, protein: 50, carbs: 275, fat: 78, fiber: 28 };

@@ -22,10 +22,10 @@ export const logFormSchema = workoutDetailsSchema.extend({
     z.int('logMinutesRange').min(1, 'logMinutesRange').max(MAX_LOG_MINUTES, 'logMinutesRange'),
   ),
 });
-export type LogFormValues = z.output<typeof logFormSchema>;
+type LogFormValues = z.output<typeof logFormSchema>;
 
 /** The fields of a log that the form does not show. */
-export type LogIdentity = Pick<WorkoutLog, 'id' | 'workoutId' | 'date' | 'startedAt'>;
+type LogIdentity = Pick<WorkoutLog, 'id' | 'workoutId' | 'date' | 'startedAt'>;
 
 /** A new log is taken to have ended at `now`, unless it would then start before midnight. */
 export function createLogIdentity(id: string, minutes: number, now: number): LogIdentity {

@@ -2,7 +2,7 @@ import type { Goal } from '../accounts';
 import { isCompound, type Exercise } from '../exercises';
 import type { GenerationContext } from './context';
 
-export interface SetScheme {
+interface SetScheme {
   sets: number;
   reps: number;
   restSeconds: number;

@@ -51,7 +51,7 @@ export function parseWorkoutHistory(
 
 /** Labels every load with `unit`, and every distance with the unit that goes with it. */
 export function assignUnit(history: WorkoutHistory, unit: LoadUnit): WorkoutHistory {
-  const labelSet = ({ load, distance, ...set }: LoggedSet): LoggedSet => ({
+  const assignSetUnit = ({ load, distance, ...set }: LoggedSet): LoggedSet => ({
     ...set,
     load: load && { ...load, unit },
     distance: distance && { ...distance, unit: DISTANCE_UNITS[unit] },
@@ -60,7 +60,7 @@ export function assignUnit(history: WorkoutHistory, unit: LoadUnit): WorkoutHist
     ...log,
     exercises: log.exercises.map((exercise) => ({
       ...exercise,
-      sets: exercise.sets.map(labelSet),
+      sets: exercise.sets.map(assignSetUnit),
     })),
   }));
   return { ...history, logs, needsUnit: false };

@@ -16,7 +16,7 @@ export interface BarbellSetup {
   plateWeights: readonly number[];
 }
 
-export interface PlateLoading {
+interface PlateLoading {
   /** Heaviest first. */
   platesPerSide: number[];
   totalWeight: number;

@@ -3,7 +3,7 @@ import { findBestSet } from './records';
 import { type ExerciseSession, sortSessions } from './sessions';
 import { getVolumeKilograms } from './totals';
 
-export interface ProgressPoint {
+interface ProgressPoint {
   time: number;
   value: number;
 }

@@ -1,7 +1,5 @@
-import { z } from 'zod';
-import { idSchema, timestampSchema } from '../contracts';
-import { exerciseNameSchema, TRACKING_TYPES } from './exerciseReference';
-import { loggedSetSchema } from './workoutLog';
+import type { TrackingType } from './exerciseReference';
+import type { LoggedSet } from './workoutLog';
 
 /** `oneRepMax`, `load` and `setVolume` are in kilograms, and `distance` is in meters. */
 export const RECORD_TYPES = [
@@ -14,24 +12,22 @@ export const RECORD_TYPES = [
 ] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];
 
-const exerciseRecordSchema = z.object({
-  value: z.number(),
-  set: loggedSetSchema,
-  logId: idSchema,
+export interface ExerciseRecord {
+  value: number;
+  set: LoggedSet;
+  logId: string;
   /** The `startedAt` of the log. */
-  achievedAt: timestampSchema,
-});
-export type ExerciseRecord = z.infer<typeof exerciseRecordSchema>;
+  achievedAt: number;
+}
 
 /** The document `users/{uid}/exerciseSummaries/{id}`, where `id` is the exercise id. */
-export const exerciseSummarySchema = z.object({
-  id: idSchema,
-  name: exerciseNameSchema,
-  tracking: z.enum(TRACKING_TYPES),
-  lastLogId: idSchema,
+export interface ExerciseSummary {
+  id: string;
+  name: string;
+  tracking: TrackingType;
+  lastLogId: string;
   /** The `startedAt` of the log `lastLogId`. */
-  lastPerformedAt: timestampSchema,
-  lastSets: z.array(loggedSetSchema),
-  records: z.record(z.enum(RECORD_TYPES), exerciseRecordSchema.nullable()),
-});
-export type ExerciseSummary = z.infer<typeof exerciseSummarySchema>;
+  lastPerformedAt: number;
+  lastSets: LoggedSet[];
+  records: Record<RecordType, ExerciseRecord | null>;
+}

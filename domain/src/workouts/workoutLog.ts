@@ -16,7 +16,7 @@ export const SET_TYPES = ['normal', 'warmUp', 'drop', 'failure'] as const;
 export type SetType = (typeof SET_TYPES)[number];
 
 /** One completed set, with the values and units as entered. */
-export const loggedSetSchema = z.object({
+const loggedSetSchema = z.object({
   type: z.enum(SET_TYPES),
   reps: repsSchema.nullable(),
   seconds: setSecondsSchema.nullable(),
@@ -25,7 +25,7 @@ export const loggedSetSchema = z.object({
 });
 export type LoggedSet = z.infer<typeof loggedSetSchema>;
 
-export const loggedExerciseSchema = exerciseReferenceSchema.extend({
+const loggedExerciseSchema = exerciseReferenceSchema.extend({
   sets: z.array(loggedSetSchema).min(1).max(MAX_SETS_PER_EXERCISE),
 });
 export type LoggedExercise = z.infer<typeof loggedExerciseSchema>;

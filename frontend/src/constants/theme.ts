@@ -31,7 +31,7 @@ export const colors = {
 } as const;
 export type ColorName = keyof typeof colors;
 
-export const TINT_OPACITY = 0.16;
+const TINT_OPACITY = 0.16;
 
 /** Returns `color` as a translucent background. */
 export function getTint(color: ColorName, opacity = TINT_OPACITY): string {

@@ -24,6 +24,8 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const numberFormat = new Intl.NumberFormat(i18n.language);
+// Creating a DateTimeFormat is slow on Hermes, and a calendar formats a date in every cell.
+const dateFormats: Record<string, Intl.DateTimeFormat> = {};
 
 /** An unknown `value` is a dash. */
 export function formatNumber(value: number | null, maxDecimalPlaces = 0): string {
@@ -36,7 +38,10 @@ export function formatGrams(grams: number | null): string {
 
 export function formatDate(date: LocalDate | number, style: keyof typeof DATE_STYLES): string {
   const time = typeof date === 'string' ? parseLocalDate(date) : date;
-  return new Intl.DateTimeFormat(i18n.language, DATE_STYLES[style]).format(time);
+  // A format keeps the time zone of its creation, and the device's zone can change.
+  const key = `${style} ${new Date(time).getTimezoneOffset()}`;
+  dateFormats[key] ??= new Intl.DateTimeFormat(i18n.language, DATE_STYLES[style]);
+  return dateFormats[key].format(time);
 }
 
 /** "Today", "Yesterday", the weekday within the last week, or else the date. */

@@ -5,7 +5,7 @@ import type { AccountStorage } from '../services/storage/AccountStorage';
 const CACHE_NAME = 'exerciseSummaries';
 const MAX_CACHE_BYTES = 600_000;
 
-export type StoredSummaryMap = ReadonlyMap<string, StoredSummary>;
+type StoredSummaryMap = ReadonlyMap<string, StoredSummary>;
 
 const stores = new WeakMap<AccountStorage, StoreApi<StoredSummaryMap>>();
 

@@ -1,7 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { launchAsNewUser, pressControl } from '../../support/app';
 import { LAB_REPORT } from '../../support/products';
-import { ADMIN, readDocument, updateDocument } from '../../support/server';
+import { readDocument, updateDocument } from '../../support/server';
 import { createProduct, publishFlaggedList } from '../../support/serverProducts';
 
 beforeAll(publishFlaggedList);
@@ -16,12 +15,4 @@ export async function createGoldProduct(overrides = {}) {
   const product = await createProduct({ name: buildUniqueWord(), ...overrides });
   await updateDocument(`products/${product.id}`, { tier: 'gold', tierEvidence: LAB_REPORT });
   return product;
-}
-
-export async function openAdminTool(label) {
-  const { user } = await launchAsNewUser(ADMIN);
-  await pressControl('Profile');
-  await pressControl('Moderation');
-  await pressControl(label);
-  return user;
 }

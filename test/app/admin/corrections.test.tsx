@@ -1,8 +1,15 @@
 import { NO_PRODUCT_CHANGES } from '@fuelmark/domain/products';
 import { randomUUID } from 'node:crypto';
-import { expectNoText, expectText, fillField, findControl, pressControl } from '../../support/app';
+import {
+  expectNoText,
+  expectText,
+  fillField,
+  findControl,
+  openAdminTool,
+  pressControl,
+} from '../../support/app';
 import { createUser, readDocument, updateDocument, writeDocument } from '../../support/server';
-import { createGoldProduct, openAdminTool, readProduct } from './adminSupport';
+import { createGoldProduct, readProduct } from './adminSupport';
 
 const FLAGGED_INGREDIENTS = 'Oats, dates, Red 40';
 
@@ -62,16 +69,20 @@ test('a rejection appears in the audit log with its admin', async () => {
   await expectText(new RegExp(`^${admin.username} · `));
 });
 
-test('an admin suspends the author of a product and removes it', async () => {
-  const { creator, product } = await openCorrection();
+test('an admin suspends the author of a product', async () => {
+  const { creator } = await openCorrection();
   await pressControl(`Suspend ${creator.username}`);
   await expectText('Suspended');
+  expect((await readDocument(`users/${creator.id}`)).isSuspended).toBe(true);
+});
+
+test('an admin removes a product after confirming', async () => {
+  const { product } = await openCorrection();
   await pressControl('Remove product');
   await expectText('Remove this product?');
   await pressControl('Remove product');
   await expectText('Product removed');
   expect(await readProduct(product)).toBeUndefined();
-  expect((await readDocument(`users/${creator.id}`)).isSuspended).toBe(true);
 });
 
 test('a correction that another admin closed cannot be approved', async () => {

@@ -1,8 +1,8 @@
 import { formatBarcode } from '@fuelmark/domain/barcodes';
 import { waitFor } from '@testing-library/react-native';
-import { expectText, fillField, pressControl } from '../../support/app';
+import { expectText, fillField, openAdminTool, pressControl } from '../../support/app';
 import { createProduct } from '../../support/serverProducts';
-import { buildUniqueWord, createGoldProduct, openAdminTool, readProduct } from './adminSupport';
+import { buildUniqueWord, createGoldProduct, readProduct } from './adminSupport';
 
 const waitForTier = (product, tier) =>
   waitFor(async () => expect((await readProduct(product)).tier).toBe(tier));

@@ -2,18 +2,12 @@ import { setBlockContract } from '@fuelmark/domain/feed';
 import {
   expectNoText,
   expectText,
-  launchApp,
-  launchAsNewUser,
+  openAdminTool,
+  openFromProfile,
   pressControl,
 } from '../../support/app';
 import { buildTestReport, HIDDEN } from '../../support/feed';
-import {
-  ADMIN,
-  connectClient,
-  createUser,
-  readDocument,
-  writeDocument,
-} from '../../support/server';
+import { connectClient, createUser, readDocument, writeDocument } from '../../support/server';
 import { seedPost } from './feedSupport';
 
 /** Opens the report queue as an admin, with a hidden post at its top. */
@@ -21,10 +15,7 @@ async function openQueueWithHiddenPost() {
   const post = await seedPost(await createUser(), HIDDEN);
   const report = buildTestReport(post, ['spam', 'spam', 'spam']);
   await writeDocument(`reports/${report.id}`, report);
-  await launchAsNewUser(ADMIN);
-  await pressControl('Profile');
-  await pressControl('Moderation');
-  await pressControl('Reports');
+  await openAdminTool('Reports');
   return post;
 }
 
@@ -57,9 +48,7 @@ test('a member unblocks someone from Blocked members', async () => {
   const [user, blocked] = [await createUser(), await createUser()];
   const { callFunction } = await connectClient(user);
   await callFunction(setBlockContract, { userId: blocked.id, isBlocked: true });
-  await launchApp(undefined, user);
-  await pressControl('Profile');
-  await pressControl('Blocked members');
+  await openFromProfile(user, 'Blocked members');
   await pressControl(`Unblock ${blocked.username}`);
   await expectText('No blocked members');
 });

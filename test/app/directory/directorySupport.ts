@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { launchApp, pressControl } from '../../support/app';
-import { createDevice } from '../../support/device';
 import { buildTestProfile, buildTestVerificationRequest } from '../../support/directory';
 import { createUser, writeDocument } from '../../support/server';
 
@@ -19,10 +17,4 @@ export async function createProfileOwner(profileOverrides = {}, userOverrides = 
     writeDocument(`users/${user.id}/media/evidence`, { audience: 'admins' }),
   ]);
   return { user, profile };
-}
-
-export async function openProfileRow(user, rowLabel) {
-  await launchApp(createDevice(), user);
-  await pressControl('Profile');
-  await pressControl(rowLabel);
 }

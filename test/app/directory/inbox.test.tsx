@@ -1,15 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { expectNoText, expectText, fillField, pressControl } from '../../support/app';
+import {
+  expectNoText,
+  expectText,
+  fillField,
+  openFromProfile,
+  pressControl,
+} from '../../support/app';
 import { buildTestContactRequest } from '../../support/directory';
 import { createUser, readDocument, TRAINER, writeDocument } from '../../support/server';
-import { createProfileOwner, openProfileRow } from './directorySupport';
+import { createProfileOwner } from './directorySupport';
 
 async function openInbox(profileOverrides = {}, userOverrides = {}) {
   const sender = await createUser();
   const { user: recipient, profile } = await createProfileOwner(profileOverrides, userOverrides);
   const request = buildTestContactRequest(sender, profile);
   await writeDocument(`contactRequests/${request.id}`, request);
-  await openProfileRow(recipient, 'Contact requests');
+  await openFromProfile(recipient, 'Contact requests');
   await expectText(request.message);
   return { sender, recipient };
 }
@@ -20,7 +26,7 @@ test('the sender sees the trainer’s reply', async () => {
   await fillField('Your reply', 'Yes, on Tuesdays.');
   await pressControl('Send reply');
   await expectText('No new requests');
-  await openProfileRow(sender, 'Contact requests');
+  await openFromProfile(sender, 'Contact requests');
   await expectText('Yes, on Tuesdays.');
 });
 

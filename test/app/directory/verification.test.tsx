@@ -1,10 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { expectNoText, expectText, fillField, pressControl } from '../../support/app';
+import {
+  expectNoText,
+  expectText,
+  fillField,
+  openFromProfile,
+  pressControl,
+} from '../../support/app';
 import { ADMIN, createUser, readDocument, updateDocument } from '../../support/server';
-import { createProfileOwner, openProfileRow, PENDING } from './directorySupport';
+import { createProfileOwner, PENDING } from './directorySupport';
 
 async function openReview(profile, stateLabel) {
-  await openProfileRow(await createUser(ADMIN), 'Moderation');
+  await openFromProfile(await createUser(ADMIN), 'Moderation');
   await pressControl('Verification requests');
   await pressControl(stateLabel, 'radio');
   await pressControl(profile.name);
@@ -20,7 +26,7 @@ async function openPendingReview() {
 
 test('a member applies with credentials and a photo', async () => {
   const user = await createUser();
-  await openProfileRow(user, 'Get verified');
+  await openFromProfile(user, 'Get verified');
   await pressControl('Start application');
   await pressControl('I run a studio', 'radio');
   await fillField('Studio name', 'Harbor Gym');
@@ -42,14 +48,14 @@ test('a member applies with credentials and a photo', async () => {
 });
 
 test('an application without a photo is refused at that field', async () => {
-  await openProfileRow(await createUser(), 'Get verified');
+  await openFromProfile(await createUser(), 'Get verified');
   await pressControl('Start application');
   await pressControl('Send application');
   await expectText('A photo is needed for the review.');
 });
 
 test('a pending applicant has no badge', async () => {
-  await openProfileRow((await createProfileOwner(PENDING)).user, 'Get verified');
+  await openFromProfile((await createProfileOwner(PENDING)).user, 'Get verified');
   await expectText('In review');
   expect(screen.queryByLabelText('Verified trainer')).toBeNull();
 });
@@ -58,7 +64,7 @@ test('an approved applicant has the badge', async () => {
   const user = await openPendingReview();
   await pressControl('Approve');
   await expectText(/is verified$/);
-  await openProfileRow(user, 'Directory profile');
+  await openFromProfile(user, 'Directory profile');
   expect(await screen.findByLabelText('Verified trainer')).toBeOnTheScreen();
 });
 
@@ -68,7 +74,7 @@ test('a rejected applicant reads the reason and reapplies', async () => {
   await fillField('Reason', 'The certificate has expired.');
   await pressControl('Reject application');
   await expectText('Application rejected');
-  await openProfileRow(user, 'Get verified');
+  await openFromProfile(user, 'Get verified');
   await expectText('The certificate has expired.');
   await pressControl('Apply again');
   await pressControl('Send application');
@@ -86,7 +92,7 @@ test('a revoked trainer leaves the approved list', async () => {
 });
 
 test('a trainer’s edited bio shows after saving', async () => {
-  await openProfileRow((await createProfileOwner()).user, 'Directory profile');
+  await openFromProfile((await createProfileOwner()).user, 'Directory profile');
   await pressControl('Edit profile');
   await fillField('Bio', 'Now also online.');
   await pressControl('Save');

@@ -4,24 +4,17 @@ import {
   expectNoText,
   expectText,
   fillField,
-  launchAsNewUser,
+  openAdminTool,
   pressControl,
 } from '../../support/app';
 import { buildPayment } from '../../support/market';
-import { ADMIN, createUser, readDocument, TRAINER, updateDocument } from '../../support/server';
+import { createUser, readDocument, TRAINER, updateDocument } from '../../support/server';
 import { createProduct } from '../../support/serverProducts';
 import { buildUniqueName, createListing } from './marketSupport';
 
-async function openAdminScreen(rowLabel) {
-  await launchAsNewUser(ADMIN);
-  await pressControl('Profile');
-  await pressControl('Moderation');
-  await pressControl(rowLabel);
-}
-
 async function openEditor() {
   const listing = await createListing();
-  await openAdminScreen('Listings');
+  await openAdminTool('Listings');
   await pressControl(listing.name);
   await expectText('Edit listing');
   return listing;
@@ -36,7 +29,7 @@ async function publishListing() {
 
 test('an admin lists an existing product with a photo', async () => {
   const product = await createProduct({ name: buildUniqueName() });
-  await openAdminScreen('Listings');
+  await openAdminTool('Listings');
   await pressControl('New listing');
   await fillField('Search products', product.name);
   await pressControl(product.name);
@@ -53,7 +46,7 @@ test('an admin lists an existing product with a photo', async () => {
 
 test('an admin creates a product without a barcode and lists it', async () => {
   const name = buildUniqueName();
-  await openAdminScreen('Listings');
+  await openAdminTool('Listings');
   await pressControl('New listing');
   await pressControl('Create a product');
   await fillField('Ingredients', 'Oats, dates');
@@ -93,7 +86,7 @@ test('an admin marks a share paid', async () => {
   await sendEvent(payment);
   // Pending shares are listed by username, and other tests add theirs to the same list.
   await updateDocument(`referrals/${payment.orderId}`, { trainerUsername: 'aaa_first' });
-  await openAdminScreen('Referral shares');
+  await openAdminTool('Referral shares');
   await pressControl(new RegExp(payment.orderId), 'checkbox');
   await pressControl('Mark 1 share paid');
   await pressControl('Mark paid');

@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { sendEvent } from '../../../dev/website/sendEvent';
-import { expectText, launchApp, pressControl } from '../../support/app';
-import { createDevice } from '../../support/device';
+import { expectText, openFromProfile, pressControl } from '../../support/app';
 import { buildPayment } from '../../support/market';
 import { createUser, TRAINER } from '../../support/server';
 
 async function openEarnings(trainer) {
-  await launchApp(createDevice(), trainer);
-  await pressControl('Profile');
-  await pressControl('Trainer dashboard');
+  await openFromProfile(trainer, 'Trainer dashboard');
   await pressControl('Earnings', 'radio');
 }
 

@@ -12,12 +12,13 @@ import { buildTestListing } from '../../support/market';
 import { buildTestProduct } from '../../support/products';
 import {
   createUser,
+  deleteDocument,
   readDocument,
   TRAINER,
   updateDocument,
   writeDocument,
 } from '../../support/server';
-import { createListing, deleteDocument } from './marketSupport';
+import { createListing } from './marketSupport';
 
 const MINOR = { birthYear: new Date().getFullYear() - 15 };
 

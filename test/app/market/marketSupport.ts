@@ -1,7 +1,6 @@
-import { deleteDoc, doc } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { buildTestListing } from '../../support/market';
-import { ownerFirestore, writeDocument } from '../../support/server';
+import { deleteDocument, writeDocument } from '../../support/server';
 import { createProduct, publishFlaggedList } from '../../support/serverProducts';
 
 const createdPaths = [];
@@ -9,8 +8,6 @@ const createdPaths = [];
 beforeAll(publishFlaggedList);
 // Every test sees the same Market, which must stay short enough to render without scrolling.
 afterEach(() => Promise.all(createdPaths.splice(0).map((path) => deleteDocument(path))));
-
-export const deleteDocument = (path) => deleteDoc(doc(ownerFirestore, path));
 
 export const buildUniqueName = () => `Bar${randomUUID().slice(0, 7)}`;
 

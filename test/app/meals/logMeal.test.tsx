@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
+  expectLabel,
   expectText,
   fillField,
   findControl,
@@ -7,16 +8,11 @@ import {
   pressControl,
   scanBarcode,
 } from '../../support/app';
+import { getPastDate } from '../../support/getPastDate';
 import { TEST_NUTRITION } from '../../support/products';
 import { readCollection, readDocument } from '../../support/server';
 import { createProduct, publishFlaggedList } from '../../support/serverProducts';
-import {
-  expectLabel,
-  expectServerEntries,
-  getPastDate,
-  launchWithEntries,
-  selectDay,
-} from './mealSupport';
+import { expectServerEntries, launchWithEntries, selectDay } from './mealSupport';
 
 beforeAll(() => publishFlaggedList());
 
@@ -53,10 +49,13 @@ describe('taps from Today', () => {
       { name: 'Soup', servings: 2 },
       { name: 'Bread', servings: 1 },
     ];
-    const onDate = (date) => meal.map((entry) => ({ ...entry, date, slot: 'lunch' }));
-    const { user } = await launchWithEntries(onDate(getPastDate(1)));
+    const buildLunchOn = (date) => meal.map((entry) => ({ ...entry, date, slot: 'lunch' }));
+    const { user } = await launchWithEntries(buildLunchOn(getPastDate(1)));
     await pressControl('Copy yesterday’s lunch');
-    await expectServerEntries(user, [...onDate(getPastDate(1)), ...onDate(getPastDate(0))]);
+    await expectServerEntries(user, [
+      ...buildLunchOn(getPastDate(1)),
+      ...buildLunchOn(getPastDate(0)),
+    ]);
   });
 });
 

@@ -1,13 +1,12 @@
-import { addLocalDays, DAY_MS, toLocalDate } from '@fuelmark/domain/dates';
+import { DAY_MS } from '@fuelmark/domain/dates';
 import { formatDate } from '@fuelmark/frontend/src/i18n/format';
 import { focusManager } from '@tanstack/react-query';
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { launchApp, pressControl } from '../../support/app';
 import { createDevice } from '../../support/device';
+import { getPastDate } from '../../support/getPastDate';
 import { buildTestEntry } from '../../support/meals';
 import { createUser, readCollection, writeDocument } from '../../support/server';
-
-export const getPastDate = (dayCount) => addLocalDays(toLocalDate(Date.now()), -dayCount);
 
 /** Starts the app for a new user whose entries have `entryOverrides`. */
 export async function launchWithEntries(entryOverrides) {
@@ -31,10 +30,6 @@ export function expectServerEntries(user, expected) {
       .sort((first, second) => first.loggedAt - second.loggedAt);
     expect(entries).toMatchObject(expected);
   });
-}
-
-export async function expectLabel(label) {
-  expect((await screen.findAllByLabelText(label))[0]).toBeOnTheScreen();
 }
 
 /** Presses `date` in the open calendar, which shows the current month. */

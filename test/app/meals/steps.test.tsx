@@ -1,9 +1,10 @@
 import { useToastStore } from '@fuelmark/frontend/src/store/toast';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeHealthStore } from '../../../dev/fakes/healthStore';
-import { expectText, launchAsNewUser, pressControl } from '../../support/app';
+import { expectLabel, expectText, launchAsNewUser, pressControl } from '../../support/app';
+import { getPastDate } from '../../support/getPastDate';
 import { readCollection, writeDocument } from '../../support/server';
-import { expectLabel, getPastDate, resumeApp } from './mealSupport';
+import { resumeApp } from './mealSupport';
 
 /** Has `stepCount` steps today and none before. */
 function createHealthStore(stepCount) {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { expectText, fillField, launchAsNewUser, pressControl } from '../../support/app';
-import { getPastDate, launchWithEntries, selectDay } from './mealSupport';
+import { getPastDate } from '../../support/getPastDate';
+import { launchWithEntries, selectDay } from './mealSupport';
 
 const MINOR = { birthYear: new Date().getFullYear() - 15 };
 

@@ -2,6 +2,7 @@ import { DAY_MS } from '@fuelmark/domain/dates';
 import { convertProduct, getLoggedDatesPath } from '@fuelmark/domain/meals';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import {
+  expectLabel,
   expectNoText,
   expectText,
   fillField,
@@ -11,14 +12,13 @@ import {
   pressControl,
 } from '../../support/app';
 import { createDevice } from '../../support/device';
+import { getPastDate } from '../../support/getPastDate';
 import { TEST_NUTRITION } from '../../support/products';
 import { readCollection, readDocument, updateDocument, writeDocument } from '../../support/server';
 import { createProduct, publishFlaggedList } from '../../support/serverProducts';
 import { setTimeZone } from '../../support/timeZone';
 import {
-  expectLabel,
   expectServerEntries,
-  getPastDate,
   launchWithEntries,
   pressCalendarDate,
   resumeApp,

@@ -3,7 +3,7 @@ import { expectText, fillField, findControl, pressControl, scanBarcode } from '.
 import { buildBarcodeKey } from '../../support/products';
 import { readDocument } from '../../support/server';
 import { createProduct } from '../../support/serverProducts';
-import { openScanTab, prepareLabelPhoto, readScanEvents } from './scanSteps';
+import { openScanTab, prepareLabelPhoto, readScanEvents } from './scanSupport';
 
 const BRONZE = 'Bronze. Ingredients read, none flagged';
 

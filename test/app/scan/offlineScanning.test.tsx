@@ -11,7 +11,7 @@ import {
 import { buildBarcodeKey } from '../../support/products';
 import { readDocument } from '../../support/server';
 import { createProduct } from '../../support/serverProducts';
-import { openScanTab, prepareLabelPhoto, readScanEvents } from './scanSteps';
+import { openScanTab, prepareLabelPhoto, readScanEvents } from './scanSupport';
 
 async function saveOfflineDraft(barcode = buildBarcodeKey()) {
   const { user, device } = await openScanTab();

@@ -3,7 +3,7 @@ import { expectText, fillField, findControl, pressControl, scanBarcode } from '.
 import { fakeCamera } from '../../support/fakeCamera';
 import { readCollection } from '../../support/server';
 import { createProduct } from '../../support/serverProducts';
-import { openScanTab, readScanEvents } from './scanSteps';
+import { openScanTab, readScanEvents } from './scanSupport';
 
 afterEach(() => {
   fakeCamera.isGranted = true;

@@ -1,6 +1,13 @@
 import { addLocalDays } from '@fuelmark/domain/dates';
 import { screen } from '@testing-library/react-native';
-import { expectNoText, expectText, fillField, findControl, pressControl } from '../../support/app';
+import {
+  delayCallable,
+  expectNoText,
+  expectText,
+  fillField,
+  findControl,
+  pressControl,
+} from '../../support/app';
 import { createDevice } from '../../support/device';
 import { createUser, SETTINGS, TRAINER, updateDocument } from '../../support/server';
 import {
@@ -87,6 +94,22 @@ test('a removed client leaves the dashboard', async () => {
   await pressControl(`Options for ${username}`);
   await pressControl('Remove client');
   await pressControl('Remove');
+  await expectText('No clients yet');
+});
+
+test('a removal that finishes after the trainer has gone back leaves the dashboard open', async () => {
+  const trainer = await createUser(TRAINER);
+  const { username } = await addClient(trainer);
+  await openDashboard(trainer);
+  await pressControl(username);
+  await pressControl(`Options for ${username}`);
+  await pressControl('Remove client');
+  const releaseRequest = delayCallable('endClientLink');
+  await pressControl('Remove');
+  await pressControl('Cancel');
+  await pressControl('Back');
+  releaseRequest();
+  await expectText(`${username} is no longer your client`);
   await expectText('No clients yet');
 });
 

@@ -1,15 +1,20 @@
 import { addLocalDays } from '@fuelmark/domain/dates';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { expectText, findControl, launchApp, pressControl } from '../../support/app';
+import {
+  expectStored,
+  expectText,
+  findControl,
+  launchApp,
+  openFromProfile,
+  pressControl,
+} from '../../support/app';
 import { createDevice } from '../../support/device';
 import { createUser, TRAINER } from '../../support/server';
-import { expectStored } from '../workouts/workoutSupport';
 import {
   addClient,
   createTrainerWithProgram,
   expectLink,
   openDashboard,
-  openFromProfile,
   TODAY,
 } from './trainerSupport';
 

@@ -1,7 +1,6 @@
 import { toLocalDate } from '@fuelmark/domain/dates';
 import { waitFor } from '@testing-library/react-native';
-import { launchApp, pressControl } from '../../support/app';
-import { createDevice } from '../../support/device';
+import { openFromProfile } from '../../support/app';
 import { createUser, readDocument, TRAINER, writeDocument } from '../../support/server';
 import { buildActiveLink, buildTestProgram, buildWeek } from '../../support/trainers';
 
@@ -20,13 +19,6 @@ export async function createTrainerWithProgram() {
   const program = buildTestProgram(trainer.id, { weeks: [buildWeek('a------')] });
   await writeDocument(`programs/${program.id}`, program);
   return { trainer, program, assignment: { programId: program.id, startDate: TODAY } };
-}
-
-export async function openFromProfile(user, rowTitle, device = createDevice()) {
-  await launchApp(device, user);
-  await pressControl('Profile');
-  await pressControl(rowTitle);
-  return device;
 }
 
 export const openDashboard = (user, device = undefined) =>

@@ -1,7 +1,9 @@
 import { SECOND_MS } from '@fuelmark/domain/dates';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  expectFieldValue,
   expectNoText,
+  expectStored,
   expectText,
   fillField,
   findControl,
@@ -17,7 +19,7 @@ import {
   PLANK,
   PUSH_UP,
 } from '../../support/workouts';
-import { expectFieldValue, expectStored, openTrain } from './workoutSupport';
+import { openTrain } from './workoutSupport';
 
 const WORKOUT = buildTestWorkout({
   blocks: [{}, BENCH_PRESS, PUSH_UP].map((block) => buildTestBlock(block)),

@@ -1,6 +1,6 @@
-import { expectText, findControl, pressControl } from '../../support/app';
+import { expectStored, expectText, findControl, pressControl } from '../../support/app';
 import { buildStrongExport } from '../../support/workoutExports';
-import { expectStored, openTrain } from './workoutSupport';
+import { openTrain } from './workoutSupport';
 
 async function pickExport(text) {
   const { user, device } = await openTrain();

@@ -1,6 +1,13 @@
-import { expectText, fillField, launchApp, pressControl } from '../../support/app';
+import {
+  expectFieldValue,
+  expectStored,
+  expectText,
+  fillField,
+  launchApp,
+  pressControl,
+} from '../../support/app';
 import { buildSquatLog, buildTestWorkout, SQUAT } from '../../support/workouts';
-import { expectFieldValue, expectStored, openTrain } from './workoutSupport';
+import { openTrain } from './workoutSupport';
 
 async function logDuration(title, minutes) {
   await pressControl('Log workout');

@@ -2,9 +2,9 @@ import { DAY_MS } from '@fuelmark/domain/dates';
 import { listExerciseSessions, summarizeSessions } from '@fuelmark/domain/workoutProgress';
 import { SyncEngine } from '@fuelmark/frontend/src/services/sync/SyncEngine';
 import { HISTORY_PAGE_SIZE } from '@fuelmark/frontend/src/services/workouts/workoutQueries';
-import { expectText, launchApp, pressControl } from '../../support/app';
+import { expectFieldValue, expectText, launchApp, pressControl } from '../../support/app';
 import { buildSquatLog, SQUAT } from '../../support/workouts';
-import { expectFieldValue, openTrain } from './workoutSupport';
+import { openTrain } from './workoutSupport';
 
 /** One log a day, newest first, with the summary that an import writes for them. */
 function buildHistory(loads) {

@@ -3,7 +3,7 @@ import { listLocalDates } from '@fuelmark/domain/dates';
 import { buildFood, buildMealEntry, buildPortion } from '@fuelmark/domain/meals';
 import { UNKNOWN_MACROS } from '@fuelmark/domain/nutrition';
 import Papa from 'papaparse';
-import { createUser, expectRefusal, writeDocument } from '../../support/functions';
+import { createUser, expectRefusal } from '../../support/functions';
 import { seedCollection } from '../../support/seedCollection';
 import { buildSquatLog, buildTestLog } from '../../support/workouts';
 import { exportFile, invokeCallable, seedActiveAccount, walkDatabase } from './sampleDatabase';

@@ -4,8 +4,8 @@ import { createCommentContract, createPostContract, setLikeContract } from '@fue
 import { getMediaDocumentPath } from '@fuelmark/domain/media';
 import { submitReportContract } from '@fuelmark/domain/reports';
 import { randomUUID } from 'node:crypto';
-import { createInvoker, createUser, readDocument, writeDocument } from '../../support/functions';
-import { buildTestLog } from '../../support/workouts';
+import { createInvoker, createUser, readDocument } from '../../support/functions';
+import { logWorkout, uploadPhoto } from '../../support/userDocuments';
 
 export const functions = createCommunityFunctions();
 export const invokeCallable = createInvoker(functions);
@@ -13,23 +13,11 @@ export const invokeCallable = createInvoker(functions);
 export const readPost = (postId) => readDocument(`posts/${postId}`);
 export const readPhoto = (photoKey) => readDocument(getMediaDocumentPath(photoKey));
 
-export async function logWorkout(user, overrides = {}) {
-  const log = buildTestLog(overrides);
-  await writeDocument(`users/${user.id}/workoutLogs/${log.id}`, log);
-  return log;
-}
-
 /** Creates a user who has logged a workout today. */
 export async function createAuthor(overrides = {}) {
   const user = await createUser(overrides);
   await logWorkout(user);
   return user;
-}
-
-export async function uploadPhoto(user) {
-  const photoKey = `${user.id}/${randomUUID()}`;
-  await writeDocument(getMediaDocumentPath(photoKey), { audience: 'owner' });
-  return photoKey;
 }
 
 /** Returns the post's id. */

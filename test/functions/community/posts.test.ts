@@ -11,6 +11,7 @@ import {
   readCollection,
   writeDocument,
 } from '../../support/functions';
+import { logWorkout, uploadPhoto } from '../../support/userDocuments';
 import { buildSquatLog, SQUAT } from '../../support/workouts';
 import {
   createAuthor,
@@ -19,12 +20,10 @@ import {
   createPost,
   functions,
   invokeCallable,
-  logWorkout,
   readPhoto,
   readPost,
   setLike,
   submitReport,
-  uploadPhoto,
 } from './feedSupport';
 
 describe('the workout gate', () => {

@@ -5,16 +5,10 @@ import {
   reviewVerificationContract,
   sendContactRequestContract,
 } from '@fuelmark/domain/directory';
-import { getMediaDocumentPath } from '@fuelmark/domain/media';
 import { randomUUID } from 'node:crypto';
 import { TEST_APPLICATION } from '../../support/directory';
-import {
-  ADMIN,
-  createInvoker,
-  createUser,
-  readDocument,
-  writeDocument,
-} from '../../support/functions';
+import { ADMIN, createInvoker, createUser, readDocument } from '../../support/functions';
+import { uploadPhoto } from '../../support/userDocuments';
 
 export const invokeCallable = createInvoker({
   ...createDirectoryFunctions(),
@@ -24,12 +18,6 @@ export const invokeCallable = createInvoker({
 export const readProfile = (user) => readDocument(`directoryProfiles/${user.id}`);
 export const readVerificationRequest = (user) => readDocument(`verificationRequests/${user.id}`);
 export const readRole = async (user) => (await readDocument(`users/${user.id}`)).role;
-
-export async function uploadPhoto(user, audience = 'owner') {
-  const mediaKey = `${user.id}/${randomUUID()}`;
-  await writeDocument(getMediaDocumentPath(mediaKey), { audience });
-  return mediaKey;
-}
 
 export async function submitApplication(user, overrides = {}) {
   const input = { ...TEST_APPLICATION, evidencePhotoKey: await uploadPhoto(user), ...overrides };

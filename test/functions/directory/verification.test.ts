@@ -15,6 +15,7 @@ import {
   readDocument,
   writeDocument,
 } from '../../support/functions';
+import { uploadPhoto } from '../../support/userDocuments';
 import {
   createApplicant,
   createVerifiedTrainer,
@@ -24,7 +25,6 @@ import {
   readVerificationRequest,
   submitApplication,
   submitReview,
-  uploadPhoto,
 } from './directorySupport';
 
 const readMedia = (mediaKey) => readDocument(getMediaDocumentPath(mediaKey));

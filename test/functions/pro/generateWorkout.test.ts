@@ -21,17 +21,17 @@ function logYesterday(exerciseIds) {
 }
 
 describe('the workout', () => {
-  it('meets every constraint of the request', async () => {
+  test('meets every constraint of the request', async () => {
     expect(listViolations(await generateDraft(user), REQUEST)).toEqual([]);
   });
 
-  it('differs from the draft that it replaces', async () => {
+  test('differs from the draft that it replaces', async () => {
     const first = await generateDraft(user);
     const second = await generateDraft(user, { previousDraftId: first.id });
     expect(listExerciseIds(second)).not.toEqual(listExerciseIds(first));
   });
 
-  it('takes its loads from the history', async () => {
+  test('takes its loads from the history', async () => {
     const lifts = EXERCISES.filter(({ equipment }) => equipment.join() === 'dumbbells');
     await Promise.all(
       lifts.map(({ id }) =>
@@ -45,7 +45,7 @@ describe('the workout', () => {
     expect(blocks.map(({ load }) => load?.unit)).toContain('lb');
   });
 
-  it('spares the muscles of a custom exercise from yesterday', async () => {
+  test('spares the muscles of a custom exercise from yesterday', async () => {
     await logYesterday(['custom']);
     await writeDocument(`users/${user.id}/customExercises/custom`, {
       id: 'custom',
@@ -56,7 +56,7 @@ describe('the workout', () => {
     expect(lifts.flatMap(({ primaryMuscles }) => primaryMuscles)).not.toContain('quads');
   });
 
-  it('is generated although a logged custom exercise was deleted', async () => {
+  test('is generated although a logged custom exercise was deleted', async () => {
     await logYesterday(['custom']);
     const tombstone = { id: 'custom', editedAt: 1, isDeleted: true };
     await writeDocument(`users/${user.id}/customExercises/custom`, tombstone);
@@ -65,11 +65,11 @@ describe('the workout', () => {
 });
 
 describe('an impossible request', () => {
-  it('says that too few exercises remain when every area is sore', async () => {
+  test('says that too few exercises remain when every area is sore', async () => {
     await expectRefusal(generateDraft(user, { soreAreas: BODY_AREAS }), 'workoutTooFewExercises');
   });
 
-  it('names a duration that is possible', async () => {
+  test('names a duration that is possible', async () => {
     const request = { equipment: [], soreAreas: ['shoulders', 'hips', 'knees'], finish: 'none' };
     const { details } = await generateDraft(user, { ...request, minutes: 120 }).catch(
       (error) => error,
@@ -82,21 +82,21 @@ describe('an impossible request', () => {
 });
 
 describe('access', () => {
-  it('is refused to a free user', async () => {
+  test('is refused to a free user', async () => {
     await expectRefusal(generateDraft(await createUser()), 'proPlanRequired');
   });
 
-  it('ends when the entitlement expires, whatever the stored plan says', async () => {
+  test('ends when the entitlement expires, whatever the stored plan says', async () => {
     const entitlements = { pro: { expiresAt: Date.now() - 1 }, trainer: null };
     const lapsedUser = await createUser({ plan: 'pro', entitlements });
     await expectRefusal(generateDraft(lapsedUser), 'proPlanRequired');
   });
 
-  it('is part of the Trainer plan', async () => {
+  test('is part of the Trainer plan', async () => {
     await expect(generateDraft(await createUser(TRAINER))).resolves.toHaveProperty('blocks');
   });
 
-  it('is given to 60 of 100 concurrent requests', async () => {
+  test('is given to 60 of 100 concurrent requests', async () => {
     const results = await Promise.allSettled(
       Array.from({ length: 100 }, () => generateDraft(user)),
     );

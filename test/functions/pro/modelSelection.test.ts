@@ -25,26 +25,26 @@ beforeEach(async () => {
   model = createFakeLanguageModel((request) => ({ ids: [getFirstCandidateId(request)] }));
 });
 
-it('builds the workout on the choice of the model', async () => {
+test('builds the workout on the choice of the model', async () => {
   const draft = await generateDraft(user, { model });
   expect(draft.inputs.selector).toBe('model');
   expect(listExerciseIds(draft)).toContain(getFirstCandidateId(model.requests[0]));
 });
 
-it('drops forbidden and invented exercises from the reply', async () => {
+test('drops forbidden and invented exercises from the reply', async () => {
   model = createFakeLanguageModel((request) => ({
     ids: [...FORBIDDEN_IDS, 'invented-exercise', getFirstCandidateId(request)],
   }));
   expect(listViolations(await generateDraft(user, { model }), REQUEST)).toEqual([]);
 });
 
-it('regenerates a different workout although the model repeats its reply', async () => {
+test('regenerates a different workout although the model repeats its reply', async () => {
   const first = await generateDraft(user, { model });
   const second = await generateDraft(user, { model, previousDraftId: first.id });
   expect(listExerciseIds(second)).not.toEqual(listExerciseIds(first));
 });
 
-it.each([
+test.each([
   ['fails', createFailingLanguageModel()],
   ['breaks the schema', createFakeLanguageModel(() => ({ text: 'Do some squats.' }))],
   ['names only forbidden exercises', createFakeLanguageModel(() => ({ ids: FORBIDDEN_IDS }))],
@@ -52,24 +52,24 @@ it.each([
   expect((await generateDraft(user, { model: faultyModel })).inputs.selector).toBe('builtIn');
 });
 
-it('sends nothing to the model without consent', async () => {
+test('sends nothing to the model without consent', async () => {
   await generateDraft(await createUser(PRO), { model });
   expect(model.requests).toEqual([]);
 });
 
-it('sends nothing to the model for an impossible request', async () => {
+test('sends nothing to the model for an impossible request', async () => {
   const generation = generateDraft(user, { model, soreAreas: BODY_AREAS });
   await expectRefusal(generation, 'workoutTooFewExercises');
   expect(model.requests).toEqual([]);
 });
 
-it('sends no user id, username or email to the model', async () => {
+test('sends no user id, username or email to the model', async () => {
   await generateDraft(user, { model });
   const identifiers = new RegExp([user.id, user.username, user.email].join('|'));
   expect(JSON.stringify(model.requests[0])).not.toMatch(identifiers);
 });
 
-it.each([true, false])('reports that a model is configured: %s', async (hasModel) => {
+test.each([true, false])('reports that a model is configured: %s', async (hasModel) => {
   const invokeCallable = createProInvoker({ model: hasModel ? model : null });
   expect(await invokeCallable(getModelAvailabilityContract, user, {})).toEqual({
     workout: hasModel,

@@ -20,7 +20,7 @@ function verifyPurchase(user, expiresAt = EXPIRES_AT) {
 
 const readUser = ({ id }) => readDocument(`users/${id}`);
 
-it('grants Pro until the receipt expires', async () => {
+test('grants Pro until the receipt expires', async () => {
   const user = await createUser();
   await verifyPurchase(user);
   expect(await readUser(user)).toMatchObject({
@@ -29,43 +29,43 @@ it('grants Pro until the receipt expires', async () => {
   });
 });
 
-it('accepts the same receipt again from its account', async () => {
+test('accepts the same receipt again from its account', async () => {
   const user = await createUser();
   await verifyPurchase(user);
   await expect(verifyPurchase(user)).resolves.toEqual({});
 });
 
-it('extends the plan with the receipt of a renewal', async () => {
+test('extends the plan with the receipt of a renewal', async () => {
   const user = await createUser();
   await verifyPurchase(user);
   await verifyPurchase(user, RENEWED_EXPIRES_AT);
   expect((await readUser(user)).entitlements.pro.expiresAt).toBe(RENEWED_EXPIRES_AT);
 });
 
-it('does not shorten the plan with an older receipt', async () => {
+test('does not shorten the plan with an older receipt', async () => {
   const user = await createUser();
   await verifyPurchase(user, RENEWED_EXPIRES_AT);
   await verifyPurchase(user);
   expect((await readUser(user)).entitlements.pro.expiresAt).toBe(RENEWED_EXPIRES_AT);
 });
 
-it('refuses a subscription that another account has claimed, also after a renewal', async () => {
+test('refuses a subscription that another account has claimed, also after a renewal', async () => {
   await verifyPurchase(await createUser());
   await expectRefusal(verifyPurchase(await createUser(), RENEWED_EXPIRES_AT), 'receiptInUse');
 });
 
-it('serves one of two accounts that send a receipt at once', async () => {
+test('serves one of two accounts that send a receipt at once', async () => {
   const users = [await createUser(), await createUser()];
   await Promise.allSettled(users.map((user) => verifyPurchase(user)));
   const storedUsers = await Promise.all(users.map(readUser));
   expect(storedUsers.map(({ plan }) => plan).sort()).toEqual(['free', 'pro']);
 });
 
-it('refuses an expired receipt', async () => {
+test('refuses an expired receipt', async () => {
   await expectRefusal(verifyPurchase(await createUser(), Date.now() - 1), 'receiptExpired');
 });
 
-it('refuses the receipts of the dev fake with the production verifier', async () => {
+test('refuses the receipts of the dev fake with the production verifier', async () => {
   const invokeProduction = createProInvoker({ purchaseVerifier: refusingPurchaseVerifier });
   const user = await createUser();
   await expectRefusal(
@@ -75,13 +75,13 @@ it('refuses the receipts of the dev fake with the production verifier', async ()
   expect((await readUser(user)).plan).toBe('free');
 });
 
-it('keeps the Trainer plan of a user who also buys Pro', async () => {
+test('keeps the Trainer plan of a user who also buys Pro', async () => {
   const trainer = await createUser(TRAINER);
   await verifyPurchase(trainer);
   expect((await readUser(trainer)).plan).toBe('trainer');
 });
 
-it('leaves Pro when the Trainer entitlement is revoked', async () => {
+test('leaves Pro when the Trainer entitlement is revoked', async () => {
   const entitlement = { expiresAt: EXPIRES_AT };
   const user = await createUser({
     plan: 'trainer',

@@ -3,22 +3,16 @@ import { getFirestore, Query } from 'firebase-admin/firestore';
 import { buildTestUser } from '../../support/buildTestUser';
 import { createUser, TRAINER, writeDocument } from '../../support/functions';
 import { buildActiveLink, buildWeek } from '../../support/trainers';
+import { logWorkout } from '../../support/userDocuments';
 import { buildTestLog } from '../../support/workouts';
-import {
-  assignProgram,
-  createLink,
-  readDashboard,
-  saveProgram,
-  TODAY,
-  writeLog,
-} from './trainerSupport';
+import { assignProgram, createLink, readDashboard, saveProgram, TODAY } from './trainerSupport';
 
 test('a logged program workout shows as done', async () => {
   const { trainer, client } = await createLink();
   await assignProgram(trainer, await saveProgram(trainer, { weeks: [buildWeek('a------')] }), [
     client,
   ]);
-  await writeLog(client, { workoutId: 'a' });
+  await logWorkout(client, { workoutId: 'a' });
   expect((await readDashboard(trainer)).clients).toMatchObject([
     { lastWorkoutDate: TODAY, weekWorkouts: [{ date: TODAY, status: 'done' }] },
   ]);
@@ -26,7 +20,7 @@ test('a logged program workout shows as done', async () => {
 
 test('the last workout is found when it was before this week', async () => {
   const { trainer, client } = await createLink();
-  await writeLog(client);
+  await logWorkout(client);
   expect((await readDashboard(trainer, addLocalDays(TODAY, 30))).clients).toMatchObject([
     { lastWorkoutDate: TODAY },
   ]);
@@ -34,7 +28,7 @@ test('the last workout is found when it was before this week', async () => {
 
 test('a log with an impossible date does not break the dashboard', async () => {
   const { trainer, client } = await createLink();
-  await writeLog(client, { date: '9999-99-99' });
+  await logWorkout(client, { date: '9999-99-99' });
   expect((await readDashboard(trainer)).clients).toMatchObject([{ lastWorkoutDate: null }]);
 });
 

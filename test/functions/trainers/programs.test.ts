@@ -10,6 +10,7 @@ import {
   writeDocument,
 } from '../../support/functions';
 import { buildWeek } from '../../support/trainers';
+import { logWorkout } from '../../support/userDocuments';
 import { buildTestBlock, buildTestSet, PUSH_UP, SQUAT } from '../../support/workouts';
 import {
   assignProgram,
@@ -20,7 +21,6 @@ import {
   readLink,
   saveProgram,
   TODAY,
-  writeLog,
 } from './trainerSupport';
 
 const deleteProgram = (trainer, { id }) =>
@@ -115,7 +115,7 @@ test.each([
   ['deleting', deleteProgram],
 ])('%s a program never changes a completed log', async (_, changeProgram) => {
   const { program, ...parties } = await createAssignment();
-  const log = await writeLog(parties.client, {
+  const log = await logWorkout(parties.client, {
     title: 'Squat day',
     workoutId: 'a',
     exercises: [{ ...SQUAT, sets: [buildTestSet(135, 5)] }],

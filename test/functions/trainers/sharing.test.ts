@@ -2,6 +2,7 @@ import { addLocalDays } from '@fuelmark/domain/dates';
 import { buildFood, buildMealEntry, buildPortion } from '@fuelmark/domain/meals';
 import { setClientSharingContract } from '@fuelmark/domain/trainers';
 import { createUser, expectRefusal, TRAINER, writeDocument } from '../../support/functions';
+import { logWorkout } from '../../support/userDocuments';
 import {
   createInvitation,
   createLink,
@@ -12,7 +13,6 @@ import {
   readDashboard,
   TODAY,
   updateUser,
-  writeLog,
 } from './trainerSupport';
 
 const MACROS = { kcal: 300, protein: 10, carbs: 50, fat: 6, fiber: 8 };
@@ -33,7 +33,7 @@ async function writeDay(client, date = TODAY) {
     editedAt: 1,
     steps: 4300,
   });
-  return writeLog(client, { date });
+  return logWorkout(client, { date });
 }
 
 describe('before acceptance', () => {
@@ -112,7 +112,7 @@ describe('during the link', () => {
 
   test('a deleted log is not shared', async () => {
     const parties = await createLink();
-    const { id } = await writeLog(parties.client);
+    const { id } = await logWorkout(parties.client);
     await writeDocument(`users/${parties.client.id}/workoutLogs/${id}`, {
       id,
       editedAt: 2,

@@ -18,7 +18,6 @@ import {
   writeDocument,
 } from '../../support/functions';
 import { buildTestProgram } from '../../support/trainers';
-import { buildTestLog } from '../../support/workouts';
 
 export const invokeCallable = createInvoker(createTrainerFunctions());
 export const TODAY = toLocalDate(Date.now());
@@ -65,12 +64,6 @@ export async function saveProgram(trainer, overrides = {}) {
   const program = buildTestProgram(trainer.id, overrides);
   await invokeCallable(saveProgramContract, trainer, program);
   return program;
-}
-
-export async function writeLog(client, overrides = {}) {
-  const log = buildTestLog({ date: TODAY, ...overrides });
-  await writeDocument(`users/${client.id}/workoutLogs/${log.id}`, log);
-  return log;
 }
 
 export const updateUser = (user, changes) =>

@@ -1,5 +1,5 @@
 import { type LocalDate, parseLocalDate } from '@fuelmark/domain/dates';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../ui';
@@ -32,12 +32,7 @@ export function DayCell({
   onSelect,
 }: DayCellProps): ReactElement {
   const { t } = useTranslation();
-  // Creating a date format is slow on Hermes, and every new entry renders each cell again.
-  const dateName = useMemo(() => formatDate(date, 'weekdayMonthDay'), [date]);
-  const weekdayInitial = useMemo(
-    () => hasWeekday && formatDate(date, 'weekdayInitial'),
-    [date, hasWeekday],
-  );
+  const dateName = formatDate(date, 'weekdayMonthDay');
   const isSelected = date === selectedDate;
   const isLogged = isDateLogged(date);
   return (
@@ -50,15 +45,15 @@ export function DayCell({
       onPress={() => onSelect(date)}
       style={[styles.cell, isSelected && styles.selected]}
     >
-      {weekdayInitial ? (
+      {hasWeekday && (
         <Text
           variant="caption"
           color={isSelected ? 'accentText' : 'secondaryText'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {weekdayInitial}
+          {formatDate(date, 'weekdayInitial')}
         </Text>
-      ) : null}
+      )}
       <Text
         variant="cardTitle"
         color={isSelected || date === today ? 'accentText' : 'text'}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorName, colors, type TextVariant, typography } from '../../constants/theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Default: secondaryText for `caption` and `label`, otherwise text. */
   color?: ColorName;

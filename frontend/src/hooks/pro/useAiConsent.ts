@@ -9,7 +9,7 @@ import { useSession } from '../app/useSession';
 
 const AVAILABILITY_STALE_TIME_MS = 30 * MINUTE_MS;
 
-export type ConsentStatus = 'granted' | 'declined' | 'noModel';
+type ConsentStatus = 'granted' | 'declined' | 'noModel';
 
 /**
  * Returns a function to await before each AI request; it opens the consent sheet when needed.

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 
-export type CameraAccess = 'pending' | 'granted' | 'denied';
+type CameraAccess = 'pending' | 'granted' | 'denied';
 
 /** Asks for the camera the first time, and notices a change that the user makes in Settings. */
 export function useCameraAccess(): CameraAccess {

@@ -17,7 +17,7 @@ import { type Photo, usePhotoStore } from '../media/usePhotos';
 import { cacheProduct } from '../products/useProducts';
 import { useDraftActions } from './useProductDrafts';
 
-export interface ConfirmedLabel {
+interface ConfirmedLabel {
   draft: ProductDraft;
   label: ProductLabel;
   photo: Photo | null;

@@ -5,7 +5,7 @@ import { showErrorToast, showUndoToast } from '../../store/toast';
 import { useSession } from '../app/useSession';
 
 /** Each function resolves to true once the change is on the device. A failure shows a toast. */
-export interface SyncedWriter<Item extends SyncedRecord> {
+interface SyncedWriter<Item extends SyncedRecord> {
   saveRecord: (draft: RecordDraft<Item>) => Promise<boolean>;
   deleteRecord: (id: string) => Promise<boolean>;
   /** Deletes `record` and shows `message` in a toast with Undo. */

@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../navigation/routes';
 /** A package is often still in view when its result closes, and must not open it again at once. */
 const RESCAN_DELAY_MS = 2500;
 
-export type ScanPrompt =
+type ScanPrompt =
   { type: 'manualEntry' | 'inStoreCode' } | { type: 'lookupFailed'; barcodeKeys: BarcodeKeys };
 
 export interface ScanFlow {

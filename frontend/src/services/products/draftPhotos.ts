@@ -3,7 +3,7 @@ import type { FileStore } from '../files/fileStore';
 import type { Photo } from '../media/photoPicker';
 
 /** Label photos that stay on the device until their draft is confirmed. */
-export interface DraftPhotos {
+interface DraftPhotos {
   writePhoto(photo: Photo): Promise<unknown>;
   readPhoto(photoId: string | null): Promise<Photo | null>;
   deletePhoto(photoId: string): Promise<void>;

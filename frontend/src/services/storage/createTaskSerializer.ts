@@ -1,4 +1,4 @@
-export type TaskSerializer = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type TaskSerializer = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs its tasks one at a time, in call order. */
 export function createTaskSerializer(): TaskSerializer {

@@ -15,7 +15,7 @@ const REFUSAL_REASONS: readonly ErrorReason[] = [
   'photoMissing',
 ];
 
-export interface QueueState {
+interface QueueState {
   items: readonly QueueItem[];
 }
 

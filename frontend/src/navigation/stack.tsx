@@ -2,8 +2,10 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { ScreenLayer } from '../components/ui';
 import { colors } from '../constants/theme';
 import { LegalScreen } from '../screens/accounts/LegalScreen';
+import { PrivacyLinkListener } from './PrivacyLinkListener';
 import type { RootStackParams } from './routes';
 
 export const RootStack = createNativeStackNavigator<RootStackParams>();
@@ -18,6 +20,9 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
+/** By default iOS 26 goes back on any drag to the right, including one along a chart. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 interface StackContainerProps {
   /** Stays mounted over every screen. */
   overlay?: ReactNode;
@@ -30,11 +35,12 @@ export function StackContainer({ overlay, children }: StackContainerProps): Reac
     <NavigationContainer theme={NAVIGATION_THEME}>
       <BottomSheetModalProvider>
         <RootStack.Navigator
-          screenOptions={{ headerShown: false }}
+          screenOptions={SCREEN_OPTIONS}
           layout={({ children: screens }) => (
             <>
-              {screens}
+              <ScreenLayer>{screens}</ScreenLayer>
               {overlay}
+              <PrivacyLinkListener />
             </>
           )}
         >

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+// On Android, a sheet's pan gesture cancels the scrolling of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 import { colors, getTint, heights, radii, spacing } from '../../constants/theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';

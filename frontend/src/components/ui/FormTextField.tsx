@@ -10,11 +10,14 @@ export interface FormTextFieldProps<Values extends FieldValues, Output> extends 
   control: Control<Values, unknown, Output>;
   /** A string field. For a number, use createDecimalTextSchema and `keyboardType="decimal-pad"`. */
   name: FieldPath<Values>;
+  /** Reformats the text on each keystroke. */
+  maskText?: (text: string) => string;
 }
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  maskText = (text) => text,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
   return (
@@ -26,7 +29,7 @@ export function FormTextField<Values extends FieldValues, Output>({
           {...props}
           ref={field.ref}
           value={field.value}
-          onChangeText={field.onChange}
+          onChangeText={(text) => field.onChange(maskText(text))}
           onBlur={field.onBlur}
           error={getValidationMessage(fieldState.error?.message)}
         />

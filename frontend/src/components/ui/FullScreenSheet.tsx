@@ -1,8 +1,8 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard } from 'react-native';
-import { useBackButton } from '../../hooks/app/useBackButton';
+import type { ReactElement, ReactNode } from 'react';
 import { Stack } from './Layout';
+import { SheetLayer } from './SheetLayer';
+import { useSheetModal } from './useSheetModal';
 
 const SNAP_POINTS = ['100%'];
 
@@ -13,12 +13,7 @@ interface FullScreenSheetProps {
 
 /** Covers the screen while it is mounted. It has no drag gesture, so it can hold a List. */
 export function FullScreenSheet({ onClose, children }: FullScreenSheetProps): ReactElement {
-  const modalRef = useRef<BottomSheetModal>(null);
-  useBackButton(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current?.present();
-  }, []);
+  const modalRef = useSheetModal(onClose);
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -28,14 +23,13 @@ export function FullScreenSheet({ onClose, children }: FullScreenSheetProps): Re
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
       keyboardBehavior="extend"
+      containerComponent={SheetLayer}
       handleComponent={null}
       backgroundComponent={null}
     >
       <Stack
         isFlexible
-        aria-modal
         onAccessibilityEscape={onClose}
-        // The ref is null during the closing animation, when a second tap must do nothing.
         onStartShouldSetResponderCapture={() => modalRef.current === null}
       >
         {children}

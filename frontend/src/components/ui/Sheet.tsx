@@ -2,17 +2,18 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetModal,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useBackButton } from '../../hooks/app/useBackButton';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
+import { SheetLayer } from './SheetLayer';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { useSheetModal } from './useSheetModal';
 import { IsInSheetContext } from './useSurfaceColor';
 
 interface SheetProps {
@@ -33,28 +34,23 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-  // The content outlives this component during the closing animation, and must be inert by then.
-  const isMountedRef = useRef(false);
+  const modalRef = useSheetModal(onClose);
 
-  useBackButton(onClose);
-  useEffect(() => {
-    isMountedRef.current = true;
-    Keyboard.dismiss();
-    modalRef.current?.present();
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
-
-  const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.65}
-      pressBehavior={hasUnsavedInput ? 0 : 'close'}
-    />
+  // A new function is a new component type, which would remount the backdrop on each render.
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.65}
+        pressBehavior={hasUnsavedInput ? 0 : 'close'}
+        // Snapping to index 0 lowers the sheet, which an open keyboard would cover.
+        onPress={Keyboard.dismiss}
+      />
+    ),
+    [hasUnsavedInput],
   );
 
   return (
@@ -66,16 +62,16 @@ export function Sheet({
       topInset={insets.top + spacing.sm}
       enablePanDownToClose={!hasUnsavedInput}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetLayer}
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      onDismiss={() => isMountedRef.current && onClose()}
+      onDismiss={() => modalRef.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <Stack
-          aria-modal
           onAccessibilityEscape={onClose}
-          onStartShouldSetResponderCapture={() => !isMountedRef.current}
+          onStartShouldSetResponderCapture={() => modalRef.current === null}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           {title ? (
@@ -94,7 +90,7 @@ export function Sheet({
           ) : null}
           <IsInSheetContext value>{children}</IsInSheetContext>
         </Stack>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }

@@ -30,6 +30,7 @@ export * from './SearchField';
 export * from './Section';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './SheetLayer';
 export * from './Skeleton';
 export * from './Stats';
 export * from './Stepper';

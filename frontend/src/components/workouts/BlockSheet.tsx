@@ -10,8 +10,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useZodForm } from '../../hooks/app/useZodForm';
 import { useWeightUnit } from '../../hooks/workouts/useWeightUnit';
-import { getValidationMessage } from '../../i18n/messages';
-import { Button, Columns, FormTextField, Section, Sheet, TextField } from '../ui';
+import { Button, Columns, FormTextField, Section, Sheet } from '../ui';
 import { RestOptions } from './RestOptions';
 
 interface BlockSheetProps {
@@ -39,7 +38,6 @@ export function BlockSheet({ block, onSave, onClose }: BlockSheetProps): ReactEl
     restSeconds: block.restSeconds,
   });
   const { isDirty, dirtyFields } = formState;
-  const seconds = useController({ control, name: 'seconds' });
   const rest = useController({ control, name: 'restSeconds' }).field;
 
   const saveBlock = handleSubmit(({ load: value, ...values }) => {
@@ -67,13 +65,13 @@ export function BlockSheet({ block, onSave, onClose }: BlockSheetProps): ReactEl
             selectTextOnFocus
           />
         ) : (
-          <TextField
+          <FormTextField
+            control={control}
+            name="seconds"
             label={t('sets.seconds')}
             keyboardType="number-pad"
             selectTextOnFocus
-            value={seconds.field.value}
-            onChangeText={(text) => seconds.field.onChange(maskClockText(text))}
-            error={getValidationMessage(seconds.fieldState.error?.message)}
+            maskText={maskClockText}
           />
         )}
       </Columns>

@@ -2,17 +2,21 @@
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
-export const fakeCamera = { isGranted: true };
+export const fakeCamera = { isGranted: true, canAskAgain: false };
 
 function getPermission() {
-  const granted = fakeCamera.isGranted;
-  return { granted, status: granted ? 'granted' : 'denied', canAskAgain: granted };
+  const { isGranted: granted, canAskAgain } = fakeCamera;
+  return { granted, status: granted ? 'granted' : 'denied', canAskAgain };
 }
 
 export function useCameraPermissions() {
   const [permission, setPermission] = useState(getPermission);
   const refreshPermission = useCallback(async () => setPermission(getPermission()), []);
-  return [permission, refreshPermission, refreshPermission];
+  const requestPermission = useCallback(async () => {
+    fakeCamera.isGranted ||= fakeCamera.canAskAgain;
+    await refreshPermission();
+  }, [refreshPermission]);
+  return [permission, requestPermission, refreshPermission];
 }
 
 export function CameraView(props) {

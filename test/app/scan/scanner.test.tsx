@@ -7,6 +7,7 @@ import { openScanTab, readScanEvents } from './scanSupport';
 
 afterEach(() => {
   fakeCamera.isGranted = true;
+  fakeCamera.canAskAgain = false;
 });
 
 async function openProduct(overrides, userOverrides = {}) {
@@ -33,6 +34,14 @@ test('acceptance check 10: without camera permission, a typed barcode opens its 
   await fillField('Barcode', product.id);
   await pressControl('Look up');
   await expectText('Typed oat bar');
+});
+
+test('a camera permission that the system still asks for is granted without Settings', async () => {
+  fakeCamera.isGranted = false;
+  fakeCamera.canAskAgain = true;
+  await openScanTab();
+  await pressControl('Allow camera');
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
 });
 
 test('a typed barcode with a wrong check digit shows an error at the field', async () => {

@@ -2,7 +2,13 @@ import { focusManager } from '@tanstack/react-query';
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 
-type CameraAccess = 'pending' | 'granted' | 'denied';
+export interface CameraAccess {
+  isGranted: boolean;
+  isDenied: boolean;
+  /** Android asks again after one denial, and after "Only this time". Otherwise only Settings can. */
+  canAskAgain: boolean;
+  requestAccess: () => unknown;
+}
 
 /** Asks for the camera the first time, and notices a change that the user makes in Settings. */
 export function useCameraAccess(): CameraAccess {
@@ -17,6 +23,10 @@ export function useCameraAccess(): CameraAccess {
     [refreshPermission],
   );
 
-  if (!permission || isUndetermined) return 'pending';
-  return permission.granted ? 'granted' : 'denied';
+  return {
+    isGranted: permission?.status === 'granted',
+    isDenied: permission?.status === 'denied',
+    canAskAgain: permission?.canAskAgain ?? true,
+    requestAccess: requestPermission,
+  };
 }

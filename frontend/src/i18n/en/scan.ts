@@ -22,6 +22,11 @@ export const scan = {
     torch: 'Flashlight',
   },
   cameraDenied: {
+    title: 'Scanning needs the camera',
+    message: 'Allow it to scan, or type the barcode below.',
+  },
+  allowCamera: 'Allow camera',
+  cameraBlocked: {
     title: 'Camera access is off',
     message: 'Turn it on in Settings to scan, or type the barcode below.',
   },

@@ -2,7 +2,6 @@ import { BARCODE_TYPES } from '@fuelmark/domain/barcodes';
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView } from 'expo-camera';
 import { LinearGradient } from 'expo-linear-gradient';
-import { openSettings } from 'expo-linking';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { Button, EmptyState, IconButton, Screen, Stack, Text } from '../../compo
 import { colors, getTint, radii, spacing } from '../../constants/theme';
 import { useCameraAccess } from '../../hooks/scan/useCameraAccess';
 import type { MealTarget } from '../../navigation/params/meals';
+import { CameraDeniedState } from './CameraDeniedState';
 import { ManualBarcodeForm } from './ManualBarcodeForm';
 import { ScanPromptSheet } from './ScanPromptSheet';
 import { useScanFlow } from './useScanFlow';
@@ -42,18 +42,18 @@ export function Scanner({ renderHeader, mealTarget, children }: ScannerProps): R
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const promptSheet = <ScanPromptSheet flow={flow} mealTarget={mealTarget} />;
 
-  if (cameraAccess === 'denied' || hasCameraFailed) {
+  if (cameraAccess.isDenied || hasCameraFailed) {
     return (
       <Screen header={renderHeader(null)}>
-        <EmptyState
-          icon="camera-outline"
-          {...t(hasCameraFailed ? 'cameraFailed' : 'cameraDenied', { returnObjects: true })}
-          action={
-            hasCameraFailed
-              ? { label: t('common:retry'), onPress: () => setHasCameraFailed(false) }
-              : { label: t('common:openSettings'), onPress: openSettings }
-          }
-        />
+        {hasCameraFailed ? (
+          <EmptyState
+            icon="camera-outline"
+            {...t('cameraFailed', { returnObjects: true })}
+            action={{ label: t('common:retry'), onPress: () => setHasCameraFailed(false) }}
+          />
+        ) : (
+          <CameraDeniedState access={cameraAccess} />
+        )}
         <ManualBarcodeForm onSubmit={flow.submitBarcode} isLoading={flow.isLookingUp} />
         {children ? <View style={[styles.panel, styles.inlinePanel]}>{children}</View> : null}
         {promptSheet}
@@ -63,7 +63,7 @@ export function Scanner({ renderHeader, mealTarget, children }: ScannerProps): R
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
-      {cameraAccess === 'granted' && isFocused && (
+      {cameraAccess.isGranted && isFocused && (
         <CameraView
           style={StyleSheet.absoluteFill}
           enableTorch={isTorchOn}

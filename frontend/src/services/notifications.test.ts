@@ -41,3 +41,13 @@ test('a cancellation during the permission prompt runs after the scheduling', as
   const [cancelOrder] = library.cancelScheduledNotificationAsync.mock.invocationCallOrder;
   expect(cancelOrder).toBeGreaterThan(scheduleOrder);
 });
+
+test.each([
+  ['on time sounds', 0, true],
+  ['a minute late is silent', 60_000, false],
+])('in the foreground, a notification that arrives %s', async (_title, delayMs, expected) => {
+  await scheduleIn(90_000);
+  const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall;
+  const content = { data: { deliverAt: Date.now() - delayMs } };
+  expect((await handleNotification({ request: { content } })).shouldPlaySound).toBe(expected);
+});

@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { createTaskSerializer } from './storage/createTaskSerializer';
 
 const CHANNEL_ID = 'timers';
+const MAX_FOREGROUND_DELAY_MS = 5 * SECOND_MS;
 
 export interface TimerNotification {
   /** Scheduling an id again replaces its pending notification. */
@@ -26,17 +27,23 @@ async function ensurePermission(): Promise<boolean> {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
+/** Without exact alarms, Android delivers late. By then the screen has shown the timer's end. */
+async function getForegroundBehavior({
+  request,
+}: Notifications.Notification): Promise<Notifications.NotificationBehavior> {
+  const isLate = Date.now() - Number(request.content.data?.deliverAt) > MAX_FOREGROUND_DELAY_MS;
+  return {
+    shouldShowBanner: !isLate,
+    shouldShowList: false,
+    shouldPlaySound: !isLate,
+    shouldSetBadge: false,
+  };
+}
+
 async function scheduleNotification(notification: TimerNotification): Promise<boolean> {
   const { id, title, body, channelName, deliverAt } = notification;
   // Without a handler, a notification is dropped while the app is in the foreground.
-  Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: false,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-  });
+  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
   // Android 13 shows the permission prompt only once a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: channelName,
@@ -49,7 +56,7 @@ async function scheduleNotification(notification: TimerNotification): Promise<bo
   await Notifications.dismissAllNotificationsAsync();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true },
+    content: { title, body, sound: true, data: { deliverAt } },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: deliverAt,

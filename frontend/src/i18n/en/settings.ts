@@ -20,6 +20,10 @@ export const settings = {
   },
   targets: 'Daily targets',
   weightUnit: 'Weight unit',
+  timerAlerts: {
+    title: 'On-time rest alerts',
+    summary: 'Allow Fuelmark under Alarms & reminders',
+  },
   health: {
     title: 'Steps from health',
     off: 'Reads your step count only',

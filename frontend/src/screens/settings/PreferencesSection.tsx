@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { LinkRow, ListCard, ListRow, RowIcon, Section, SwitchRow } from '../../components/ui';
 import { WeightUnitControl } from '../../components/workouts/WeightUnitControl';
 import { useUpdateProfileMutation, useUser } from '../../hooks/accounts/useUser';
 import { useHealthConnection } from '../../hooks/health/useHealthConnection';
 import { useAppNavigation } from '../../navigation/routes';
+import { showErrorToast } from '../../store/toast';
+
+/** From Android 14 (API level 34), only the user can allow exact alarms, in Settings. */
+const NEEDS_ALARM_PERMISSION = Platform.OS === 'android' && Platform.Version >= 34;
+
+function openAlarmSettings(): void {
+  Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(showErrorToast);
+}
 
 export function PreferencesSection(): ReactElement {
   const { t } = useTranslation('settings');
@@ -38,6 +46,14 @@ export function PreferencesSection(): ReactElement {
             </View>
           }
         />
+        {NEEDS_ALARM_PERMISSION && (
+          <LinkRow
+            icon="alarm"
+            title={t('timerAlerts.title')}
+            subtitle={t('timerAlerts.summary')}
+            onPress={openAlarmSettings}
+          />
+        )}
         <SwitchRow
           title={t('health.title')}
           subtitle={t(`health.${health.status}`)}

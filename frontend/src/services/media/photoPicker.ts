@@ -36,12 +36,16 @@ async function downscalePhoto(
   const longSide = asset.width >= asset.height ? 'width' : 'height';
   for (const { scale, compress } of ENCODING_ATTEMPTS) {
     const size = { [longSide]: Math.round(Math.min(asset[longSide], maxSidePixels) * scale) };
-    const image = await ImageManipulator.manipulate(asset.uri).resize(size).renderAsync();
+    const context = ImageManipulator.manipulate(asset.uri).resize(size);
+    const image = await context.renderAsync();
     const { uri, base64 } = await image.saveAsync({
       format: SaveFormat.JPEG,
       compress,
       base64: true,
     });
+    // Each holds a native bitmap, which garbage collection would free much later.
+    context.release();
+    image.release();
     if (base64 && byteLength(base64) <= maxBytes) return { id: randomUUID(), uri, base64 };
   }
   throw new AppError('photoTooLarge', `The photo does not compress to maxBytes=${maxBytes}.`);

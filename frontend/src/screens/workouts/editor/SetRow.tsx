@@ -9,7 +9,7 @@ import {
 import type { LoadUnit, SetField } from '@fuelmark/domain/workouts';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FieldError, Row, Text, TextInput, Touchable } from '../../../components/ui';
 import { SetNumber } from '../../../components/workouts/SetNumber';
 import { colors, getTint, heights, radii, spacing, typography } from '../../../constants/theme';
@@ -78,6 +78,9 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactElement {
               }
               keyboardType={field === 'load' || field === 'distance' ? 'decimal-pad' : 'number-pad'}
               returnKeyType="done"
+              // On Android, a drag that starts on a centered single-line input does not scroll.
+              multiline={Platform.OS === 'android'}
+              submitBehavior="blurAndSubmit"
               selectTextOnFocus
               maxLength={9}
               maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
@@ -135,6 +138,7 @@ const styles = StyleSheet.create({
     fontSize: typography.cardTitle.fontSize,
     fontWeight: typography.cardTitle.fontWeight,
     textAlign: 'center',
+    textAlignVertical: 'center',
   },
   checkedInput: { backgroundColor: 'transparent' },
   upcomingInput: { color: colors.secondaryText },

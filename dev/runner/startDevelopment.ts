@@ -18,8 +18,10 @@ ${logins.join('\n')}
 
 Open the app
   Browser preview       http://localhost:${getPort('expo')}
-  Development build     Install it once: cd dev && npx expo run:ios --no-bundler (or run:android)
-  Physical phone        ${isLan ? 'Scan the QR code below, on the same network' : 'Start with "npm run dev:lan"'}
+  Simulator             Install once: cd dev && npx expo run:ios --no-bundler (or run:android)
+                        Then press i (or a) here
+  Physical phone        Install once: the same command with --device
+                        Then ${isLan ? 'scan the QR code below, on the same network' : 'start with "npm run dev:lan"'}
 
 Stand-in website        http://localhost:${getPort('website')} (orders and refunds)
 

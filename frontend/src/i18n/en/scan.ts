@@ -22,7 +22,7 @@ export const scan = {
     torch: 'Flashlight',
   },
   cameraDenied: {
-    title: 'Scanning needs the camera',
+    title: 'Camera access is off',
     message: 'Allow it to scan, or type the barcode below.',
   },
   allowCamera: 'Allow camera',

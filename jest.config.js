@@ -56,6 +56,6 @@ function createNativeProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '2GB',
+  workerIdleMemoryLimit: '1GB',
   projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
 };

@@ -14,6 +14,12 @@ test('a suspended member can contact support', async () => {
   expect(await readCollection('supportTickets')).toMatchObject([{ ...TICKET, status: 'open' }]);
 });
 
+test('concurrent repeats of a request store one ticket', async () => {
+  const author = await createUser();
+  await Promise.all([1, 2].map(() => invokeCallable(submitSupportTicketContract, author, TICKET)));
+  expect(await readCollection('supportTickets')).toHaveLength(1);
+});
+
 test("a ticket id cannot overwrite another member's ticket", async () => {
   const author = await createUser();
   await invokeCallable(submitSupportTicketContract, author, TICKET);

@@ -4,11 +4,11 @@ import { fakePurchaseVerifier } from '../../dev/fakes/fakeReceipts';
 import { DEVELOPMENT_WEBHOOK_SECRET } from '../../dev/website/webhookSecret';
 import { buildAiDependencies } from './fakeLanguageModel';
 
-export function createAllFunctions(languageModel = null) {
+export function createAllFunctions() {
   return createFunctions({
     labelReader: ocrLabelReader,
     purchaseVerifier: fakePurchaseVerifier,
     webhookSecret: DEVELOPMENT_WEBHOOK_SECRET,
-    ...buildAiDependencies(languageModel),
+    ...buildAiDependencies(null),
   });
 }

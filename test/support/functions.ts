@@ -5,7 +5,7 @@ import { connectAdminSdk } from '../../dev/connectAdminSdk';
 import { clearFirestore } from './clearFirestore';
 
 export { ADMIN, PRO, TRAINER } from './buildTestUser';
-export { createInvoker, createUser } from './invokeCallable';
+export { createInvoker, createUser, createUsers } from './invokeCallable';
 
 const projectId = `demo-functions-${process.env.JEST_WORKER_ID}`;
 

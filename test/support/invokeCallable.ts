@@ -17,6 +17,10 @@ export async function createUser(overrides: Partial<User> = {}): Promise<User> {
   return user;
 }
 
+export function createUsers(userCount: number): Promise<User[]> {
+  return Promise.all(Array.from({ length: userCount }, () => createUser()));
+}
+
 /** Returns a function that runs one of `functions` in this process, as `caller` or signed out. */
 export function createInvoker(functions: FunctionMap) {
   return async <Request extends z.ZodType, Response extends z.ZodType>(

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@fuelmark/domain/dates';
 import { AppError } from '@fuelmark/domain/errors';
 import { getAuth } from 'firebase-admin/auth';
-import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
 import { getUsernameReference } from '../accounts/usernames';
 import { type PublicCallContext, requireAuth } from '../platform/callable';
 import { getDeletionJobReference, scheduleDeletionPage } from '../platform/deletionJobs';
@@ -47,12 +47,17 @@ async function removePrivatePage(userId: string): Promise<number> {
   let removedCount = 0;
   for (const collection of await getUserReference(userId).listCollections()) {
     const { docs } = await collection.select().limit(PRIVATE_PAGE_SIZE).get();
-    const batch = getFirestore().batch();
-    for (const snapshot of docs) batch.delete(snapshot.ref);
-    await batch.commit();
+    // Not a batch: its 10 MiB limit counts the size of each deleted document, such as a photo.
+    const writer = getFirestore().bulkWriter();
+    await Promise.all([...docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
     removedCount += docs.length;
   }
   return removedCount;
+}
+
+async function deleteAuthUser(userId: string): Promise<void> {
+  const { users } = await getAuth().getUsers([{ uid: userId }]);
+  if (users.length > 0) await getAuth().deleteUser(userId);
 }
 
 /**
@@ -61,17 +66,20 @@ async function removePrivatePage(userId: string): Promise<number> {
  */
 export async function continueAccountDeletion(userId: string): Promise<void> {
   const jobReference = getDeletionJobReference(userId);
-  if (!(await jobReference.get()).exists) return;
+  const { updateTime: scheduleTime } = await jobReference.get();
+  if (!scheduleTime) return;
   // Shared documents go first: their removal updates the photos under the user document.
   const removedCount = (await removeSharedPage(userId)) || (await removePrivatePage(userId));
-  if (removedCount > 0) {
-    await jobReference.update({ pageCount: FieldValue.increment(1) });
-    return;
-  }
   // The sign-in goes before the user document; otherwise createAccount could recreate it.
-  if ((await getAuth().getUsers([{ uid: userId }])).users.length > 0)
-    await getAuth().deleteUser(userId);
+  if (removedCount === 0) await deleteAuthUser(userId);
+
   await getFirestore().runTransaction(async (transaction) => {
+    // A page that was scheduled during this one has its own event, which continues the job.
+    if (!(await transaction.get(jobReference)).updateTime?.isEqual(scheduleTime)) return;
+    if (removedCount > 0) {
+      scheduleDeletionPage(transaction, userId);
+      return;
+    }
     const user = (await transaction.get(getUserReference(userId))).data();
     if (user) transaction.delete(getUsernameReference(user.username));
     transaction.delete(getUserReference(userId)).delete(jobReference);

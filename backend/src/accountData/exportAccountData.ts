@@ -37,7 +37,8 @@ async function listSections(userId: string): Promise<ExportSection[]> {
   const otherSubcollections = (await getUserReference(userId).listCollections())
     .filter(({ id }) => !FIXED_SECTIONS.some(({ name }) => name === id))
     .map((collection) => ({ name: collection.id, getQuery: () => collection }));
-  return [...FIXED_SECTIONS, ...otherSubcollections, ...ACCOUNT_DATA_SOURCES];
+  const sharedSections = ACCOUNT_DATA_SOURCES.filter((source) => !source.isExcludedFromExport);
+  return [...FIXED_SECTIONS, ...otherSubcollections, ...sharedSections];
 }
 
 async function skipExported(query: Query, afterPath: string | null): Promise<Query> {
@@ -64,8 +65,8 @@ export async function exportAccountData({
   )
     .limit(pageSize)
     .get();
-  const documents = docs.flatMap(
-    (snapshot) => selectExportData({ id: snapshot.id, ...snapshot.data() }) ?? [],
+  const documents = docs.map(
+    (snapshot) => selectExportData({ id: snapshot.id, ...snapshot.data() }),
   );
   const lastOfFullPage = docs[pageSize - 1];
   if (lastOfFullPage)

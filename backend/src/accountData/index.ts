@@ -1,6 +1,7 @@
 import { deleteAccountContract, exportAccountDataContract } from '@fuelmark/domain/accountData';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { defineCallable, definePublicCallable, type FunctionMap } from '../platform/callable';
+import { redactErrors } from '../platform/redactErrors';
 import { TRIGGER_OPTIONS } from '../platform/runtimeOptions';
 import { continueAccountDeletion, startAccountDeletion } from './deleteAccount';
 import { exportAccountData } from './exportAccountData';
@@ -15,7 +16,7 @@ export function createAccountDataFunctions(): FunctionMap {
     deleteAccount: definePublicCallable(deleteAccountContract, startAccountDeletion),
     continueAccountDeletion: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: 'accountDeletions/{userId}', timeoutSeconds: 300 },
-      ({ params }) => continueAccountDeletion(params.userId),
+      redactErrors('continueAccountDeletion', ({ params }) => continueAccountDeletion(params.userId)),
     ),
   };
 }

@@ -2,6 +2,7 @@ import { buildUser, type User } from '@fuelmark/domain/accounts';
 import { AppError } from '@fuelmark/domain/errors';
 import { getAuth } from 'firebase-admin/auth';
 import { randomInt } from 'node:crypto';
+import { getDeletionJobReference } from '../platform/deletionJobs';
 import { getCollection, getUserReference } from '../platform/firestore';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
 import { getUsernameReference } from './usernames';
@@ -31,14 +32,22 @@ async function getSignInEmail(userId: string): Promise<string> {
 }
 
 export async function createAccount(userId: string, username: string, now: number): Promise<void> {
-  const [email, referralCode] = await Promise.all([getSignInEmail(userId), generateReferralCode()]);
+  const referralCode = await generateReferralCode();
   const userReference = getUserReference(userId);
   const usernameReference = getUsernameReference(username);
   await runSerializedTransaction(usernameReference, async (transaction) => {
-    if ((await transaction.get(userReference)).exists) return;
-    if ((await transaction.get(usernameReference)).exists) {
+    const [deletionJob, user, reservation] = await Promise.all([
+      transaction.get(getDeletionJobReference(userId)),
+      transaction.get(userReference),
+      transaction.get(usernameReference),
+    ]);
+    if (deletionJob.exists) throw new AppError('accountInactive', 'The account is being deleted.');
+    if (user.exists) return;
+    if (reservation.exists) {
       throw new AppError('usernameTaken', 'username is reserved by another user.');
     }
+    // After the reads, so that a deletion cannot finish between this check and the commit.
+    const email = await getSignInEmail(userId);
     transaction.create(usernameReference, { userId });
     transaction.create(
       userReference,

@@ -37,7 +37,7 @@ export const COMMUNITY_ACCOUNT_DATA: AccountDataSource[] = [
   {
     name: 'blocksReceived',
     getQuery: (userId) => getBlocks().where('blockedId', '==', userId),
-    selectExportData: () => null,
+    isExcludedFromExport: true,
   },
   {
     name: 'reportsSent',

@@ -1,6 +1,6 @@
 import { AppError } from '@fuelmark/domain/errors';
 import { canDeleteComment, type Comment, type CommentRequest } from '@fuelmark/domain/feed';
-import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { CallContext } from '../platform/callable';
 import { enforceRateLimit } from '../platform/rateLimit';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
@@ -40,9 +40,12 @@ export async function removeComment(transaction: Transaction, comment: Comment):
   if (post.exists) transaction.update(post.ref, { commentCount: FieldValue.increment(-1) });
 }
 
-export function deleteComment(userId: string, commentId: string): Promise<void> {
-  return getFirestore().runTransaction(async (transaction) => {
-    const comment = (await transaction.get(getComments().doc(commentId))).data();
+export async function deleteComment(userId: string, commentId: string): Promise<void> {
+  const reference = getComments().doc(commentId);
+  const postId = (await reference.get()).data()?.postId;
+  if (!postId) return;
+  await runSerializedTransaction(getPosts().doc(postId), async (transaction) => {
+    const comment = (await transaction.get(reference)).data();
     if (!comment) return;
     const post = (await transaction.get(getPosts().doc(comment.postId))).data();
     if (!canDeleteComment(userId, comment, post)) {

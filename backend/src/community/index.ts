@@ -13,6 +13,7 @@ import {
 } from '@fuelmark/domain/reports';
 import { onDocumentDeleted } from 'firebase-functions/v2/firestore';
 import { defineCallable, type FunctionMap } from '../platform/callable';
+import { redactErrors } from '../platform/redactErrors';
 import { TRIGGER_OPTIONS } from '../platform/runtimeOptions';
 import { blockMember, unblockMember } from './blocks';
 import { createComment, deleteComment } from './comments';
@@ -71,7 +72,7 @@ export function createCommunityFunctions(): FunctionMap {
 
     deletePostReactions: onDocumentDeleted(
       { ...TRIGGER_OPTIONS, document: 'posts/{postId}' },
-      ({ params }) => deletePostReactions(params.postId),
+      redactErrors('deletePostReactions', ({ params }) => deletePostReactions(params.postId)),
     ),
   };
 }

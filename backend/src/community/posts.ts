@@ -1,10 +1,9 @@
 import { AppError } from '@fuelmark/domain/errors';
 import type { Post, PostRequest } from '@fuelmark/domain/feed';
-import { getMediaDocumentPath } from '@fuelmark/domain/media';
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { CallContext } from '../platform/callable';
 import { requireData } from '../platform/firestore';
-import { assertOwnMedia, setMediaAudience } from '../platform/media';
+import { assertUnsharedUpload, getMediaReference, setMediaAudience } from '../platform/media';
 import { enforceRateLimit } from '../platform/rateLimit';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
 import { readAuthorFields } from './authors';
@@ -20,19 +19,12 @@ export async function readVisiblePost(transaction: Transaction, postId: string):
   return post;
 }
 
-/** A second post with the same photo would expose the photo of a hidden post. */
-async function assertPhotoUnused(transaction: Transaction, photoKey: string): Promise<void> {
-  const posts = await transaction.get(getPosts().where('photoKey', '==', photoKey).limit(1));
-  if (!posts.empty) throw new AppError('invalidInput', 'photoKey belongs to another post.');
-}
-
 export async function createPost({ input, user, now }: CallContext<PostRequest>): Promise<void> {
   const { localDate, ...content } = input;
   const { id, text, photoKey, workoutLogId } = content;
   assertAcceptableText(text);
   await assertWorkoutLogged(user.id, localDate, now);
   const workout = workoutLogId ? await readWorkoutSummary(user.id, workoutLogId) : null;
-  if (photoKey) await assertOwnMedia(user.id, photoKey);
   await enforceRateLimit(user.id, POST_RATE_LIMIT);
 
   const reference = getPosts().doc(id);
@@ -40,7 +32,7 @@ export async function createPost({ input, user, now }: CallContext<PostRequest>)
     if ((await transaction.get(reference)).exists) return;
     const authorFields = await readAuthorFields(transaction, user.id);
     if (photoKey) {
-      await assertPhotoUnused(transaction, photoKey);
+      await assertUnsharedUpload(transaction, user.id, photoKey);
       setMediaAudience(transaction, photoKey, 'members');
     }
     transaction.create(reference, {
@@ -60,7 +52,7 @@ export async function createPost({ input, user, now }: CallContext<PostRequest>)
 export function removePost(transaction: Transaction, post: Post): void {
   transaction.delete(getPosts().doc(post.id));
   transaction.delete(getReportReference({ targetType: 'post', targetId: post.id }));
-  if (post.photoKey) transaction.delete(getFirestore().doc(getMediaDocumentPath(post.photoKey)));
+  if (post.photoKey) transaction.delete(getMediaReference(post.photoKey));
 }
 
 export function deletePost(userId: string, postId: string): Promise<void> {

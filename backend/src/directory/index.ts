@@ -7,6 +7,7 @@ import {
 } from '@fuelmark/domain/directory';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { defineCallable, type FunctionMap } from '../platform/callable';
+import { redactErrors } from '../platform/redactErrors';
 import { TRIGGER_OPTIONS } from '../platform/runtimeOptions';
 import { applyForVerification } from './applyForVerification';
 import { answerContactRequest, sendContactRequest } from './contactRequests';
@@ -53,7 +54,7 @@ export function createDirectoryFunctions(): FunctionMap {
 
     refreshProfileVisibility: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: 'suspensions/{userId}' },
-      ({ params }) => refreshProfileVisibility(params.userId),
+      redactErrors('refreshProfileVisibility', ({ params }) => refreshProfileVisibility(params.userId)),
     ),
   };
 }

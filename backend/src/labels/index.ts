@@ -16,7 +16,7 @@ function decodeUpload(imageBase64: string): Buffer {
   if (imageBytes.length > maxBytes) {
     throw new AppError(
       'labelImageTooLarge',
-      `byteCount=${imageBytes.length} exceeds maxBytes=${maxBytes}.`,
+      `imageBase64 has byteCount=${imageBytes.length}, above maxBytes=${maxBytes}.`,
     );
   }
   return imageBytes;

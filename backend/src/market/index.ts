@@ -4,6 +4,7 @@ import type { Product } from '@fuelmark/domain/products';
 import { markReferralsPaidContract } from '@fuelmark/domain/referrals';
 import { onDocumentDeleted, onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import { defineCallable, definePublicCallable, type FunctionMap } from '../platform/callable';
+import { redactErrors } from '../platform/redactErrors';
 import { TRIGGER_OPTIONS } from '../platform/runtimeOptions';
 import { findInviter, setInviteCode } from './invites';
 import {
@@ -43,14 +44,14 @@ export function createMarketFunctions(): FunctionMap {
     }),
 
     // Two triggers instead of one for all writes, so that an import's new products run nothing.
-    updateProductListing: onDocumentUpdated(PRODUCT_TRIGGER, async ({ data, params }) => {
+    updateProductListing: onDocumentUpdated(PRODUCT_TRIGGER, redactErrors('updateProductListing', async ({ data, params }) => {
       if (!data) return;
       if (hasListedFieldChanged(data.before.data() as Product, data.after.data() as Product)) {
         await syncListingWithProduct(params.productId);
       }
-    }),
-    removeProductListing: onDocumentDeleted(PRODUCT_TRIGGER, ({ params }) =>
-      syncListingWithProduct(params.productId),
+    })),
+    removeProductListing: onDocumentDeleted(PRODUCT_TRIGGER, redactErrors('removeProductListing', ({ params }) =>
+      syncListingWithProduct(params.productId)),
     ),
   };
 }

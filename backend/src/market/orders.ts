@@ -39,7 +39,8 @@ export async function recordPayment(event: OrderPaidEvent): Promise<void> {
   const { orderId, amount, currency, occurredAt } = event;
   const trainerId = await findReferringTrainerId(event);
   const reference = getOrders().doc(orderId);
-  await runSerializedTransaction(reference, async (transaction) => {
+  // Different orders contend too, on the stock of a listing.
+  await runSerializedTransaction(getOrders(), async (transaction) => {
     const stored = (await transaction.get(reference)).data();
     if (stored?.payment) return;
     const trainer = await readActiveUser(transaction, trainerId);

@@ -49,8 +49,9 @@ export function createWebsiteWebhook(secret: WebhookSecret): HttpsFunction {
       await applyWebsiteEvent(readEvent(request, secret.getValue(), now), now);
       response.status(204).end();
     } catch (error) {
-      if (error instanceof AppError) {
-        response.status(STATUS_BY_REASON[error.reason] ?? 500).json({ error: error.message });
+      const status = error instanceof AppError && STATUS_BY_REASON[error.reason];
+      if (status) {
+        response.status(status).json({ error: error.message });
       } else {
         logError('websiteWebhook', error);
         response.status(500).json({ error: 'The event was not processed. Send it again.' });

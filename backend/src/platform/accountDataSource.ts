@@ -8,8 +8,10 @@ export interface AccountDataSource {
   /** The section name in the export. */
   name: string;
   getQuery: (userId: string) => Query;
-  /** Selects what the export shows; null omits the document. Default: the whole document. */
-  selectExportData?: (data: DocumentData) => DocumentData | null;
+  /** True for documents that belong to other users. Even their paths stay out of the export. */
+  isExcludedFromExport?: boolean;
+  /** Selects what the export shows. Default: the whole document. */
+  selectExportData?: (data: DocumentData) => DocumentData;
   /**
    * Deletes or anonymizes one document, so that getQuery no longer matches it. Must be safe to
    * repeat after a crash. Default: deletes the document with its subcollections.

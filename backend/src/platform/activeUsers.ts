@@ -1,7 +1,7 @@
 import type { User } from '@fuelmark/domain/accounts';
 import { AppError } from '@fuelmark/domain/errors';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getUserReference } from '../platform/firestore';
+import { getUserReference } from './firestore';
 
 /** Returns null once the account's deletion has begun, so that nothing new is written about it. */
 export async function readActiveUser(

@@ -1,7 +1,8 @@
 import type { User } from '@fuelmark/domain/accounts';
 import type { AuditAction, AuditEntry, AuditTarget } from '@fuelmark/domain/audit';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { AccountDataSource } from './accountDataSource';
-import { type DocumentWriter, getCollection, type TypedCollection } from './firestore';
+import { getCollection, type TypedCollection } from './firestore';
 
 interface AdminAction {
   /** Null for an operator script. */
@@ -15,15 +16,15 @@ function getAuditLog(): TypedCollection<AuditEntry> {
   return getCollection<AuditEntry>('auditLog');
 }
 
-/** Pass the transaction or batch of the action as `writer`, so that both commit or neither does. */
-export function recordAuditEntry(writer: DocumentWriter, { actor, ...action }: AdminAction): void {
+/** Pass the `transaction` of the action, so that both commit or neither does. */
+export function recordAuditEntry(transaction: Transaction, { actor, ...action }: AdminAction): void {
   const reference = getAuditLog().doc();
   const entry: AuditEntry = {
     id: reference.id,
     actor: actor && { id: actor.id, username: actor.username },
     ...action,
   };
-  writer.create(reference, entry);
+  transaction.create(reference, entry);
 }
 
 /** An export shows only the action and its time, because the other party is another user. */

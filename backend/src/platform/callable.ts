@@ -1,5 +1,5 @@
 import type { User } from '@fuelmark/domain/accounts';
-import { type Contract, DEFAULT_TIMEOUT_SECONDS } from '@fuelmark/domain/contracts';
+import type { Contract } from '@fuelmark/domain/contracts';
 import { AppError, ERROR_CODES } from '@fuelmark/domain/errors';
 import { getFirestore } from 'firebase-admin/firestore';
 import {
@@ -15,6 +15,9 @@ import { scheduleDeletionPage } from './deletionJobs';
 import { getUserReference } from './firestore';
 import { logError } from './logError';
 import { RUNTIME_OPTIONS } from './runtimeOptions';
+
+/** An invalid array has one issue for each of its items. */
+const MAX_REPORTED_ISSUE_COUNT = 5;
 
 export type Callable = CallableFunction<unknown, Promise<unknown>>;
 
@@ -42,8 +45,9 @@ export function requireAuth(auth: AuthData | undefined): AuthData {
 
 function parseInput<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
   const result = schema.safeParse(data);
-  if (!result.success) throw new AppError('invalidInput', z.prettifyError(result.error));
-  return result.data;
+  if (result.success) return result.data;
+  const issues = result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT);
+  throw new AppError('invalidInput', z.prettifyError({ issues }));
 }
 
 function toHttpsError(functionName: string, error: unknown): HttpsError {
@@ -69,8 +73,8 @@ function createCallable(
   });
 }
 
-/** A long call can outlast the deletion of its account, and write to it afterwards. */
-async function repeatFinishedDeletion(userId: string): Promise<void> {
+/** A call can outlast the deletion of its account, and write to it afterwards. */
+async function repeatConcurrentDeletion(userId: string): Promise<void> {
   if ((await getUserReference(userId).get()).data()?.isActive) return;
   await getFirestore().runTransaction(async (transaction) =>
     scheduleDeletionPage(transaction, userId),
@@ -86,10 +90,11 @@ export function defineCallable<Request extends z.ZodType, Response extends z.Zod
   return createCallable(contract, options, async ({ auth, data }) => {
     const now = Date.now();
     const user = await authorizeUser(requireAuth(auth).uid, access, now);
+    const input = parseInput(contract.request, data);
     try {
-      return await handleCall({ input: parseInput(contract.request, data), user, now });
+      return await handleCall({ input, user, now });
     } finally {
-      if (contract.timeoutSeconds > DEFAULT_TIMEOUT_SECONDS) await repeatFinishedDeletion(user.id);
+      await repeatConcurrentDeletion(user.id);
     }
   });
 }

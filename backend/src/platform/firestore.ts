@@ -8,12 +8,6 @@ import {
   getFirestore,
 } from 'firebase-admin/firestore';
 
-/** The writes that a Transaction and a WriteBatch have in common. */
-export interface DocumentWriter {
-  create(reference: DocumentReference, data: DocumentData): unknown;
-  update(reference: DocumentReference, data: DocumentData): unknown;
-}
-
 export type TypedCollection<Data extends DocumentData> = CollectionReference<Data, Data>;
 export type TypedDocument<Data extends DocumentData> = DocumentReference<Data, Data>;
 

@@ -1,6 +1,7 @@
+import { AppError } from '@fuelmark/domain/errors';
 import * as logger from 'firebase-functions/logger';
 
-/** Logs an error's type, code and stack frames. Its message may quote user data, so it is omitted. */
+/** Logs an error's type, code and stack frames. A library's message may quote user data. */
 export function logError(functionName: string, error: unknown): void {
   const { name, code, stack } = Object(error) as Partial<Error & { code: unknown }>;
   logger.write({
@@ -9,6 +10,7 @@ export function logError(functionName: string, error: unknown): void {
     functionName,
     errorName: name,
     errorCode: code,
+    errorMessage: error instanceof AppError ? error.message : null,
     stackFrames: stack?.split('\n').filter((line) => line.startsWith('    at ')),
   });
 }

@@ -14,6 +14,7 @@ import {
 } from '@fuelmark/domain/products';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { defineCallable, type FunctionMap } from '../platform/callable';
+import { redactErrors } from '../platform/redactErrors';
 import { TRIGGER_OPTIONS } from '../platform/runtimeOptions';
 import { addProductNutrition } from './addProductNutrition';
 import { getCorrectionMembers } from './correctionMembers';
@@ -75,9 +76,9 @@ export function createProductFunctions(): FunctionMap {
     // Each page writes the job, and that write triggers the next page.
     rescoreProducts: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: 'rescoringJobs/{jobId}' },
-      async ({ data, params }) => {
+      redactErrors('rescoreProducts', async ({ data, params }) => {
         if (data?.after.get('status') === 'running') await rescoreNextPage(params.jobId);
-      },
+      }),
     ),
   };
 }

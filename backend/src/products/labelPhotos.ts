@@ -2,8 +2,7 @@ import { AppError } from '@fuelmark/domain/errors';
 import { isMediaOwner } from '@fuelmark/domain/media';
 import { getFirestore } from 'firebase-admin/firestore';
 import { requireData } from '../platform/firestore';
-import { setMediaAudience } from '../platform/media';
-import { readMediaAudience } from '../platform/readMediaAudience';
+import { readMediaAudience, setMediaAudience } from '../platform/media';
 import { getCorrections, getProductCreators } from './collections';
 
 /** Checks the key only: the offline queue may upload the photo after the request that names it. */

@@ -4,6 +4,7 @@ import { recordAuditEntry } from '../platform/auditLog';
 import type { CallContext } from '../platform/callable';
 import { getCollection, requireData, type TypedCollection } from '../platform/firestore';
 import { enforceRateLimit } from '../platform/rateLimit';
+import { runSerializedTransaction } from '../platform/runSerializedTransaction';
 
 export function getTickets(): TypedCollection<SupportTicket> {
   return getCollection<SupportTicket>('supportTickets');
@@ -16,10 +17,11 @@ export async function submitSupportTicket({
 }: CallContext<Pick<SupportTicket, 'id' | 'message' | 'appVersion'>>): Promise<
   Record<string, never>
 > {
-  const reference = getTickets().doc(input.id);
-  if ((await reference.get()).exists) return {};
   await enforceRateLimit(user.id, { action: 'supportTicket', hourlyLimit: 5 });
-  await reference.create({
+  const reference = getTickets().doc(input.id);
+  await runSerializedTransaction(reference, async (transaction) => {
+ if ((await transaction.get(reference)).exists) return;
+ transaction.create(reference, {
     ...input,
     userId: user.id,
     username: user.username,
@@ -27,6 +29,7 @@ export async function submitSupportTicket({
     status: 'open',
     createdAt: now,
   });
+});
   return {};
 }
 

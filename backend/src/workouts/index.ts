@@ -1,6 +1,7 @@
 import { importWorkoutLogsContract } from '@fuelmark/domain/workoutImport';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { defineCallable, type FunctionMap } from '../platform/callable';
+import { redactErrors } from '../platform/redactErrors';
 import { TRIGGER_OPTIONS } from '../platform/runtimeOptions';
 import { storeImportedLogs } from './importLogs';
 import { summarizeLogChange } from './summarizeLogChange';
@@ -14,8 +15,8 @@ export function createWorkoutFunctions(): FunctionMap {
     ),
     updateExerciseSummaries: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: 'users/{userId}/workoutLogs/{logId}' },
-      ({ data, params }) =>
-        summarizeLogChange({ ...params, before: data?.before.data(), after: data?.after.data() }),
+      redactErrors('updateExerciseSummaries', ({ data, params }) =>
+        summarizeLogChange({ ...params, before: data?.before.data(), after: data?.after.data() })),
     ),
   };
 }

@@ -20,7 +20,7 @@ export function isInStoreCode(key: string): boolean {
 /** The GTIN-14 that identifies a shared product. */
 export const barcodeKeySchema = z
   .string()
-  .regex(/^(?!0+$)\d{14}$/, 'barcodeFormat')
+  .regex(/^(?!0+$)\d{14}$/, { error: 'barcodeFormat', abort: true })
   .refine(hasValidCheckDigit, 'barcodeCheckDigit')
   .refine((key) => !isInStoreCode(key), 'barcodeInStore');
 

@@ -38,7 +38,7 @@ export const profileDetailsSchema = z.object({
   city: z
     .string()
     .trim()
-    .max(80)
+    .max(80, { abort: true })
     .refine((city) => getCityKey(city) !== '', 'cityRequired'),
   /** Null keeps the profile out of nearby results. */
   location: coordinatesSchema.nullable(),

@@ -1,27 +1,24 @@
-import { continueAccountDeletion } from '@fuelmark/backend/src/accountData/deleteAccount';
 import { deleteAccountContract } from '@fuelmark/domain/accountData';
 import { createAccountContract } from '@fuelmark/domain/accounts';
 import { HOUR_MS } from '@fuelmark/domain/dates';
-import { generateWorkoutContract } from '@fuelmark/domain/pro';
 import { submitSupportTicketContract } from '@fuelmark/domain/support';
 import { getAuth } from 'firebase-admin/auth';
-import { WriteBatch } from 'firebase-admin/firestore';
-import { createAllFunctions } from '../../support/allFunctions';
+import { BulkWriter, Firestore, getFirestore } from 'firebase-admin/firestore';
+import { buildTestUser } from '../../support/buildTestUser';
 import {
-  createInvoker,
   createUser,
   expectRefusal,
-  PRO,
   readDocument,
 } from '../../support/functions';
 import {
   CREATED_BARCODE,
   finishDeletion,
-  GENERATION_INPUT,
   invokeCallable,
   seedActiveAccount,
   walkDatabase,
 } from './sampleDatabase';
+
+const TICKET = { id: 'ticket', message: 'Help', appVersion: '1' };
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -44,6 +41,22 @@ async function createSignedUpUser() {
   return user;
 }
 
+/** Starts a call and pauses it after its access check. Returns the function that completes it. */
+async function startPausedCall(user) {
+  let call;
+  const resumeCall = await new Promise((reportPause) => {
+    jest.spyOn(Firestore.prototype, 'runTransaction').mockImplementationOnce(async (updateDocuments) => {
+      await new Promise(reportPause);
+      return getFirestore().runTransaction(updateDocuments);
+    });
+    call = invokeCallable(submitSupportTicketContract, user, TICKET);
+  });
+  return () => {
+    resumeCall();
+    return call;
+  };
+}
+
 test.each(['member', 'pro', 'trainer', 'studio', 'admin'])(
   'no document names a deleted %s account',
   async (loginName) => {
@@ -58,12 +71,16 @@ test('a product outlives its creator', async () => {
   expect(await readDocument(`products/${CREATED_BARCODE}`)).toMatchObject({ name: 'Oat bar' });
 });
 
-test('a deletion resumes after a crash', async () => {
-  const user = await seedActiveAccount('empty');
-  await invokeCallable(deleteAccountContract, user, {});
-  await continueAccountDeletion(user.id);
-  jest.spyOn(WriteBatch.prototype, 'commit').mockRejectedValueOnce(new Error('crash'));
-  await expect(finishDeletion(user)).rejects.toThrow('crash');
+
+test.each([
+  ['a shared document', () => jest.spyOn(Firestore.prototype, 'recursiveDelete')],
+  ['a private document', () => jest.spyOn(BulkWriter.prototype, 'close')],
+  ['the sign-in', () => jest.spyOn(getAuth(), 'deleteUser')],
+])('a deletion resumes after a crash at %s', async (_step, spyOnStep) => {
+  const user = await createSignedUpUser();
+  await invokeCallable(submitSupportTicketContract, user, TICKET);
+  spyOnStep().mockRejectedValueOnce(new Error('crash'));
+  await expect(deleteAccount(user)).rejects.toThrow('crash');
   await finishDeletion(user);
   expect(await listPathsNaming(user)).toEqual([]);
 });
@@ -81,11 +98,7 @@ test('a token is refused from the moment that deletion starts', async () => {
   const user = await createUser();
   await invokeCallable(deleteAccountContract, user, {});
   await expectRefusal(
-    invokeCallable(submitSupportTicketContract, user, {
-      id: 'ticket',
-      message: 'Help',
-      appVersion: '1',
-    }),
+    invokeCallable(submitSupportTicketContract, user, TICKET),
     'accountInactive',
   );
 });
@@ -99,14 +112,30 @@ test('the token of a deleted account cannot recreate it', async () => {
   );
 });
 
-test('what a slow call writes after the deletion is deleted too', async () => {
-  const user = await createUser({ ...PRO, hasAiConsent: true });
-  const slowModel = { generateJson: () => deleteAccount(user).then(() => ({ ids: [] })) };
-  await createInvoker(createAllFunctions(slowModel))(
-    generateWorkoutContract,
-    user,
-    GENERATION_INPUT,
+
+test('a sign-up cannot be finished once its deletion has started', async () => {
+  const user = buildTestUser();
+  await getAuth().createUser({ uid: user.id, email: user.email });
+  await invokeCallable(deleteAccountContract, user, {});
+  await expectRefusal(
+    invokeCallable(createAccountContract, user, { username: user.username }),
+    'accountInactive',
   );
+});
+
+test('what a slow call writes after the deletion is deleted too', async () => {
+  const user = await createSignedUpUser();
+  const completeCall = await startPausedCall(user);
+  await deleteAccount(user);
+  await completeCall();
   await finishDeletion(user);
+  expect(await listPathsNaming(user)).toEqual([]);
+});
+
+test("what a slow call writes during the deletion's last page is deleted too", async () => {
+  const user = await createSignedUpUser();
+  const completeCall = await startPausedCall(user);
+  jest.spyOn(getAuth(), 'deleteUser').mockImplementationOnce(completeCall);
+  await deleteAccount(user);
   expect(await listPathsNaming(user)).toEqual([]);
 });

@@ -94,3 +94,11 @@ test("another user's document is refused as a position", async () => {
     'exportInterrupted',
   );
 });
+
+test('the blocks of the user by others cannot be paged through', async () => {
+  const position = { section: 'blocksReceived', afterPath: null };
+  await expectRefusal(
+    invokeCallable(exportAccountDataContract, await createUser(), position),
+    'exportInterrupted',
+  );
+});

@@ -24,7 +24,7 @@ import { buildTestLog } from '../../support/workouts';
 
 export const invokeCallable = createInvoker(createAllFunctions());
 export const CREATED_BARCODE = buildBarcodeKey(987_654);
-export const GENERATION_INPUT = {
+const GENERATION_INPUT = {
   request: { minutes: 30, equipment: [], soreAreas: [], finish: 'none', intensity: 'regular' },
   previousDraftId: null,
 };

@@ -1,6 +1,6 @@
 import { deleteCommentContract, MAX_BLOCK_COUNT, setBlockContract } from '@fuelmark/domain/feed';
 import { getFirestore } from 'firebase-admin/firestore';
-import { createUser, expectRefusal, readCollection } from '../../support/functions';
+import { createUser, createUsers, expectRefusal, readCollection } from '../../support/functions';
 import {
   createAuthor,
   createComment,
@@ -25,7 +25,7 @@ const setBlock = (user, blocked, isBlocked) =>
 
 describe('likes', () => {
   test('50 concurrent likes, each sent twice, count exactly 50', async () => {
-    const members = await Promise.all(Array.from({ length: 50 }, () => createUser()));
+    const members = await createUsers(50);
     await Promise.all([...members, ...members].map((user) => setLike(user, postId, true)));
     expect(await readPost(postId)).toMatchObject({ likeCount: 50 });
     expect(await readCollection('likes')).toHaveLength(50);
@@ -67,6 +67,18 @@ describe('comments', () => {
     const commentId = await createComment(member, postId);
     await deleteComment(member, commentId);
     await deleteComment(member, commentId);
+    expect(await readPost(postId)).toMatchObject({ commentCount: 0 });
+  });
+
+  test('50 concurrent comments count exactly 50', async () => {
+    await Promise.all((await createUsers(50)).map((user) => createComment(user, postId)));
+    expect(await readPost(postId)).toMatchObject({ commentCount: 50 });
+  });
+
+  test('50 concurrent deletions subtract exactly 50', async () => {
+    const members = await createUsers(50);
+    const commentIds = await Promise.all(members.map((user) => createComment(user, postId)));
+    await Promise.all(members.map((user, index) => deleteComment(user, commentIds[index])));
     expect(await readPost(postId)).toMatchObject({ commentCount: 0 });
   });
 

@@ -13,7 +13,7 @@ import {
   saveFlaggedAdditiveContract,
   setTierEvidenceContract,
 } from '@fuelmark/domain/products';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, Transaction } from 'firebase-admin/firestore';
 import {
   ADMIN,
   createUser,
@@ -91,6 +91,20 @@ describe('re-scoring', () => {
       checkedCount: productCount,
       changedCount: productCount,
     });
+  });
+
+  test('a crash in the middle of a page loses and repeats no product', async () => {
+    await seedProducts(3);
+    const { jobId } = await saveExtraAliases(['dates']);
+    const setDocument = Transaction.prototype.set;
+    jest
+      .spyOn(Transaction.prototype, 'set')
+      .mockImplementationOnce(setDocument)
+      .mockImplementationOnce(() => {
+        throw new Error('crash');
+      });
+    await expect(rescoreNextPage(jobId)).rejects.toThrow('crash');
+    expect(await rescoreNextPage(jobId)).toMatchObject({ checkedCount: 3, changedCount: 3 });
   });
 
   test('a repeated trigger event counts each product once', async () => {

@@ -1,6 +1,7 @@
 import { storeImportedLogs } from '@fuelmark/backend/src/workouts/importLogs';
 import { summarizeLogChange } from '@fuelmark/backend/src/workouts/summarizeLogChange';
 import { listExerciseSessions, summarizeSessions } from '@fuelmark/domain/workoutProgress';
+import { Transaction } from 'firebase-admin/firestore';
 import { createUser, readCollection, readDocument, writeDocument } from '../../support/functions';
 import { buildSquatLog, buildTestLog, SQUAT } from '../../support/workouts';
 
@@ -76,6 +77,16 @@ test('an event that is delivered twice changes nothing', async () => {
   await summarizeLogChange(event);
   await summarizeLogChange(event);
   await expectSummaryOf([event.after]);
+});
+
+test('an event that a restart interrupts during a flush is applied by its retry', async () => {
+  const logs = [buildSquatLog('first', 1, 225), buildSquatLog('second', 2, 185)];
+  const [interruptedEvent, laterEvent] = [await writeLog(logs[0]), await writeLog(logs[1])];
+  jest.spyOn(Transaction.prototype, 'getAll').mockRejectedValueOnce(new Error('crash'));
+  await expect(summarizeLogChange(interruptedEvent)).rejects.toThrow('crash');
+  await summarizeLogChange(laterEvent);
+  await summarizeLogChange(interruptedEvent);
+  await expectSummaryOf(logs);
 });
 
 test('a creation event that arrives after the deletion does not restore the log', async () => {

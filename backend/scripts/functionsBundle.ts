@@ -11,7 +11,7 @@ const EXTERNAL_PACKAGES = [
   'sharp',
 ];
 
-/** Writes a package.json without workspace dependencies, pinned to the lock file's versions. */
+/** Writes a package.json without workspace dependencies, and a lock file with the tested versions. */
 export function writeFunctionsManifest(outputDirectory: string): void {
   const lockFile = JSON.parse(
     readFileSync(path.join(__dirname, '../../package-lock.json'), 'utf8'),
@@ -25,8 +25,11 @@ export function writeFunctionsManifest(outputDirectory: string): void {
       EXTERNAL_PACKAGES.map((name) => [name, lockFile.packages[`node_modules/${name}`].version]),
     ),
   };
+  // npm skips the locked packages that the manifest does not need.
+  const packages = { ...lockFile.packages, '': manifest };
   mkdirSync(outputDirectory, { recursive: true });
   writeFileSync(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
+  writeFileSync(path.join(outputDirectory, 'package-lock.json'), JSON.stringify({ ...lockFile, name: manifest.name, packages }));
   writeFileSync(path.join(outputDirectory, '.npmrc'), 'ignore-scripts=true\n');
 }
 

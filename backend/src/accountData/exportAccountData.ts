@@ -65,8 +65,8 @@ export async function exportAccountData({
   )
     .limit(pageSize)
     .get();
-  const documents = docs.map(
-    (snapshot) => selectExportData({ id: snapshot.id, ...snapshot.data() }),
+  const documents = docs.map((snapshot) =>
+    selectExportData({ id: snapshot.id, ...snapshot.data() }),
   );
   const lastOfFullPage = docs[pageSize - 1];
   if (lastOfFullPage)

@@ -10,13 +10,15 @@ export function createAccountDataFunctions(): FunctionMap {
   return {
     exportAccountData: defineCallable(
       exportAccountDataContract,
-      { access: 'member', memory: '512MiB', concurrency: 10 },
+      { access: 'member', concurrency: 10 },
       exportAccountData,
     ),
     deleteAccount: definePublicCallable(deleteAccountContract, startAccountDeletion),
     continueAccountDeletion: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: 'accountDeletions/{userId}', timeoutSeconds: 300 },
-      redactErrors('continueAccountDeletion', ({ params }) => continueAccountDeletion(params.userId)),
+      redactErrors('continueAccountDeletion', ({ params }) =>
+        continueAccountDeletion(params.userId),
+      ),
     ),
   };
 }

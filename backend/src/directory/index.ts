@@ -54,7 +54,9 @@ export function createDirectoryFunctions(): FunctionMap {
 
     refreshProfileVisibility: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: 'suspensions/{userId}' },
-      redactErrors('refreshProfileVisibility', ({ params }) => refreshProfileVisibility(params.userId)),
+      redactErrors('refreshProfileVisibility', ({ params }) =>
+        refreshProfileVisibility(params.userId),
+      ),
     ),
   };
 }

@@ -44,14 +44,20 @@ export function createMarketFunctions(): FunctionMap {
     }),
 
     // Two triggers instead of one for all writes, so that an import's new products run nothing.
-    updateProductListing: onDocumentUpdated(PRODUCT_TRIGGER, redactErrors('updateProductListing', async ({ data, params }) => {
-      if (!data) return;
-      if (hasListedFieldChanged(data.before.data() as Product, data.after.data() as Product)) {
-        await syncListingWithProduct(params.productId);
-      }
-    })),
-    removeProductListing: onDocumentDeleted(PRODUCT_TRIGGER, redactErrors('removeProductListing', ({ params }) =>
-      syncListingWithProduct(params.productId)),
+    updateProductListing: onDocumentUpdated(
+      PRODUCT_TRIGGER,
+      redactErrors('updateProductListing', async ({ data, params }) => {
+        if (!data) return;
+        if (hasListedFieldChanged(data.before.data() as Product, data.after.data() as Product)) {
+          await syncListingWithProduct(params.productId);
+        }
+      }),
+    ),
+    removeProductListing: onDocumentDeleted(
+      PRODUCT_TRIGGER,
+      redactErrors('removeProductListing', ({ params }) =>
+        syncListingWithProduct(params.productId),
+      ),
     ),
   };
 }

@@ -17,7 +17,10 @@ function getAuditLog(): TypedCollection<AuditEntry> {
 }
 
 /** Pass the `transaction` of the action, so that both commit or neither does. */
-export function recordAuditEntry(transaction: Transaction, { actor, ...action }: AdminAction): void {
+export function recordAuditEntry(
+  transaction: Transaction,
+  { actor, ...action }: AdminAction,
+): void {
   const reference = getAuditLog().doc();
   const entry: AuditEntry = {
     id: reference.id,

@@ -11,7 +11,9 @@ export async function readMediaAudience(
   transaction: Transaction,
   mediaKey: string,
 ): Promise<MediaAudience | null> {
-  const [snapshot] = await transaction.getAll(getMediaReference(mediaKey), { fieldMask: ['audience'] });
+  const [snapshot] = await transaction.getAll(getMediaReference(mediaKey), {
+    fieldMask: ['audience'],
+  });
   return snapshot?.get('audience') ?? null;
 }
 

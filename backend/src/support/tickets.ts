@@ -20,16 +20,16 @@ export async function submitSupportTicket({
   await enforceRateLimit(user.id, { action: 'supportTicket', hourlyLimit: 5 });
   const reference = getTickets().doc(input.id);
   await runSerializedTransaction(reference, async (transaction) => {
- if ((await transaction.get(reference)).exists) return;
- transaction.create(reference, {
-    ...input,
-    userId: user.id,
-    username: user.username,
-    email: user.email,
-    status: 'open',
-    createdAt: now,
+    if ((await transaction.get(reference)).exists) return;
+    transaction.create(reference, {
+      ...input,
+      userId: user.id,
+      username: user.username,
+      email: user.email,
+      status: 'open',
+      createdAt: now,
+    });
   });
-});
   return {};
 }
 

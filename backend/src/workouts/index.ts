@@ -16,7 +16,8 @@ export function createWorkoutFunctions(): FunctionMap {
     updateExerciseSummaries: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: 'users/{userId}/workoutLogs/{logId}' },
       redactErrors('updateExerciseSummaries', ({ data, params }) =>
-        summarizeLogChange({ ...params, before: data?.before.data(), after: data?.after.data() })),
+        summarizeLogChange({ ...params, before: data?.before.data(), after: data?.after.data() }),
+      ),
     ),
   };
 }

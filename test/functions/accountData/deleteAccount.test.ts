@@ -5,11 +5,7 @@ import { submitSupportTicketContract } from '@fuelmark/domain/support';
 import { getAuth } from 'firebase-admin/auth';
 import { BulkWriter, Firestore, getFirestore } from 'firebase-admin/firestore';
 import { buildTestUser } from '../../support/buildTestUser';
-import {
-  createUser,
-  expectRefusal,
-  readDocument,
-} from '../../support/functions';
+import { createUser, expectRefusal, readDocument } from '../../support/functions';
 import {
   CREATED_BARCODE,
   finishDeletion,
@@ -45,10 +41,12 @@ async function createSignedUpUser() {
 async function startPausedCall(user) {
   let call;
   const resumeCall = await new Promise((reportPause) => {
-    jest.spyOn(Firestore.prototype, 'runTransaction').mockImplementationOnce(async (updateDocuments) => {
-      await new Promise(reportPause);
-      return getFirestore().runTransaction(updateDocuments);
-    });
+    jest
+      .spyOn(Firestore.prototype, 'runTransaction')
+      .mockImplementationOnce(async (updateDocuments) => {
+        await new Promise(reportPause);
+        return getFirestore().runTransaction(updateDocuments);
+      });
     call = invokeCallable(submitSupportTicketContract, user, TICKET);
   });
   return () => {
@@ -70,7 +68,6 @@ test('a product outlives its creator', async () => {
   await deleteAccount(await seedActiveAccount('empty'));
   expect(await readDocument(`products/${CREATED_BARCODE}`)).toMatchObject({ name: 'Oat bar' });
 });
-
 
 test.each([
   ['a shared document', () => jest.spyOn(Firestore.prototype, 'recursiveDelete')],
@@ -97,10 +94,7 @@ test('deletion requires a recent sign-in', async () => {
 test('a token is refused from the moment that deletion starts', async () => {
   const user = await createUser();
   await invokeCallable(deleteAccountContract, user, {});
-  await expectRefusal(
-    invokeCallable(submitSupportTicketContract, user, TICKET),
-    'accountInactive',
-  );
+  await expectRefusal(invokeCallable(submitSupportTicketContract, user, TICKET), 'accountInactive');
 });
 
 test('the token of a deleted account cannot recreate it', async () => {
@@ -111,7 +105,6 @@ test('the token of a deleted account cannot recreate it', async () => {
     'accountInactive',
   );
 });
-
 
 test('a sign-up cannot be finished once its deletion has started', async () => {
   const user = buildTestUser();

@@ -14,7 +14,6 @@ import {
   readPhoto,
   readPost,
   reportByNewMembers,
-  setLike,
   submitReport,
 } from './feedSupport';
 
@@ -135,7 +134,6 @@ describe('resolveReport', () => {
       { action, actor: { id: admin.id }, target: { type: 'post', id: postId } },
     ]);
   });
-
 });
 
 test('50 concurrent reports of one post are all recorded', async () => {
@@ -145,7 +143,6 @@ test('50 concurrent reports of one post are all recorded', async () => {
 });
 
 describe('setSuspension', () => {
-
   test('a reinstated member posts again', async () => {
     await setSuspension(author, true);
     await setSuspension(author, false);
@@ -161,5 +158,4 @@ describe('setSuspension', () => {
   test('an admin cannot be suspended', async () => {
     await expectRefusal(setSuspension(admin, true), 'adminNotSuspendable');
   });
-
 });

@@ -1,6 +1,5 @@
 import { refreshProfileVisibility } from '@fuelmark/backend/src/directory/profiles';
 import {
-  reviewVerificationContract,
   updateDirectoryProfileContract,
 } from '@fuelmark/domain/directory';
 import { getMediaDocumentPath } from '@fuelmark/domain/media';
@@ -170,7 +169,6 @@ describe('reviewing', () => {
     await writeDocument(`users/${user.id}`, { ...user, ...ADMIN });
     await expectRefusal(submitReview(user, 'approve'), 'adminNotVerifiable');
   });
-
 });
 
 describe('editing a profile', () => {

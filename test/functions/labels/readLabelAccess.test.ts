@@ -9,7 +9,6 @@ const invoke = createInvoker(
   createLabelFunctions({ labelReader: { readLabel: async () => READING } }),
 );
 
-
 test('of 62 concurrent label reads by a free member, 2 are rate limited', async () => {
   const user = await createUser();
   const results = await Promise.allSettled(

@@ -28,8 +28,7 @@ beforeEach(async () => {
 const readListing = () => readDocument(`listings/${productId}`);
 const saveListing = (overrides = {}, caller = admin) =>
   invokeCallable(saveListingContract, caller, { ...TEST_OFFER, productId, ...overrides });
-const removeListing = () =>
-  invokeCallable(removeListingContract, admin, { listingId: productId });
+const removeListing = () => invokeCallable(removeListingContract, admin, { listingId: productId });
 
 async function uploadPhoto(owner, mediaId = 'photo') {
   const mediaKey = `${owner.id}/${mediaId}`;
@@ -49,7 +48,6 @@ test('a listing takes its name and tier from the product', async () => {
   await saveListing();
   expect(await readListing()).toMatchObject({ ...TEST_OFFER, name: product.name, tier: 'bronze' });
 });
-
 
 test.each([
   { checkoutUrl: 'http://shop.example.com' },

@@ -172,5 +172,4 @@ describe('payouts', () => {
     ]);
     expect(await readEarnings(trainer)).toMatchObject([{ paid: 0, void: 200 }]);
   });
-
 });

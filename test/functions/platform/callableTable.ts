@@ -54,7 +54,10 @@ const REQUESTS_BY_ACCESS = {
     [trainers.acceptTrainerContract, { trainerId: ID, sharing: SHARING, today: DATE }],
     [trainers.endClientLinkContract, { trainerId: ID, clientId: ID }],
     [trainers.setClientSharingContract, { trainerId: ID, sharing: SHARING }],
-    [workoutImport.importWorkoutLogsContract, { logs: [buildSquatLog(ID, 1, 135)], customExercises: [] }],
+    [
+      workoutImport.importWorkoutLogsContract,
+      { logs: [buildSquatLog(ID, 1, 135)], customExercises: [] },
+    ],
   ],
   contributor: [
     [directory.answerContactRequestContract, { requestId: ID, reply: 'Yes' }],
@@ -62,15 +65,33 @@ const REQUESTS_BY_ACCESS = {
     [directory.sendContactRequestContract, { id: ID, recipientId: ID, message: 'Hello' }],
     [directory.updateDirectoryProfileContract, TEST_APPLICATION],
     [feed.createCommentContract, { id: ID, postId: ID, text: 'Nice' }],
-    [feed.createPostContract, { id: ID, text: 'Done', photoKey: PHOTO_KEY, workoutLogId: ID, localDate: DATE }],
+    [
+      feed.createPostContract,
+      { id: ID, text: 'Done', photoKey: PHOTO_KEY, workoutLogId: ID, localDate: DATE },
+    ],
     [feed.setLikeContract, { postId: ID, isLiked: true }],
     [products.addProductNutritionContract, { productId: ID, nutrition: TEST_NUTRITION }],
-    [products.createProductContract, { ...TEST_LABEL, barcode: BARCODE, labelPhotoKey: PHOTO_KEY, scanEventId: ID }],
-    [products.reportProductErrorContract, { productId: ID, reason: 'other', details: 'Wrong size', changes: PRODUCT_CHANGES, labelPhotoKey: PHOTO_KEY }],
+    [
+      products.createProductContract,
+      { ...TEST_LABEL, barcode: BARCODE, labelPhotoKey: PHOTO_KEY, scanEventId: ID },
+    ],
+    [
+      products.reportProductErrorContract,
+      {
+        productId: ID,
+        reason: 'other',
+        details: 'Wrong size',
+        changes: PRODUCT_CHANGES,
+        labelPhotoKey: PHOTO_KEY,
+      },
+    ],
     [reports.submitReportContract, { ...REPORT_TARGET, reason: 'spam' }],
   ],
   pro: [
-    [mealPlans.generateMealPlanContract, { request: buildMealPlanInput().request, startDate: DATE }],
+    [
+      mealPlans.generateMealPlanContract,
+      { request: buildMealPlanInput().request, startDate: DATE },
+    ],
     [mealPlans.swapMealContract, { planId: ID, dayIndex: 0, mealIndex: 0 }],
     [plates.analyzePlateContract, { jpegBase64: '/9j/' }],
     [pro.generateWorkoutContract, { request: WORKOUT_REQUEST, previousDraftId: ID }],
@@ -78,7 +99,10 @@ const REQUESTS_BY_ACCESS = {
     [pro.swapExerciseContract, { draftId: ID, blockIndex: 0 }],
   ],
   trainer: [
-    [trainers.assignProgramContract, { clientIds: [ID], assignment: { programId: ID, startDate: DATE } }],
+    [
+      trainers.assignProgramContract,
+      { clientIds: [ID], assignment: { programId: ID, startDate: DATE } },
+    ],
     [trainers.deleteProgramContract, { programId: ID }],
     [trainers.getClientActivityContract, { clientId: ID, today: DATE }],
     [trainers.getTrainerDashboardContract, { today: DATE }],
@@ -86,7 +110,10 @@ const REQUESTS_BY_ACCESS = {
     [trainers.saveProgramContract, buildTestProgram(ID)],
   ],
   admin: [
-    [directory.reviewVerificationContract, { userId: ID, submittedAt: 1, decision: 'reject', reason: 'Expired' }],
+    [
+      directory.reviewVerificationContract,
+      { userId: ID, submittedAt: 1, decision: 'reject', reason: 'Expired' },
+    ],
     [listings.removeListingContract, { listingId: ID }],
     [listings.saveListingContract, { ...TEST_OFFER, productId: ID, photoKey: PHOTO_KEY }],
     [products.approveCorrectionContract, { correctionId: ID, changes: PRODUCT_CHANGES }],

@@ -11,7 +11,8 @@ const EXPIRED = { entitlements: { pro: { expiresAt: 1 }, trainer: { expiresAt: 1
 /** Longer than the largest accepted value, a label image in base64. */
 const OVERSIZED_TEXT = 'a'.repeat(7_000_000);
 
-const createCaller = (access, overrides = {}) => createUser({ ...ACCOUNT_BY_ACCESS[access], ...overrides });
+const createCaller = (access, overrides = {}) =>
+  createUser({ ...ACCOUNT_BY_ACCESS[access], ...overrides });
 
 /** Resolves to the reason and message of the refusal, or to `accepted`. */
 function getOutcome(contract, caller, request) {
@@ -21,13 +22,17 @@ function getOutcome(contract, caller, request) {
   );
 }
 
-const selectCallables = (accessLevels) => CALLABLES.filter(({ access }) => accessLevels.includes(access));
+const selectCallables = (accessLevels) =>
+  CALLABLES.filter(({ access }) => accessLevels.includes(access));
 
 /** Returns one copy of `parent` for each field at any depth, with `replaceValue` applied to it. */
 function listVariants(parent, replaceValue) {
   if (parent === null || typeof parent !== 'object') return [];
   if (Array.isArray(parent)) {
-    return listVariants(parent[0], replaceValue).map(({ field, value }) => ({ field, value: parent.with(0, value) }));
+    return listVariants(parent[0], replaceValue).map(({ field, value }) => ({
+      field,
+      value: parent.with(0, value),
+    }));
   }
   return Object.entries(parent).flatMap(([key, child]) =>
     [{ field: key, value: replaceValue(child) }, ...listVariants(child, replaceValue)].map(
@@ -42,19 +47,41 @@ function getOversizedValue(value) {
 }
 
 test('the table has every callable', () => {
-  const callableNames = Object.keys(functions).filter((name) => functions[name].__endpoint.callableTrigger);
+  const callableNames = Object.keys(functions).filter(
+    (name) => functions[name].__endpoint.callableTrigger,
+  );
   expect(CALLABLES.map(({ name }) => name).sort()).toEqual(callableNames.sort());
 });
 
 describe.each([
   ['a signed-out caller', 'signInRequired', ['signedIn', ...ACCOUNT_LEVELS], () => null],
   ['the token of a deleted account', 'accountInactive', ACCOUNT_LEVELS, () => ({ id: 'deleted' })],
-  ['an inactive account', 'accountInactive', ACCOUNT_LEVELS, (access) => createCaller(access, { isActive: false })],
-  ['a suspended account', 'accountSuspended', ['contributor', 'trainer', 'admin'], (access) => createCaller(access, { isSuspended: true })],
+  [
+    'an inactive account',
+    'accountInactive',
+    ACCOUNT_LEVELS,
+    (access) => createCaller(access, { isActive: false }),
+  ],
+  [
+    'a suspended account',
+    'accountSuspended',
+    ['contributor', 'trainer', 'admin'],
+    (access) => createCaller(access, { isSuspended: true }),
+  ],
   ['a free member', 'proPlanRequired', ['pro'], () => createUser()],
   ['an expired Pro plan', 'proPlanRequired', ['pro'], () => createUser({ ...PRO, ...EXPIRED })],
-  ['a trainer on the Pro plan', 'trainerAccessRequired', ['trainer'], () => createUser({ ...TRAINER, ...PRO })],
-  ['an unapproved trainer', 'trainerAccessRequired', ['trainer'], () => createUser({ ...TRAINER, role: 'member' })],
+  [
+    'a trainer on the Pro plan',
+    'trainerAccessRequired',
+    ['trainer'],
+    () => createUser({ ...TRAINER, ...PRO }),
+  ],
+  [
+    'an unapproved trainer',
+    'trainerAccessRequired',
+    ['trainer'],
+    () => createUser({ ...TRAINER, role: 'member' }),
+  ],
   ['a member', 'adminRoleRequired', ['admin'], () => createUser()],
   ['a trainer', 'adminRoleRequired', ['admin'], () => createUser(TRAINER)],
 ])('%s is refused with %s', (_caller, reason, accessLevels, createRefusedCaller) => {

@@ -38,23 +38,25 @@ test.each(triggerNames)('a failed event of %s is retried', (name) => {
   expect(getEndpoint(name).eventTrigger.retry).toBe(true);
 });
 
-describe.each([['checkUsername', failCallable], ...triggerNames.map((name) => [name, failTrigger])])(
-  'an unexpected error in %s',
-  (functionName, failFunction) => {
-    let thrownError;
+describe.each([
+  ['checkUsername', failCallable],
+  ...triggerNames.map((name) => [name, failTrigger]),
+])('an unexpected error in %s', (functionName, failFunction) => {
+  let thrownError;
 
-    beforeEach(async () => {
-      writeLogEntry.mockClear();
-      thrownError = await failFunction(functionName).catch((error) => error);
-    });
+  beforeEach(async () => {
+    writeLogEntry.mockClear();
+    thrownError = await failFunction(functionName).catch((error) => error);
+  });
 
-    test('is logged as a structured entry', () => {
-      expect(writeLogEntry.mock.calls).toMatchObject([[{ severity: 'ERROR', functionName, errorName: 'TypeError' }]]);
-    });
+  test('is logged as a structured entry', () => {
+    expect(writeLogEntry.mock.calls).toMatchObject([
+      [{ severity: 'ERROR', functionName, errorName: 'TypeError' }],
+    ]);
+  });
 
-    test('is neither logged nor rethrown with its message', () => {
-      expect(thrownError.message).toContain(`${functionName} failed`);
-      expect(inspect([writeLogEntry.mock.calls, thrownError], { depth: null })).not.toContain(EMAIL);
-    });
-  },
-);
+  test('is neither logged nor rethrown with its message', () => {
+    expect(thrownError.message).toContain(`${functionName} failed`);
+    expect(inspect([writeLogEntry.mock.calls, thrownError], { depth: null })).not.toContain(EMAIL);
+  });
+});

@@ -7,7 +7,8 @@ import {
 } from '@fuelmark/domain/products';
 import { getFirestore } from 'firebase-admin/firestore';
 import {
-  createUser, createUsers,
+  createUser,
+  createUsers,
   expectRefusal,
   readCollection,
   readDocument,
@@ -100,7 +101,6 @@ describe('createProduct', () => {
   ])('invalid request %# is refused', async (overrides, reason) => {
     await expectRefusal(createProduct(overrides), reason);
   });
-
 
   test('no product is scored before the flagged list is published', async () => {
     await getFirestore().doc(FLAGGED_LIST_PATH).delete();

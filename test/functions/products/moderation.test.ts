@@ -188,13 +188,11 @@ describe.each([
   ['createProduct', createAdminProductContract, () => ({ ...TEST_LABEL, barcode: null })],
   ['removeProduct', removeProductContract, () => ({ productId: product.id })],
 ])('the action %s', (action, contract, buildRequest) => {
-
   test('is recorded in the audit log', async () => {
     await invokeCallable(contract, admin, await buildRequest());
     expect(await readCollection('auditLog')).toMatchObject([{ action, actor: { id: admin.id } }]);
   });
 });
-
 
 test('an admin learns who added and who reported a product', async () => {
   const request = { correctionId: await proposeChanges({}) };

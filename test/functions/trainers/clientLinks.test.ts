@@ -46,7 +46,6 @@ describe('inviting', () => {
     expect(await readCollection('clientLinks')).toEqual([expected]);
   });
 
-
   test('an unknown username is refused', async () => {
     await expectRefusal(
       inviteClient(await createUser(TRAINER), { username: 'nobody' }),

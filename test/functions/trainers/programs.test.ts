@@ -41,7 +41,6 @@ test('saving a program again replaces it', async () => {
   ]);
 });
 
-
 test('a new program is refused at the program limit', async () => {
   const trainer = await createUser(TRAINER);
   await Promise.all(

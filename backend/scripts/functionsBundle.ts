@@ -29,7 +29,10 @@ export function writeFunctionsManifest(outputDirectory: string): void {
   const packages = { ...lockFile.packages, '': manifest };
   mkdirSync(outputDirectory, { recursive: true });
   writeFileSync(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
-  writeFileSync(path.join(outputDirectory, 'package-lock.json'), JSON.stringify({ ...lockFile, name: manifest.name, packages }));
+  writeFileSync(
+    path.join(outputDirectory, 'package-lock.json'),
+    JSON.stringify({ ...lockFile, name: manifest.name, packages }),
+  );
   writeFileSync(path.join(outputDirectory, '.npmrc'), 'ignore-scripts=true\n');
 }
 

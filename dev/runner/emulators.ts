@@ -2,10 +2,9 @@ import {
   getBundleOptions,
   writeFunctionsManifest,
 } from '@fuelmark/backend/scripts/functionsBundle';
-import { readRules, RULES_PATH } from '@fuelmark/backend/scripts/readRules';
 import { context } from 'esbuild';
 import { spawn } from 'node:child_process';
-import { createWriteStream, mkdirSync, watch, writeFileSync } from 'node:fs';
+import { createWriteStream, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { getBasePort, getPort, PROJECT_ID } from '../emulatorSettings';
@@ -28,7 +27,7 @@ export function getEmulatorDirectory(): string {
 
 function writeFirebaseConfig(directory: string, host: string): void {
   const config = {
-    firestore: { rules: 'firestore.rules' },
+    firestore: { rules: require.resolve('@fuelmark/backend/firestore.rules') },
     functions: { source: 'functions', runtime: 'nodejs22' },
     emulators: {
       auth: { host, port: getPort('auth') },
@@ -44,13 +43,6 @@ function writeFirebaseConfig(directory: string, host: string): void {
     },
   };
   writeFileSync(path.join(directory, 'firebase.json'), JSON.stringify(config, null, 2));
-}
-
-function watchRules(directory: string): void {
-  const copyRules = (): void => writeFileSync(path.join(directory, 'firestore.rules'), readRules());
-  copyRules();
-  const timer = setTimeout(copyRules, 1000);
-  watch(RULES_PATH, () => timer.refresh());
 }
 
 async function watchFunctions(directory: string): Promise<void> {
@@ -75,7 +67,6 @@ export async function startEmulators({
   console.log(`Starting the Firebase emulators (log: ${path.relative('.', logFile)})`);
   mkdirSync(path.join(directory, 'data'), { recursive: true });
   writeFirebaseConfig(directory, host);
-  watchRules(directory);
   await watchFunctions(directory);
 
   const emulators = spawn(

@@ -62,3 +62,26 @@ test('the owner reads AI usage but cannot reset it', async () => {
   await expectAllowed(usage.get());
   await expectDenied(usage.set({ requests: [] }));
 });
+
+test('another member cannot read AI usage', async () => {
+  const [owner, other] = [await createClient(), await createClient()];
+  await expectDenied(other.firestore.doc(`users/${owner.id}/aiUsage/lastHour`).get());
+});
+
+test('the owner cannot reset a rate limit', async () => {
+  const owner = await createClient();
+  await expectDenied(owner.firestore.doc(`users/${owner.id}/rateLimits/createPost`).delete());
+});
+
+test('a sign-in without an account learns that its user document is missing', async () => {
+  await expectAllowed(getSignedInFirestore('new').doc('users/new').get());
+});
+
+test('no client lists users', async () => {
+  await expectDenied((await createClient(ADMIN)).firestore.collection('users').limit(1).get());
+});
+
+test('a suspended admin has no admin access', async () => {
+  const admin = await createClient({ ...ADMIN, isSuspended: true });
+  await expectDenied(admin.firestore.doc('auditLog/1').get());
+});

@@ -30,6 +30,10 @@ test('only an active member reads a visible post', async () => {
   await expectDenied(getSignedOutFirestore().doc('posts/visible').get());
 });
 
+test('a member learns that a post is deleted', async () => {
+  await expectAllowed(member.firestore.doc('posts/deleted').get());
+});
+
 test('only its author and admins read a hidden post', async () => {
   await expectAllowed(author.firestore.doc('posts/hidden').get());
   await expectAllowed(admin.firestore.doc('posts/hidden').get());

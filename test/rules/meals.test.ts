@@ -2,7 +2,13 @@ import { getLoggedDatesPath } from '@fuelmark/domain/meals';
 import { DEFAULT_TARGETS } from '@fuelmark/domain/targets';
 import { buildTestEntry } from '../support/meals';
 import { TEST_NUTRITION } from '../support/products';
-import { createClient, expectAllowed, expectDenied, seedDocument } from '../support/rules';
+import {
+  createClient,
+  expectAllowed,
+  expectDenied,
+  getSignedInFirestore,
+  seedDocument,
+} from '../support/rules';
 
 const ID = '2027-01-10';
 const TOMBSTONE = { id: ID, editedAt: 2, isDeleted: true };
@@ -43,6 +49,19 @@ describe.each(Object.keys(CONTENT_BUILDERS))('%s', (collectionName) => {
   test('another member cannot read', async () => expectDenied(listRecords(await createClient())));
 
   test('an unknown field is denied', () => expectDenied(writeRecord(collectionName, { extra: 1 })));
+
+  test('an id that differs from the path is denied', () =>
+    expectDenied(writeRecord(collectionName, { id: 'other' })));
+
+  test('the queue of an account that is being deleted cannot write', async () => {
+    owner = await createClient({ isActive: false });
+    await expectDenied(writeRecord(collectionName));
+  });
+
+  test('the queue of a deleted account cannot write', async () => {
+    owner = { id: 'deleted', firestore: getSignedInFirestore('deleted') };
+    await expectDenied(writeRecord(collectionName));
+  });
 
   test('an older version cannot replace a newer one', async () => {
     await seedDocument(getPath(collectionName), buildRecord(collectionName, { editedAt: 2 }));

@@ -71,3 +71,8 @@ test('the owner cannot delete a shared photo', async () => {
   const { owner, path } = await seedPhoto('members');
   await expectDenied(owner.firestore.doc(path).delete());
 });
+
+test('the owner can repeat a deletion', async () => {
+  const owner = await createClient();
+  await expectAllowed(owner.firestore.doc(getPath(owner)).delete());
+});

@@ -2,6 +2,7 @@
 // Each Jest worker has its own project, in which the Functions emulator runs no triggers.
 import { getFirestore } from 'firebase-admin/firestore';
 import { connectAdminSdk } from '../../dev/connectAdminSdk';
+import { checkIndexes } from './checkIndexes';
 import { clearFirestore } from './clearFirestore';
 
 export { ADMIN, PRO, TRAINER } from './buildTestUser';
@@ -10,6 +11,7 @@ export { createInvoker, createUser, createUsers } from './invokeCallable';
 const projectId = `demo-functions-${process.env.JEST_WORKER_ID}`;
 
 connectAdminSdk(projectId);
+checkIndexes(projectId);
 beforeEach(() => clearFirestore(projectId));
 afterAll(() => getFirestore().terminate());
 

@@ -1,11 +1,13 @@
 // Importing this module loads the real rules into a project that is empty before each test.
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { readRules } from '@fuelmark/backend/scripts/readRules';
 import { setLogLevel } from 'firebase/firestore';
+import { readFileSync } from 'node:fs';
 import { getPort } from '../../dev/emulatorSettings';
 import { buildTestUser } from './buildTestUser';
 
 export { ADMIN, PRO, TRAINER } from './buildTestUser';
+
+const RULES = readFileSync(require.resolve('@fuelmark/backend/firestore.rules'), 'utf8');
 
 let environment;
 
@@ -14,7 +16,7 @@ beforeAll(async () => {
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
     projectId: `demo-rules-${process.env.JEST_WORKER_ID}`,
-    firestore: { host: '127.0.0.1', port: getPort('firestore'), rules: readRules() },
+    firestore: { host: '127.0.0.1', port: getPort('firestore'), rules: RULES },
   });
 });
 beforeEach(() => environment.clearFirestore());

@@ -21,6 +21,7 @@ import { randomUUID } from 'node:crypto';
 import { connectEmulators, getEmulatorAppSettings } from '../../dev/app/emulatorConnection';
 import { getPort, PROJECT_ID } from '../../dev/emulatorSettings';
 import { buildTestUser } from './buildTestUser';
+import { checkIndexes } from './checkIndexes';
 
 export { ADMIN, PRO, TRAINER } from './buildTestUser';
 
@@ -36,6 +37,7 @@ connectFirestoreEmulator(ownerFirestore, '127.0.0.1', getPort('firestore'), {
   mockUserToken: 'owner',
 });
 
+checkIndexes(PROJECT_ID);
 afterAll(() => Promise.all(getApps().map((app) => deleteApp(app))));
 
 export async function readDocument(path) {

@@ -5,7 +5,6 @@ import { type GenerationInput, RECOVERY_PERIOD_MS } from '@fuelmark/domain/worko
 import type { CustomExercise, ExerciseSummary, WorkoutLog } from '@fuelmark/domain/workouts';
 import { randomInt } from 'node:crypto';
 import { getUserCollection } from '../platform/firestore';
-import { parseLogs } from '../workouts/readHistory';
 
 const MAX_RECENT_LOGS = 10;
 const MAX_SUMMARIES = 100;
@@ -13,12 +12,12 @@ const MAX_SUMMARIES = 100;
 const MAX_CUSTOM_EXERCISES = 30;
 
 async function readRecentLogs(userId: string, now: number): Promise<WorkoutLog[]> {
-  const { docs } = await getUserCollection(userId, 'workoutLogs')
+  const { docs } = await getUserCollection<WorkoutLog>(userId, 'workoutLogs')
     .where('startedAt', '>', now - RECOVERY_PERIOD_MS)
     .orderBy('startedAt', 'desc')
     .limit(MAX_RECENT_LOGS)
     .get();
-  return parseLogs(docs.map((snapshot) => snapshot.data()));
+  return docs.map((snapshot) => snapshot.data());
 }
 
 async function readSummaries(userId: string): Promise<ExerciseSummary[]> {

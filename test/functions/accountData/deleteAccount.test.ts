@@ -3,7 +3,7 @@ import { createAccountContract } from '@fuelmark/domain/accounts';
 import { HOUR_MS } from '@fuelmark/domain/dates';
 import { submitSupportTicketContract } from '@fuelmark/domain/support';
 import { getAuth } from 'firebase-admin/auth';
-import { BulkWriter, Firestore, getFirestore } from 'firebase-admin/firestore';
+import { DocumentReference, Firestore, getFirestore } from 'firebase-admin/firestore';
 import { buildTestUser } from '../../support/buildTestUser';
 import { createUser, expectRefusal, readDocument } from '../../support/functions';
 import {
@@ -71,7 +71,7 @@ test('a product outlives its creator', async () => {
 
 test.each([
   ['a shared document', () => jest.spyOn(Firestore.prototype, 'recursiveDelete')],
-  ['a private document', () => jest.spyOn(BulkWriter.prototype, 'close')],
+  ['the private documents', () => jest.spyOn(DocumentReference.prototype, 'listCollections')],
   ['the sign-in', () => jest.spyOn(getAuth(), 'deleteUser')],
 ])('a deletion resumes after a crash at %s', async (_step, spyOnStep) => {
   const user = await createSignedUpUser();

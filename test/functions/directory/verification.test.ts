@@ -1,7 +1,5 @@
 import { refreshProfileVisibility } from '@fuelmark/backend/src/directory/profiles';
-import {
-  updateDirectoryProfileContract,
-} from '@fuelmark/domain/directory';
+import { updateDirectoryProfileContract } from '@fuelmark/domain/directory';
 import { getMediaDocumentPath } from '@fuelmark/domain/media';
 import { setSuspensionContract } from '@fuelmark/domain/reports';
 import { TEST_APPLICATION } from '../../support/directory';

@@ -1,5 +1,0 @@
-    // Meal plans
-
-    match /users/{userId}/mealPlans/{planId} {
-      allow read: if isOwner(userId);
-    }

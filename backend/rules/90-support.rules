@@ -1,5 +1,0 @@
-    // Support
-
-    match /supportTickets/{ticketId} {
-      allow read: if isAdmin();
-    }

@@ -21,7 +21,10 @@ const { values: options, positionals: filters } = parseArgs({
 });
 const width = Number(options.width);
 const textScale = options['text-scale'];
-const outputDirectory = path.join('screenshots', textScale ? `${width}-text-${textScale}` : `${width}`);
+const outputDirectory = path.join(
+  'screenshots',
+  textScale ? `${width}-text-${textScale}` : `${width}`,
+);
 
 async function launchBrowser(): Promise<Browser> {
   const executablePath = process.env.CHROMIUM_PATH ?? findCommand('chromium');

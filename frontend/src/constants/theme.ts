@@ -82,3 +82,14 @@ export const typography = {
   small: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
+
+/** With the phone's text size setting, large type grows less than body text, as system type does. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.4,
+  heading: 1.6,
+  figure: 1.6,
+};
+
+/** For headers and docked bars, whose content can neither wrap nor scroll. */
+export const MAX_BAR_FONT_SCALE = 1.3;

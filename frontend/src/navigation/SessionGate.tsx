@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { useEraseSessionMutation, useSignedInUserId } from '../hooks/accounts/useAuthentication';
 import { useOpenSession } from '../hooks/accounts/useOpenSession';
 import { UserContext, useUserListener } from '../hooks/accounts/useUser';
@@ -44,7 +45,10 @@ function UserGate(): ReactElement {
   return (
     <UserContext value={user}>
       <SessionTasks />
-      <SignedInNavigator />
+      {/* After a screen crashes the session keeps syncing, so Retry renders current data. */}
+      <ErrorBoundary>
+        <SignedInNavigator />
+      </ErrorBoundary>
     </UserContext>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
-import { colors, spacing } from '../constants/theme';
+import { colors, MAX_BAR_FONT_SCALE, spacing } from '../constants/theme';
 import type { TabParams } from './routes';
 
 const TAB_ICONS = {
@@ -36,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               size={24}
               color={color}
             />
-            <Text variant="small" color={color} maxFontSizeMultiplier={1.3}>
+            <Text variant="small" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {t(`tabs.${name}`)}
             </Text>
           </Touchable>

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { heights, spacing } from '../../constants/theme';
+import { heights, MAX_BAR_FONT_SCALE, spacing } from '../../constants/theme';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
 const BACK_ICONS = { back: 'chevron-back', close: 'close', minimize: 'chevron-down' } as const;
 
@@ -30,32 +30,33 @@ export function Header({
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Row gap="sm" style={styles.header}>
-      <Row style={styles.side}>
-        <IconButton
-          icon={BACK_ICONS[backAction]}
-          label={t(backAction)}
-          onPress={onBack ?? navigation.goBack}
-        />
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <Row gap="sm" style={styles.header}>
+        <Row style={styles.side}>
+          <IconButton
+            icon={BACK_ICONS[backAction]}
+            label={t(backAction)}
+            onPress={onBack ?? navigation.goBack}
+          />
+        </Row>
+        {title ? (
+          <Text
+            variant="cardTitle"
+            role="heading"
+            align="center"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        ) : (
+          children
+        )}
+        <Row gap="none" justify="flex-end" style={[styles.side, styles.trailing]}>
+          {trailing}
+        </Row>
       </Row>
-      {title ? (
-        <Text
-          variant="cardTitle"
-          role="heading"
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      ) : (
-        children
-      )}
-      <Row gap="none" justify="flex-end" style={[styles.side, styles.trailing]}>
-        {trailing}
-      </Row>
-    </Row>
+    </MaxFontScaleContext>
   );
 }
 

@@ -39,7 +39,7 @@ export function ListRow({
     <>
       {leading}
       <Stack gap="xxs" isFlexible>
-        <Text variant="row" color={titleColor} numberOfLines={3}>
+        <Text variant="row" color={titleColor} numberOfLines={isCompact ? undefined : 3}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

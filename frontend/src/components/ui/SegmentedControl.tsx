@@ -5,6 +5,7 @@ import { useIsCompact } from '../../hooks/app/useIsCompact';
 import type { SelectProps } from './Chip';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useEvenWrapStyle } from './useEvenWrapStyle';
 import { useSurfaceColor } from './useSurfaceColor';
 
 export function SegmentedControl<Option extends string | number>({
@@ -15,6 +16,7 @@ export function SegmentedControl<Option extends string | number>({
 }: SelectProps<Option>): ReactElement {
   const backgroundColor = useSurfaceColor();
   const isCompact = useIsCompact();
+  const evenWrapStyle = useEvenWrapStyle(options.length);
   return (
     <View role="radiogroup" style={[styles.control, { backgroundColor }]}>
       {options.map((option) => (
@@ -29,6 +31,7 @@ export function SegmentedControl<Option extends string | number>({
           style={[
             styles.segment,
             !isCompact && styles.equalWidth,
+            evenWrapStyle,
             option === value && styles.selected,
           ]}
         >

@@ -5,6 +5,7 @@ import { Card, TouchableCard } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+import { useEvenWrapStyle } from './useEvenWrapStyle';
 
 export interface Stat {
   value: string;
@@ -14,6 +15,7 @@ export interface Stat {
 
 /** Heavy figures over small captions, side by side. Each has the label "value label". */
 export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
+  const evenWrapStyle = useEvenWrapStyle(stats.length);
   return (
     <Row gap="sm" align="flex-start" isWrapping>
       {stats.map(({ value, label, color }) => (
@@ -23,7 +25,7 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
           aria-label={`${value} ${label}`}
           gap="none"
           align="center"
-          style={styles.stat}
+          style={[styles.stat, evenWrapStyle]}
         >
           <Text variant="figure" color={color}>
             {value}

@@ -1,6 +1,15 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type ColorName, colors, type TextVariant, typography } from '../../constants/theme';
+import {
+  type ColorName,
+  colors,
+  maxFontScales,
+  type TextVariant,
+  typography,
+} from '../../constants/theme';
+
+/** Sets the default maxFontSizeMultiplier of every Text below it. */
+export const MaxFontScaleContext = createContext<number | null>(null);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,9 +28,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const maxFontScale = useContext(MaxFontScaleContext) ?? maxFontScales[variant];
   const defaultColor = variant === 'caption' || variant === 'label' ? 'secondaryText' : 'text';
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color ?? defaultColor], textAlign: align, flexShrink: 1 },

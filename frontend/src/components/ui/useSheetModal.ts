@@ -2,6 +2,7 @@ import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { type RefObject, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useBackButton } from '../../hooks/app/useBackButton';
+import { hideToast } from '../../store/toast';
 
 /**
  * Presents a BottomSheetModal while the caller is mounted. The modal's content outlives the caller
@@ -13,6 +14,8 @@ export function useSheetModal(onClose: () => void): RefObject<BottomSheetModal |
   useEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
+    // Toasts are drawn above sheets, at the height of their buttons.
+    hideToast();
     modal?.present();
     return () => {
       Keyboard.dismiss();

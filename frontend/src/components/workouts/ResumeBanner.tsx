@@ -8,17 +8,23 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, getTint, radii, spacing } from '../../constants/theme';
+import { colors, getTint, MAX_BAR_FONT_SCALE, radii, spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/app/useClock';
 import { useActiveWorkout } from '../../hooks/workouts/useActiveWorkout';
 import { joinDetails } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
-import { Icon, Row, Stack, Text, Touchable } from '../ui';
+import { Icon, MaxFontScaleContext, Row, Stack, Text, Touchable } from '../ui';
 
 /** Sits above the tab bar while a workout is active. */
 export function ResumeBanner(): ReactNode {
   const workout = useActiveWorkout();
-  return workout && <Banner workout={workout} />;
+  return (
+    workout && (
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <Banner workout={workout} />
+      </MaxFontScaleContext>
+    )
+  );
 }
 
 function Banner({ workout }: { workout: ActiveWorkout }): ReactElement {
@@ -46,7 +52,7 @@ function Banner({ workout }: { workout: ActiveWorkout }): ReactElement {
         </Text>
       </Stack>
       <Row style={styles.action}>
-        <Text variant="bodyStrong" color="onAccent" maxFontSizeMultiplier={1.3}>
+        <Text variant="bodyStrong" color="onAccent">
           {t('active.resume')}
         </Text>
       </Row>

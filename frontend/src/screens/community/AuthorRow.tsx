@@ -35,9 +35,7 @@ export function AuthorRow({
       <Avatar username={authorUsername} size={avatarSize} />
       <Stack gap="none" isFlexible>
         <Row gap="xs">
-          <Text variant="row" numberOfLines={1}>
-            {authorUsername}
-          </Text>
+          <Text variant="row">{authorUsername}</Text>
           <VerifiedBadge role={authorRole} />
         </Row>
         <Text variant="caption">{details}</Text>

@@ -25,7 +25,7 @@ export function PlanCard(): ReactElement {
             : t('plan.freeSummary')
         }
         leading={<IconTile icon="sparkles" />}
-        trailing={
+        detail={
           !entitlement && (
             <Button size="small" label={t('plan.upgrade')} onPress={openUpgradeSheet} />
           )

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Header,
@@ -26,9 +27,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
   const unsentCount = useQueueItems().length;
   return (
     <Screen header={<Header title={t('common:profile')} />}>
-      <Row gap="lg">
+      <Row gap="lg" isWrapping>
         <Avatar username={username} size={64} />
-        <Stack gap="none" isFlexible>
+        <Stack gap="none" style={styles.identity}>
           <Text variant="heading">{username}</Text>
           <Text color="secondaryText">{email}</Text>
         </Stack>
@@ -94,3 +95,5 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ identity: { flexShrink: 1 } });

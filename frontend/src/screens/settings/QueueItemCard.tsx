@@ -6,7 +6,6 @@ import {
   Card,
   Columns,
   ConfirmSheet,
-  FieldError,
   Row,
   RowIcon,
   Stack,
@@ -50,11 +49,9 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
       </Row>
       {item.refusal && (
         <>
-          <FieldError
-            message={t(
-              item.refusal === 'photoMissing' ? 'sync.photoMissing' : 'sync.refusedByServer',
-            )}
-          />
+          <Text color="secondaryText">
+            {t(item.refusal === 'photoMissing' ? 'sync.photoMissing' : 'sync.refusedByServer')}
+          </Text>
           <Columns>
             <Button
               variant="danger"

@@ -38,13 +38,11 @@ export function LogMealHeader({ target, onChangeSlot }: LogMealHeaderProps): Rea
           onPress={() => setIsChoosingSlot(true)}
           style={styles.title}
         >
-          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption">
             {target.date === today ? t('logMeal') : formatRelativeDate(target.date, today)}
           </Text>
           <Row gap="xs">
-            <Text variant="cardTitle" maxFontSizeMultiplier={1.3}>
-              {slotName}
-            </Text>
+            <Text variant="cardTitle">{slotName}</Text>
             <Icon name="chevron-down" size={16} color="accentText" />
           </Row>
         </Touchable>

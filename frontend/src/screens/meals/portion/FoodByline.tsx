@@ -18,7 +18,7 @@ export function FoodByline({ food, onLeave }: { food: Food; onLeave: () => void 
   return (
     <Row gap="sm" isWrapping style={styles.byline}>
       <TierBadge tier={tier} />
-      <Text variant="caption" numberOfLines={2} isFlexible style={styles.brand}>
+      <Text variant="caption" style={styles.brand}>
         {joinDetails(flagCount > 0 && t('entry.flagged', { count: flagCount }), brand)}
       </Text>
       <Button
@@ -35,5 +35,5 @@ export function FoodByline({ food, onLeave }: { food: Food; onLeave: () => void 
 
 const styles = StyleSheet.create({
   byline: { marginTop: -spacing.md, marginBottom: -spacing.xs },
-  brand: { minWidth: 60 },
+  brand: { flexGrow: 1 },
 });

@@ -8,6 +8,7 @@ import { StoredPhoto } from '../../../components/StoredPhoto';
 import { SyncMark } from '../../../components/SyncMark';
 import { ListRow, SwipeToDelete, Text } from '../../../components/ui';
 import { durations, heights } from '../../../constants/theme';
+import { useIsCompact } from '../../../hooks/app/useIsCompact';
 import { formatNumber, joinDetails } from '../../../i18n/format';
 import { formatKcal, formatPortion } from '../../../i18n/formatMeals';
 
@@ -19,6 +20,7 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, onPress, onDelete }: EntryRowProps): ReactElement {
   const { t } = useTranslation(['meals', 'common']);
+  const isCompact = useIsCompact();
   const { kcal, protein } = getPortionMacros(entry);
   const flagCount = entry.flaggedIngredientIds.length;
   const subtitle = joinDetails(
@@ -52,7 +54,9 @@ export function EntryRow({ entry, onPress, onDelete }: EntryRowProps): ReactElem
               <>
                 <SyncMark collectionName={mealEntriesCollection.name} recordId={entry.id} />
                 {entry.tier && <TierBadge tier={entry.tier} />}
-                <Text variant="bodyStrong">{formatNumber(kcal)}</Text>
+                <Text variant="bodyStrong">
+                  {isCompact ? formatKcal(kcal) : formatNumber(kcal)}
+                </Text>
               </>
             }
             onPress={onPress}

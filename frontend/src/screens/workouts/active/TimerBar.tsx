@@ -10,8 +10,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Icon, ProgressRing, Row, Stack, Text } from '../../../components/ui';
-import { colors, durations, getTint, radii, spacing } from '../../../constants/theme';
+import {
+  Button,
+  Icon,
+  MaxFontScaleContext,
+  ProgressRing,
+  Row,
+  Stack,
+  Text,
+} from '../../../components/ui';
+import {
+  colors,
+  durations,
+  getTint,
+  MAX_BAR_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../../constants/theme';
 import { useNow } from '../../../hooks/app/useClock';
 import { useHaptics } from '../../../hooks/app/useHaptics';
 import { useIsCompact } from '../../../hooks/app/useIsCompact';
@@ -42,47 +57,49 @@ export function TimerBar({ timer }: { timer: WorkoutTimer }): ReactElement {
       entering={FadeIn.duration(durations.short)}
       style={[styles.bar, { paddingBottom: bottom + spacing.md }]}
     >
-      <Row accessible role="timer">
-        {!isCompact && (
-          <ProgressRing
-            progress={remainingSeconds / timer.durationSeconds}
-            size={56}
-            strokeWidth={6}
-            color={isRest ? 'accent' : 'success'}
-          >
-            <Icon name={isRest ? 'timer-outline' : 'flash'} />
-          </ProgressRing>
-        )}
-        <Stack gap="none">
-          <Text variant="label">{t(`timer.kinds.${timer.kind}`)}</Text>
-          <Text variant="title" style={styles.clock}>
-            {formatClock(remainingSeconds)}
-          </Text>
-        </Stack>
-      </Row>
-      <Row gap="sm">
-        {isRest && (
-          <>
-            <Button
-              {...buttonProps}
-              label={t('timer.shorten', { seconds: STEP_SECONDS })}
-              accessibilityLabel={t('timer.shortenLabel', { seconds: STEP_SECONDS })}
-              onPress={() => adjustRest(-STEP_SECONDS)}
-            />
-            <Button
-              {...buttonProps}
-              label={t('timer.extend', { seconds: STEP_SECONDS })}
-              accessibilityLabel={t('timer.extendLabel', { seconds: STEP_SECONDS })}
-              onPress={() => adjustRest(STEP_SECONDS)}
-            />
-          </>
-        )}
-        <Button
-          {...buttonProps}
-          label={t(isRest ? 'timer.skip' : 'timer.stop')}
-          onPress={() => updateWorkout(stopTimer)}
-        />
-      </Row>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <Row accessible role="timer">
+          {!isCompact && (
+            <ProgressRing
+              progress={remainingSeconds / timer.durationSeconds}
+              size={56}
+              strokeWidth={6}
+              color={isRest ? 'accent' : 'success'}
+            >
+              <Icon name={isRest ? 'timer-outline' : 'flash'} />
+            </ProgressRing>
+          )}
+          <Stack gap="none">
+            <Text variant="label">{t(`timer.kinds.${timer.kind}`)}</Text>
+            <Text variant="title" style={styles.clock}>
+              {formatClock(remainingSeconds)}
+            </Text>
+          </Stack>
+        </Row>
+        <Row gap="sm">
+          {isRest && (
+            <>
+              <Button
+                {...buttonProps}
+                label={t('timer.shorten', { seconds: STEP_SECONDS })}
+                accessibilityLabel={t('timer.shortenLabel', { seconds: STEP_SECONDS })}
+                onPress={() => adjustRest(-STEP_SECONDS)}
+              />
+              <Button
+                {...buttonProps}
+                label={t('timer.extend', { seconds: STEP_SECONDS })}
+                accessibilityLabel={t('timer.extendLabel', { seconds: STEP_SECONDS })}
+                onPress={() => adjustRest(STEP_SECONDS)}
+              />
+            </>
+          )}
+          <Button
+            {...buttonProps}
+            label={t(isRest ? 'timer.skip' : 'timer.stop')}
+            onPress={() => updateWorkout(stopTimer)}
+          />
+        </Row>
+      </MaxFontScaleContext>
     </Animated.View>
   );
 }

@@ -2,9 +2,8 @@ import type { ActiveWorkout } from '@fuelmark/domain/workoutDrafts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Header, IconButton, Text, Touchable } from '../../../components/ui';
+import { Button, Header, Text, Touchable } from '../../../components/ui';
 import { heights } from '../../../constants/theme';
-import { useIsCompact } from '../../../hooks/app/useIsCompact';
 import { LiveTotals } from './LiveTotals';
 
 interface WorkoutHeaderProps {
@@ -15,19 +14,11 @@ interface WorkoutHeaderProps {
 
 export function WorkoutHeader({ workout, onRename, onFinish }: WorkoutHeaderProps): ReactElement {
   const { t } = useTranslation('workouts');
-  const isCompact = useIsCompact();
-  const finishProps = { label: t('active.finish'), onPress: onFinish };
   return (
     <>
       <Header
         backAction="minimize"
-        trailing={
-          isCompact ? (
-            <IconButton icon="flag" variant="accent" {...finishProps} />
-          ) : (
-            <Button size="small" {...finishProps} />
-          )
-        }
+        trailing={<Button size="small" label={t('active.finish')} onPress={onFinish} />}
       >
         <Touchable
           label={workout.title}
@@ -35,7 +26,7 @@ export function WorkoutHeader({ workout, onRename, onFinish }: WorkoutHeaderProp
           onPress={onRename}
           style={styles.title}
         >
-          <Text variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="cardTitle" align="center" numberOfLines={2}>
             {workout.title}
           </Text>
         </Touchable>
@@ -46,5 +37,5 @@ export function WorkoutHeader({ workout, onRename, onFinish }: WorkoutHeaderProp
 }
 
 const styles = StyleSheet.create({
-  title: { maxWidth: '48%', minHeight: heights.touchTarget, justifyContent: 'center' },
+  title: { maxWidth: '42%', minHeight: heights.touchTarget, justifyContent: 'center' },
 });

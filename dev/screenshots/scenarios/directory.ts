@@ -111,4 +111,16 @@ export const scenarios: Scenarios = {
     await app.waitForText('In review');
     await app.saveScreenshot('verification-pending');
   },
+
+  async studio(app) {
+    await app.signIn('studio');
+    await app.pressControl('Profile');
+    await app.saveScreenshot('studio-profile');
+    await app.pressControl('Contact requests');
+    await app.waitForText('jo_runs');
+    await app.saveScreenshot('studio-inbox');
+    await app.pressControl('Back');
+    await app.pressControl('Directory profile');
+    await app.waitForText('You’re verified');
+  },
 };

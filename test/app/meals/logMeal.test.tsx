@@ -143,6 +143,15 @@ test('Undo removes what the plus logged', async () => {
 });
 
 describe('the portion sheet', () => {
+  test('hides the toast that would cover its button', async () => {
+    await launchAsNewUser();
+    await pressControl('Log meal');
+    await pressControl('Add Banana');
+    await findControl('Undo');
+    await pressControl('Apple');
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   let user;
   let device;
   beforeEach(async () => {

@@ -62,16 +62,19 @@ export function useConfirmLabelMutation(): UseMutationResult<
   ConfirmedLabel
 > {
   const createProduct = useCreateProduct();
-  const { saveDraft } = useDraftActions();
+  const { findDraft, saveDraft } = useDraftActions();
   return useMutation({
     mutationFn: async ({ draft, label, photo }) => {
+      const storedDraft = findDraft(draft.barcodeKeys[0]);
+      // While the draft's lookup is unanswered, this request would only wait for its timeout.
+      const isLookupPending = storedDraft !== undefined && storedDraft.status !== 'unknown';
       try {
-        return await createProduct({ draft, label, photo });
+        if (!isLookupPending) return await createProduct({ draft, label, photo });
       } catch (error) {
         if (!isConnectionError(error)) throw error;
-        await saveDraft({ ...draft, label, status: 'confirmed' }, photo);
-        return null;
       }
+      await saveDraft({ ...draft, label, status: 'confirmed' }, photo);
+      return null;
     },
   });
 }

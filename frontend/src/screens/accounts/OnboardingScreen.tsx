@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { PROFILE_FIELD_NAMES, ProfileField } from '../../components/forms/ProfileField';
 import {
   Button,
-  Columns,
   IconButton,
   IconTile,
   ProgressBar,
@@ -84,14 +83,20 @@ export function OnboardingScreen(): ReactElement {
         </Toolbar>
       }
       footer={
-        <Columns weights={[1, 2]}>
-          <Button variant="secondary" label={t('onboarding.skip')} onPress={skipStep} />
+        <Row gap="sm" align="stretch">
+          <Button
+            variant="secondary"
+            label={t('onboarding.skip')}
+            onPress={skipStep}
+            style={styles.skipButton}
+          />
           <Button
             label={t(stepIndex + 1 < STEP_COUNT ? 'common:next' : 'onboarding.finish')}
+            style={styles.nextButton}
             isLoading={updateProfile.isPending}
             onPress={showNextStep}
           />
-        </Columns>
+        </Row>
       }
     >
       <Stack style={styles.question}>
@@ -108,5 +113,7 @@ export function OnboardingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   backButton: { marginLeft: -spacing.md },
+  skipButton: { flex: 1 },
+  nextButton: { flex: 2 },
   question: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
 });

@@ -30,17 +30,19 @@ export function PlanDays({ plan }: { plan: MealPlan }): ReactElement {
         />
       )}
       <Card>
-        <Row gap="xs" isWrapping>
-          <Text variant="label" role="heading" style={styles.totalLabel}>
+        <Row gap="sm" justify="space-between" isWrapping>
+          <Text variant="label" role="heading">
             {t('dayTotal')}
           </Text>
-          {restrictions.map((restriction) => (
-            <Badge
-              key={restriction}
-              color="success"
-              label={t(`common:restrictions.${restriction}`)}
-            />
-          ))}
+          <Row gap="xs" isWrapping style={styles.restrictions}>
+            {restrictions.map((restriction) => (
+              <Badge
+                key={restriction}
+                color="success"
+                label={t(`common:restrictions.${restriction}`)}
+              />
+            ))}
+          </Row>
         </Row>
         <MacroStrip macros={sumPlannedMacros(meals)} />
       </Card>
@@ -67,4 +69,4 @@ export function PlanDays({ plan }: { plan: MealPlan }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ totalLabel: { flexGrow: 1 } });
+const styles = StyleSheet.create({ restrictions: { maxWidth: '100%' } });

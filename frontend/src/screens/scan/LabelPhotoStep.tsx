@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Columns, ErrorNotice, Header, Screen, Stack, Text } from '../../components/ui';
 import { colors, getTint, radii, spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/app/useIsCompact';
 import type { Photo, PhotoSource } from '../../hooks/media/usePhotos';
 import { Viewfinder } from './Viewfinder';
 
@@ -30,6 +31,7 @@ export function LabelPhotoStep({
   onType,
 }: LabelPhotoStepProps): ReactElement {
   const { t } = useTranslation('scan');
+  const isCompact = useIsCompact();
   const { title, message } = t(isKnownToBeNew ? 'labelPhoto.newProduct' : 'labelPhoto.draft', {
     returnObjects: true,
   });
@@ -67,25 +69,28 @@ export function LabelPhotoStep({
         </>
       }
     >
+      <ErrorNotice error={error} />
       <Stack gap="xl" align="center" style={styles.content}>
-        <Viewfinder>
-          {photo ? (
-            <Image
-              source={photo.uri}
-              accessibilityLabel={t('confirm.photo')}
-              style={styles.label}
-            />
-          ) : (
-            <Stack aria-hidden justify="center" style={[styles.label, styles.illustration]}>
-              <Text variant="label" color="onAccent" allowFontScaling={false}>
-                {t('fields.ingredients')}
-              </Text>
-              {ILLUSTRATION_LINE_WIDTHS.map((width) => (
-                <View key={width} style={[styles.line, { width }]} />
-              ))}
-            </Stack>
-          )}
-        </Viewfinder>
+        {!isCompact && (
+          <Viewfinder>
+            {photo ? (
+              <Image
+                source={photo.uri}
+                accessibilityLabel={t('confirm.photo')}
+                style={styles.label}
+              />
+            ) : (
+              <Stack aria-hidden justify="center" style={[styles.label, styles.illustration]}>
+                <Text variant="label" color="onAccent" allowFontScaling={false}>
+                  {t('fields.ingredients')}
+                </Text>
+                {ILLUSTRATION_LINE_WIDTHS.map((width) => (
+                  <View key={width} style={[styles.line, { width }]} />
+                ))}
+              </Stack>
+            )}
+          </Viewfinder>
+        )}
         <Stack gap="sm">
           <Text variant="heading" role="heading" align="center">
             {title}
@@ -98,7 +103,6 @@ export function LabelPhotoStep({
           </Text>
         </Stack>
       </Stack>
-      <ErrorNotice error={error} />
     </Screen>
   );
 }

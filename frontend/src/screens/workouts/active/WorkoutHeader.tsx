@@ -37,5 +37,5 @@ export function WorkoutHeader({ workout, onRename, onFinish }: WorkoutHeaderProp
 }
 
 const styles = StyleSheet.create({
-  title: { maxWidth: '42%', minHeight: heights.touchTarget, justifyContent: 'center' },
+  title: { maxWidth: '44%', minHeight: heights.touchTarget, justifyContent: 'center' },
 });

@@ -148,7 +148,6 @@ export const scenarios: Scenarios = {
     await app.fillField('Ingredients', 'Sugar, citric acid, Yellow 5');
     await app.fillField('Name', 'Lemon drops');
     await app.pressControl('Confirm and score');
-    await app.saveScreenshot('label-submitting');
     await app.waitForText('1 flagged ingredient');
   },
 

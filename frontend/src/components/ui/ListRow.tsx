@@ -44,7 +44,7 @@ export function ListRow({
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {isCompact && detail ? (
-          <Row gap="sm" isWrapping>
+          <Row gap="sm" isWrapping style={styles.stackedDetail}>
             {detail}
           </Row>
         ) : null}
@@ -74,6 +74,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  stackedDetail: { marginTop: spacing.xs },
   content: {
     flex: 1,
     minHeight: 56,

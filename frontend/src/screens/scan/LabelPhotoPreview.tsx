@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PhotoSourceSheet } from '../../components/PhotoSourceSheet';
-import { Button, Row, Touchable } from '../../components/ui';
-import { colors, radii } from '../../constants/theme';
+import { Button, Icon, Row, Stack, Touchable } from '../../components/ui';
+import { colors, getTint, radii, spacing } from '../../constants/theme';
 import type { Photo, PhotoSource } from '../../hooks/media/usePhotos';
 
 interface LabelPhotoPreviewProps {
@@ -36,6 +36,9 @@ export function LabelPhotoPreview({
             contentFit={isExpanded ? 'contain' : 'cover'}
             style={styles.photo}
           />
+          <Stack style={styles.zoomMark}>
+            <Icon name={isExpanded ? 'contract' : 'expand'} size={16} />
+          </Stack>
         </Touchable>
       )}
       <Button
@@ -60,5 +63,13 @@ export function LabelPhotoPreview({
 const styles = StyleSheet.create({
   thumbnail: { flex: 1, height: 92 },
   expanded: { width: '100%', height: 380 },
+  zoomMark: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radii.small,
+    backgroundColor: getTint('black', 0.6),
+  },
   photo: { flex: 1, borderRadius: radii.card, backgroundColor: colors.card },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { Divider, type LayoutProps, Stack } from './Layout';
 import { Touchable, type TouchableProps } from './Touchable';
+import { IsInListCardContext } from './useSurfaceColor';
 
 export function Card({ style, ...props }: LayoutProps): ReactElement {
   return <Stack style={[styles.card, style]} {...props} />;
@@ -22,12 +23,14 @@ export function ListCard({ children }: { children: ReactNode }): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={[styles.card, styles.list]}>
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+      <IsInListCardContext value>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </IsInListCardContext>
     </View>
   );
 }

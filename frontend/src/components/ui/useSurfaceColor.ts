@@ -2,8 +2,11 @@ import { createContext, useContext } from 'react';
 import { colors } from '../../constants/theme';
 
 export const IsInSheetContext = createContext(false);
+export const IsInListCardContext = createContext(false);
 
-/** Returns a control's background. A sheet has the card color, so its controls are darker. */
+/** Returns a control's background. It is darker in a container that has the card color itself. */
 export function useSurfaceColor(): string {
-  return useContext(IsInSheetContext) ? colors.background : colors.card;
+  const isInSheet = useContext(IsInSheetContext);
+  const isInListCard = useContext(IsInListCardContext);
+  return isInSheet || isInListCard ? colors.background : colors.card;
 }

@@ -138,7 +138,7 @@ export const settings = {
     catalogs: {
       title: 'Exercises, recipes and additive names',
       credit:
-        'Written for Fuelmark and model-labelled. No clinician or dietitian has reviewed them.',
+        'Written and labeled for Fuelmark by an AI model. No clinician or dietitian has reviewed them.',
     },
     labelReading: {
       title: 'Label reading',

@@ -194,6 +194,7 @@ export const scenarios: Scenarios = {
     await app.pressControl('Copy a saved workout');
     await app.saveScreenshot('builder-copy-saved');
     await app.pressControl('Upper body');
+    await app.pressControl('Done');
     await app.findControl('Options for Upper body').waitFor();
     await app.pressControl('Discard draft');
     await app.waitForText('Draft discarded');

@@ -47,7 +47,7 @@ const PORTION_REPLACEMENTS: readonly Replacement[] = [
 ];
 
 /** Heavier household weights are whole roasts, pies and packages. */
-const MAXIMUM_PORTION_GRAMS = 450;
+const MAX_PORTION_GRAMS = 450;
 const BULK_PORTION =
   /^1 (lb|unit|recipe|quart|roast|package)|^\.\d+ package|amount to make|cubic inch/;
 const SINGLE_UNIT_PORTION = /^1 (oz|fl oz|ml)$/;
@@ -82,7 +82,7 @@ function simplifyName(description: string): string {
 
 function simplifyPortions(portions: readonly FoodPortion[]): FoodPortion[] {
   const servedPortions = portions
-    .filter(({ label, grams }) => grams <= MAXIMUM_PORTION_GRAMS && !BULK_PORTION.test(label))
+    .filter(({ label, grams }) => grams <= MAX_PORTION_GRAMS && !BULK_PORTION.test(label))
     .map(({ label, grams }) => ({
       label: applyReplacements(label, PORTION_REPLACEMENTS),
       grams: roundTo(grams, 1),

@@ -55,7 +55,7 @@ export const BODY_AREAS = [
 ] as const;
 export type BodyArea = (typeof BODY_AREAS)[number];
 
-export const MINIMUM_AGE = 13;
+export const MIN_AGE = 13;
 export const ADULT_AGE = 18;
 
 /** Returns the age reached during the year of `now`, or null without a `birthYear`. */
@@ -72,7 +72,7 @@ export const profileSchema = z.object({
   birthYear: z
     .int('birthYearInvalid')
     .min(1900, 'birthYearInvalid')
-    .refine((year) => year <= new Date().getUTCFullYear() - MINIMUM_AGE, 'birthYearTooRecent')
+    .refine((year) => year <= new Date().getUTCFullYear() - MIN_AGE, 'birthYearTooRecent')
     .nullable(),
   goals: z.array(z.enum(GOALS)).max(GOALS.length),
   restrictions: z.array(z.enum(RESTRICTIONS)).max(RESTRICTIONS.length),

@@ -1,13 +1,13 @@
 import { normalizeSearchText } from '../text';
 
-const MINIMUM_STEMMED_LENGTH = 4;
+const MIN_STEMMED_LENGTH = 4;
 
 /**
  * Gives a singular, its plural and every spelling typed between them one stem: `berry`, `berrie`
  * and `berries` all become `berri`.
  */
 export function stemWord(word: string): string {
-  if (word.length < MINIMUM_STEMMED_LENGTH) return word;
+  if (word.length < MIN_STEMMED_LENGTH) return word;
   return word
     .replace(/([^s])s$/, '$1')
     .replace(/([^aeiou])(ie|y)$/, '$1i')

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MINIMUM_AGE } from '../accounts';
+import { MIN_AGE } from '../accounts';
 import { createDecimalTextSchema } from '../numbers';
 import { toKilograms } from '../workouts';
 
@@ -12,7 +12,7 @@ const CENTIMETERS_PER_INCH = 2.54;
 
 const commonFieldsSchema = z.object({
   sex: z.enum(SEXES),
-  age: createDecimalTextSchema(z.int().min(MINIMUM_AGE).max(120)),
+  age: createDecimalTextSchema(z.int().min(MIN_AGE).max(120)),
   activity: z.enum(ACTIVITY_LEVELS),
   goal: z.enum(WEIGHT_GOALS),
 });

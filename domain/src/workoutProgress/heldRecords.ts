@@ -35,7 +35,7 @@ function findHeldRecord(
   return null;
 }
 
-/** Returns one record for each exercise in which `log` holds any. An only try holds none. */
+/** Returns one record for each exercise in which `log` holds any. A sole session holds none. */
 export function listHeldRecords(log: WorkoutLog, summaries: SummaryMap): HeldRecord[] {
   return log.exerciseIds
     .flatMap((exerciseId) => summaries.get(exerciseId) ?? [])

@@ -66,7 +66,7 @@ function SpellingQuestions({ control }: { control: LabelControl }): ReactNode {
       // An edit since the check may have moved or changed the text in question.
       .filter(({ start, end }) => field.value.slice(start, end) === checkedText.slice(start, end))
       .map((question) => (
-        <Row key={question.start} gap="sm" isWrapping style={styles.question}>
+        <Row key={question.start} gap="sm" justify="flex-end" isWrapping style={styles.question}>
           <Icon name="help-circle" color="warning" size={22} />
           <Text isFlexible style={styles.questionText}>
             <Trans
@@ -76,18 +76,20 @@ function SpellingQuestions({ control }: { control: LabelControl }): ReactNode {
               components={{ name: <Text variant="bodyStrong" /> }}
             />
           </Text>
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('confirm.no')}
-            onPress={() => setRejectedTexts([...rejectedTexts, question.printedText])}
-          />
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('confirm.yes')}
-            onPress={() => field.onChange(applySpellingQuestion(field.value, question))}
-          />
+          <Row gap="sm">
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('confirm.no')}
+              onPress={() => setRejectedTexts([...rejectedTexts, question.printedText])}
+            />
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('confirm.yes')}
+              onPress={() => field.onChange(applySpellingQuestion(field.value, question))}
+            />
+          </Row>
         </Row>
       ))
   );

@@ -32,7 +32,7 @@ export const SETTINGS = getEmulatorAppSettings('127.0.0.1');
 setLogLevel('silent');
 
 /** Bypasses the rules. */
-export const ownerFirestore = getFirestore(initializeApp(SETTINGS.firebase, 'owner'));
+const ownerFirestore = getFirestore(initializeApp(SETTINGS.firebase, 'owner'));
 connectFirestoreEmulator(ownerFirestore, '127.0.0.1', getPort('firestore'), {
   mockUserToken: 'owner',
 });

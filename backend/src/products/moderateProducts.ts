@@ -7,6 +7,7 @@ import {
   scoreProduct,
 } from '@fuelmark/domain/ingredients';
 import type { CreateAdminProductRequest, Product, TierEvidence } from '@fuelmark/domain/products';
+import { createHash } from 'node:crypto';
 import { recordAuditEntry } from '../platform/auditLog';
 import type { CallContext } from '../platform/callable';
 import { requireData } from '../platform/firestore';
@@ -21,17 +22,22 @@ export function toAuditTarget({ id, name }: Pick<Product, 'id' | 'name'>): Audit
   return { type: 'product', id, label: name };
 }
 
+/** The same label gives the same id, so a repeated request cannot create a second product. */
+function deriveProductId(request: CreateAdminProductRequest): string {
+  return createHash('sha256').update(JSON.stringify(request)).digest('hex').slice(0, 20);
+}
+
 export async function createAdminProduct({
   input,
   user,
   now,
 }: CallContext<CreateAdminProductRequest>): Promise<Product> {
   assertReadableIngredients(input.ingredientsText);
-  const reference = input.barcode ? getProducts().doc(input.barcode) : getProducts().doc();
+  const reference = getProducts().doc(input.barcode ?? deriveProductId(input));
   const { id } = reference;
   return runSerializedTransaction(reference, async (transaction) => {
     if ((await transaction.get(reference)).exists) {
-      throw new AppError('productExists', `barcode=${id} already has a product.`);
+      throw new AppError('productExists', `A product with id=${id} exists.`);
     }
     const flaggedList = await readFlaggedList(transaction);
     const product = buildProduct({ ...input, id, origin: 'admin' }, { flaggedList, now });

@@ -214,3 +214,9 @@ test("an audit entry outlasts its admin's account without naming it", async () =
     { action: 'attachEvidence', actor: null },
   ]);
 });
+
+test('a repeated request without a barcode creates no second product', async () => {
+  const request = { ...TEST_LABEL, barcode: null };
+  await invokeCallable(createAdminProductContract, admin, request);
+  await expectRefusal(invokeCallable(createAdminProductContract, admin, request), 'productExists');
+});

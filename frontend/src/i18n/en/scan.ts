@@ -203,7 +203,7 @@ export const scan = {
     flaggedListUnpublished: 'Scoring isn’t available yet. Try again later.',
     flaggedListEmpty: 'The flagged list needs at least one additive.',
     flaggedListFull: 'The flagged list is full. Remove or shorten an entry first.',
-    productExists: 'A product with this barcode already exists.',
+    productExists: 'That product already exists.',
     nutritionAlreadyKnown: 'Someone has just added nutrition facts for this product.',
     correctionResolved: 'This correction has already been reviewed.',
     evidenceDateInFuture: 'The date can’t be in the future.',

@@ -21,7 +21,7 @@ const SERVICE_LIBRARY_IMPORTS = {
   message: 'Only frontend/src/services may import this library.',
 };
 const SERVER_SUBJECT_IMPORTS = {
-  regex: '^@fuelmark/domain/(recipes|mealPlanning|workoutGeneration|flaggedAdditives)$',
+  regex: '^@fuelmark/domain/(recipes|mealPlanning|workoutGeneration|flaggedAdditives|labelText)$',
   allowTypeImports: true,
   message: 'Only the server uses this subject; it would enlarge the app bundle.',
 };

@@ -1,0 +1,1 @@
+module.exports = require('@fuelmark/frontend/createMetroConfig')(__dirname);

@@ -45,7 +45,7 @@ export const scenarios: Scenarios = {
 
   async loading(app) {
     await app.signIn('member');
-    await app.waitForText('4-day streak');
+    await app.waitForText(/4-day streak|4 days/);
     await app.stallRequests('firestore');
     await app.pressControl('Trends');
     await app.saveScreenshot('trends-loading');

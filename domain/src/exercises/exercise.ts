@@ -82,6 +82,10 @@ export function isResistanceExercise({ category }: Exercise): boolean {
   return category === 'strength' || category === 'core';
 }
 
+export function isFloorExercise({ position }: Exercise): boolean {
+  return position === 'floor' || position === 'kneeling';
+}
+
 export function suitsBeginners({ difficulty }: Exercise): boolean {
   return difficulty === 'gentle' || difficulty === 'beginner';
 }

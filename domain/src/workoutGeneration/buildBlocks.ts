@@ -6,7 +6,7 @@ import {
   type WorkoutBlock,
   type WorkoutSection,
 } from '../workouts';
-import { listBlockExercises, sortMainBlocks } from './blockExercises';
+import { listBlockExercises } from './blockExercises';
 import type { GenerationContext } from './context';
 import { fitBlocks, MIN_SETS } from './fitBlocks';
 import { prescribeBlock } from './prescribeBlock';
@@ -19,6 +19,7 @@ import {
   selectWarmUp,
 } from './selectSupportExercises';
 import { getLiftRole } from './setSchemes';
+import { sortFloorBlocksLast, sortMainBlocks } from './sortBlocks';
 
 const MAX_MAIN_EXERCISES: Record<Intensity, number> = { gentle: 10, regular: 13, hard: 13 };
 /** Later exercises get MIN_SETS, which bounds the volume of a long workout. */
@@ -27,9 +28,14 @@ const MIN_BLOCK_COUNT = { warmUp: 3, main: 4, supplement: 1, finish: 2 };
 const MIN_SUPPLEMENT_SECONDS = 240;
 const MAX_FINISH_EXTENSION_SECONDS = 120;
 
-function getWarmUpSeconds({ request, goals, needsLowStrain }: GenerationContext): number {
-  const share = needsLowStrain || goals.includes('mobility') ? 0.17 : 0.12;
-  return clampValue(request.minutes * 60 * share, 90, 480);
+function getWarmUpShare({ goals, needsLowStrain, isShortWorkout }: GenerationContext): number {
+  if (needsLowStrain || goals.includes('mobility')) return 0.17;
+  // From 15 minutes, this fits a general warm-up and a drill each for the legs and the arms.
+  return isShortWorkout ? 0.15 : 0.12;
+}
+
+function getWarmUpSeconds(context: GenerationContext): number {
+  return clampValue(context.request.minutes * 60 * getWarmUpShare(context), 90, 480);
 }
 
 function getFinishSeconds({ request, goals }: GenerationContext): number {
@@ -108,8 +114,8 @@ export function buildBlocks(
     MIN_BLOCK_COUNT.warmUp,
   );
   return [
-    ...warmUpBlocks,
+    ...sortFloorBlocksLast(warmUpBlocks),
     ...sortMainBlocks([...mainBlocks, ...supplementBlocks]),
-    ...finishBlocks,
+    ...sortFloorBlocksLast(finishBlocks),
   ];
 }

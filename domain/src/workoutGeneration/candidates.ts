@@ -1,7 +1,13 @@
-import { EXERCISES, suitsBeginners, type Exercise } from '../exercises';
+import {
+  EXERCISES,
+  isFloorExercise,
+  isResistanceExercise,
+  suitsBeginners,
+  type Exercise,
+} from '../exercises';
 import type { WorkoutRequest } from '../workouts';
 import { createContext, type GenerationContext } from './context';
-import { allowsHeavySets, MIN_MODERATE_REPS } from './setSchemes';
+import { allowsHeavySets, isHeavySet } from './setSchemes';
 import type { GenerationInput } from './types';
 
 export function meetsHardConstraints(exercise: Exercise, request: WorkoutRequest): boolean {
@@ -16,7 +22,7 @@ function isWithinAbility(exercise: Exercise, context: GenerationContext): boolea
   if (suitsBeginners(exercise)) return true;
   if (context.intensity === 'gentle') return false;
   if (context.historyById.has(exercise.id)) return true;
-  if (context.isTeen && exercise.equipment.includes('barbell')) return false;
+  if (context.isTeen && exercise.tracking === 'loadAndReps') return false;
   return exercise.difficulty === 'intermediate' && !context.needsLowStrain;
 }
 
@@ -24,11 +30,14 @@ function isWithinStrainLimit(exercise: Exercise, context: GenerationContext): bo
   if (exercise.impact === 'high') {
     return !context.needsLowStrain && context.intensity !== 'gentle';
   }
-  if (exercise.tracking === 'loadAndReps' && exercise.repRange[1] < MIN_MODERATE_REPS) {
+  if (isHeavySet(exercise, exercise.repRange[1])) {
     return allowsHeavySets(context) && !context.isShortWorkout;
   }
-  // Getting down to the floor and up again loads the legs, even where the exercise does not.
-  return !(exercise.position === 'floor' && context.needsLowStrain && context.hasSoreLegs);
+  if (context.needsLowStrain && isFloorExercise(exercise)) {
+    // Getting down and up again loads the legs, and is not worth it for a drill or a stretch.
+    return !context.hasSoreLegs && isResistanceExercise(exercise);
+  }
+  return true;
 }
 
 /** Returns the exercises that any section may use. */

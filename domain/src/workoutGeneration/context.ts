@@ -1,3 +1,4 @@
+import { ADULT_AGE } from '../accounts';
 import { DAY_MS } from '../dates';
 import { findExerciseById, isResistanceExercise } from '../exercises';
 import { createRandomSource, type RandomSource } from '../numbers';
@@ -7,7 +8,6 @@ import type { ExerciseHistory, GenerationInput } from './types';
 export const RECOVERY_PERIOD_MS = 2 * DAY_MS;
 
 const OLDER_ADULT_AGE = 65;
-const MAX_TEEN_AGE = 17;
 const MAX_SHORT_WORKOUT_MINUTES = 25;
 const LOWER_INTENSITY: Record<Intensity, Intensity> = {
   gentle: 'gentle',
@@ -46,7 +46,7 @@ export function createContext(input: GenerationInput): GenerationContext {
   return {
     ...input,
     intensity: goals.includes('recovery') ? LOWER_INTENSITY[request.intensity] : request.intensity,
-    isTeen: age !== null && age <= MAX_TEEN_AGE,
+    isTeen: age !== null && age < ADULT_AGE,
     needsLowStrain: goals.includes('recovery') || (age !== null && age >= OLDER_ADULT_AGE),
     hasSoreLegs: request.soreAreas.some((area) => ['hips', 'knees', 'ankles'].includes(area)),
     isShortWorkout: request.minutes <= MAX_SHORT_WORKOUT_MINUTES,

@@ -7,16 +7,27 @@ import {
   requireWorkout,
   type InputOverrides,
 } from '../../../test/support/workoutGeneration';
-import { BODY_AREAS, EQUIPMENT } from '../accounts';
+import { BODY_AREAS, EQUIPMENT, type Equipment } from '../accounts';
 import { HOUR_MS } from '../dates';
-import { isCompound, isResistanceExercise, type Exercise } from '../exercises';
+import { isCompound, isFloorExercise, isResistanceExercise, type Exercise } from '../exercises';
+import type { WorkoutSection } from '../workouts';
 import { listMainCandidates } from './candidates';
 import { generateWorkout } from './generateWorkout';
 
 const FULL_GYM = { equipment: [...EQUIPMENT] };
+const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
+
+function listSectionExercises(section: WorkoutSection, overrides: InputOverrides): Exercise[] {
+  const { blocks } = requireWorkout(overrides);
+  return blocks.filter((block) => block.section === section).map(getBlockExercise);
+}
 
 function listResistanceExercises(overrides: InputOverrides): Exercise[] {
   return requireWorkout(overrides).blocks.map(getBlockExercise).filter(isResistanceExercise);
+}
+
+function listPatterns(overrides: InputOverrides): string[] {
+  return listResistanceExercises(overrides).map(({ pattern }) => pattern);
 }
 
 function listMuscles(overrides: InputOverrides): string[] {
@@ -29,8 +40,42 @@ function listCandidateIds(overrides: InputOverrides): string[] {
 
 describe('selection', () => {
   test.each([10, 30, 60, 120])('%d minutes include a squat, a push and a pull', (minutes) => {
-    const exercises = listResistanceExercises({ minutes, finish: 'cardio' });
-    expect(exercises.map(({ pattern }) => pattern).join()).toMatch(/squat.*Push.*Pull/);
+    expect(listPatterns({ minutes, finish: 'cardio' }).join()).toMatch(/squat.*Push.*Pull/);
+  });
+
+  test.each<[Equipment[]]>([[[]], [['dumbbells']], [['bands']], [[...EQUIPMENT]]])(
+    'a sore neck leaves a push and a pull with the equipment %j',
+    (equipment) => {
+      const patterns = listPatterns({ minutes: 20, equipment, soreAreas: ['neck'] });
+      expect(patterns.join()).toMatch(/Push.*Pull/);
+    },
+  );
+
+  test('with a sore back, shoulder rotation stands in for the pull', () => {
+    const patterns = listPatterns({ ...FULL_GYM, minutes: 15, soreAreas: ['back'] });
+    expect(patterns).toContain('shoulderRotation');
+  });
+
+  test('with sore knees, hip work stands in for the squat', () => {
+    expect(listMuscles({ ...FULL_GYM, soreAreas: ['knees'] })).toContain('glutes');
+  });
+
+  test.each(SEEDS)('a long workout has at most one hinge (seed %d)', (seed) => {
+    const patterns = listPatterns({ minutes: 120, equipment: ['kettlebell'], seed });
+    expect(patterns.filter((pattern) => pattern === 'hinge').length).toBeLessThanOrEqual(1);
+  });
+
+  test('a heavy deadlift comes before the rows', () => {
+    const workout = requireWorkout({ ...FULL_GYM, minutes: 60, goals: ['strength'] }, [
+      'barbell-bent-over-row',
+      'barbell-deadlift',
+    ]);
+    expect(listExerciseIds(workout).join()).toMatch(/barbell-deadlift.*barbell-bent-over-row/);
+  });
+
+  test.each(SEEDS)('a gym user who builds muscle squats with a heavy load (seed %d)', (seed) => {
+    const [squat] = listResistanceExercises({ ...FULL_GYM, goals: ['muscle'], seed });
+    expect(squat?.equipment.join()).toMatch(/barbell|machines/);
   });
 
   test('compound lifts come first', () => {
@@ -56,15 +101,18 @@ describe('selection', () => {
     expect(listCandidateIds({ summaries })).toContain('pistol-squat');
   });
 
-  test('a teen is not offered an unlogged barbell squat', () => {
-    expect(listCandidateIds({ ...FULL_GYM, age: 15 })).not.toContain('barbell-back-squat');
-  });
+  test.each(['barbell-back-squat', 'smith-machine-squat'])(
+    'a teen is not offered an unlogged %s',
+    (exerciseId) => {
+      expect(listCandidateIds({ ...FULL_GYM, age: 15 })).not.toContain(exerciseId);
+    },
+  );
 
   test('a 75-year-old with sore knees neither jumps nor gets down to the floor', () => {
     const { blocks } = requireWorkout({ age: 75, soreAreas: ['knees'], finish: 'cardio' });
     const unsuitable = blocks
       .map(getBlockExercise)
-      .filter(({ impact, position }) => impact === 'high' || /floor|kneeling/.test(position));
+      .filter((exercise) => exercise.impact === 'high' || isFloorExercise(exercise));
     expect(unsuitable).toEqual([]);
   });
 
@@ -85,6 +133,31 @@ describe('selection', () => {
     [{ soreAreas: ['shoulders', 'abdomen'] }, 'Legs'],
   ])('the workout for %j is titled %s', (overrides, expectedTitle) => {
     expect(requireWorkout(overrides).title).toBe(expectedTitle);
+  });
+});
+
+describe('warm-up and stretches', () => {
+  const LONG_STRETCH: InputOverrides = { minutes: 60, finish: 'stretch' };
+
+  test.each(SEEDS)('15 minutes include a drill for the upper body (seed %d)', (seed) => {
+    const warmUp = listSectionExercises('warmUp', { minutes: 15, seed });
+    expect(warmUp.flatMap(({ loadedAreas }) => loadedAreas)).toContain('shoulders');
+  });
+
+  test('no two stretches lead with the same muscle', () => {
+    const stretches = listSectionExercises('finish', { ...LONG_STRETCH, soreAreas: ['shoulders'] });
+    const muscles = stretches.map(({ primaryMuscles }) => primaryMuscles[0]);
+    expect(muscles).toEqual([...new Set(muscles)]);
+  });
+
+  test('floor stretches come last', () => {
+    const floorFlags = listSectionExercises('finish', LONG_STRETCH).map(isFloorExercise);
+    expect(floorFlags.indexOf(true)).toBe(floorFlags.lastIndexOf(false) + 1);
+  });
+
+  test('an 82-year-old does not get down to the floor to stretch', () => {
+    const stretches = listSectionExercises('finish', { ...LONG_STRETCH, age: 82 });
+    expect(stretches.filter(isFloorExercise)).toEqual([]);
   });
 });
 

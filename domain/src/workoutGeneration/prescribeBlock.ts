@@ -9,7 +9,7 @@ import {
 } from '../workouts';
 import type { GenerationContext } from './context';
 import { suggestLoad, suggestReps } from './history';
-import { getSetScheme, type LiftRole } from './setSchemes';
+import { getSetScheme, isHeavySet, type LiftRole } from './setSchemes';
 
 const HOLD_SECONDS: Record<Intensity, number> = { gentle: 20, regular: 30, hard: 45 };
 const INTERVAL_SECONDS: Record<Intensity, number> = { gentle: 30, regular: 30, hard: 40 };
@@ -18,9 +18,10 @@ const INTERVAL_ROUNDS = 5;
 const MAX_STEADY_CARDIO_SECONDS = 40 * 60;
 const REP_RANGE_FRACTION: Record<Intensity, number> = { gentle: 0, regular: 0.5, hard: 1 };
 const STANDARD_REP_COUNTS = [3, 4, 5, 6, 8, 10, 12, 15, 20];
-const MAX_HEAVY_REPS = 6;
 const MIN_HEAVY_REST_SECONDS = 120;
 const HEAVY_ACCESSORY_SETS = 2;
+const MAX_MODERATE_REST_SECONDS = 120;
+const MIN_BARBELL_REST_SECONDS = 75;
 const MAX_LIGHT_REST_SECONDS = 60;
 const MAX_LIGHT_SETS = 4;
 const MAX_CORE_REST_SECONDS = 30;
@@ -74,19 +75,21 @@ function prescribeResistance(
       restSeconds: Math.min(restSeconds, maxRestSeconds),
     };
   }
-  if ((work.reps ?? reps) > MAX_HEAVY_REPS) {
+  const usesBarbell = exercise.equipment.includes('barbell');
+  if (isHeavySet(exercise, work.reps ?? null)) {
     return {
       ...work,
-      sets,
-      restSeconds,
-      warmUpSets: exercise.equipment.includes('barbell') ? 1 : 0,
+      sets: role === 'primary' ? sets : HEAVY_ACCESSORY_SETS,
+      restSeconds: Math.max(restSeconds, MIN_HEAVY_REST_SECONDS),
+      warmUpSets: usesBarbell ? 2 : 1,
     };
   }
+  const minRestSeconds = usesBarbell ? MIN_BARBELL_REST_SECONDS : 0;
   return {
     ...work,
-    sets: role === 'primary' ? sets : HEAVY_ACCESSORY_SETS,
-    restSeconds: Math.max(restSeconds, MIN_HEAVY_REST_SECONDS),
-    warmUpSets: 2,
+    sets,
+    restSeconds: clampValue(restSeconds, minRestSeconds, MAX_MODERATE_REST_SECONDS),
+    warmUpSets: usesBarbell ? 1 : 0,
   };
 }
 

@@ -1,4 +1,4 @@
-import { isCompound, type Exercise } from '../exercises';
+import { isCompound, isFloorExercise, type Exercise } from '../exercises';
 import { sumBy } from '../numbers';
 import type { GenerationContext } from './context';
 
@@ -28,6 +28,15 @@ const PREFERENCES: Record<string, Preference> = {
     isMatch: (exercise, { goals }) =>
       goals.includes('strength') && isCompound(exercise) && exercise.equipment.includes('barbell'),
   },
+  allowsHeavyLegLoad: {
+    score: 1.5,
+    // With a dumbbell or a kettlebell, the arms limit the load before the legs do.
+    isMatch: ({ pattern, equipment }, { goals }) =>
+      (goals.includes('strength') || goals.includes('muscle')) &&
+      pattern === 'squat' &&
+      (equipment.includes('barbell') || equipment.includes('machines')),
+  },
+  trainsHamstrings: { score: 1, isMatch: ({ pattern }) => pattern === 'hinge' },
   suitsHardIntensity: {
     score: 1,
     isMatch: ({ difficulty }, { intensity }) =>
@@ -44,8 +53,15 @@ const PREFERENCES: Record<string, Preference> = {
   },
   needsFloorTransfer: {
     score: -2,
-    isMatch: ({ position }, { needsLowStrain }) =>
-      needsLowStrain && (position === 'floor' || position === 'kneeling'),
+    isMatch: (exercise, { needsLowStrain }) => needsLowStrain && isFloorExercise(exercise),
+  },
+  ignoresAvailableBench: {
+    score: -1.5,
+    isMatch: ({ pattern, position, tracking }, { request }) =>
+      pattern === 'horizontalPush' &&
+      position === 'floor' &&
+      tracking === 'loadAndReps' &&
+      request.equipment.includes('bench'),
   },
   isStaticStrengthHold: {
     score: -2.5,

@@ -52,8 +52,13 @@ function selectCore(ranked: readonly Exercise[]): Exercise[] {
   return [...new Set([...best, ...core])];
 }
 
+/** Returns at most one stretch for each leading muscle, so no two are variants of each other. */
 function selectStretches(ranked: readonly Exercise[], main: readonly Exercise[]): Exercise[] {
-  return sortByMuscleCoverage(filterByPattern(ranked, 'stretch'), main).slice(0, MAX_STRETCHES);
+  const stretches = sortByMuscleCoverage(filterByPattern(ranked, 'stretch'), main);
+  const leadingMuscles = stretches.map(({ primaryMuscles }) => primaryMuscles[0]);
+  return stretches
+    .filter(({ primaryMuscles }, index) => leadingMuscles.indexOf(primaryMuscles[0]) === index)
+    .slice(0, MAX_STRETCHES);
 }
 
 /** Returns one exercise that raises the pulse, then drills for the muscles of `main`. */

@@ -56,6 +56,10 @@ function getShortWorkoutScheme(minutes: number): SetScheme {
   return { sets: 3, reps: 10, restSeconds: minutes < 15 ? 20 : 30 };
 }
 
+/** Up to this duration, long rests would leave time for too few sets. */
+const MAX_MEDIUM_WORKOUT_MINUTES = 40;
+const MAX_MEDIUM_WORKOUT_REST_SECONDS = 75;
+
 const PRIMARY_LIFT_COUNT = 3;
 
 /** `index` is the position of `exercise` in its section. */
@@ -63,7 +67,11 @@ export function getLiftRole(exercise: Exercise, index: number): LiftRole {
   return isCompound(exercise) && index < PRIMARY_LIFT_COUNT ? 'primary' : 'accessory';
 }
 
-export const MIN_MODERATE_REPS = 8;
+const MIN_MODERATE_REPS = 8;
+
+export function isHeavySet({ tracking }: Exercise, reps: number | null): boolean {
+  return tracking === 'loadAndReps' && reps !== null && reps < MIN_MODERATE_REPS;
+}
 
 /** Tells whether a loaded set may have fewer than MIN_MODERATE_REPS. */
 export function allowsHeavySets({ intensity, isTeen, needsLowStrain }: GenerationContext): boolean {
@@ -79,6 +87,9 @@ export function getSetScheme(role: LiftRole, context: GenerationContext): SetSch
 
   if (intensity === 'hard' && role === 'primary') sets += 1;
   if (intensity === 'gentle') sets = 2;
+  if (context.request.minutes <= MAX_MEDIUM_WORKOUT_MINUTES) {
+    restSeconds = Math.min(restSeconds, MAX_MEDIUM_WORKOUT_REST_SECONDS);
+  }
   if (!allowsHeavySets(context)) {
     sets = Math.min(sets, 3);
     reps = Math.max(reps, MIN_MODERATE_REPS);

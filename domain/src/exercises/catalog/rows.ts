@@ -118,7 +118,7 @@ export const ROWS = [
         aliases: ['Machine row', 'Machine iso-lateral row'],
         equipment: ['machines'],
         position: 'seated',
-        loadedAreas: [...UPPER_BODY, ...TRUNK],
+        loadedAreas: [...ARMS, ...TRUNK, 'chest'],
         instructions: 'Keep your chest on the pad and pull the handles to your ribs.',
       },
       {
@@ -128,7 +128,7 @@ export const ROWS = [
         equipment: ['bands'],
         position: 'seated',
         repRange: [10, 18],
-        loadedAreas: [...ARMS, ...TRUNK, 'neck'],
+        loadedAreas: [...ARMS, ...TRUNK],
         instructions:
           'Anchor a band in front of the chair, sit tall, and pull your elbows past your ribs.',
       },

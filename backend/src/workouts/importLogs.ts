@@ -1,9 +1,10 @@
 import type { SyncedCollectionName } from '@fuelmark/domain/sync';
 import type { ImportPage } from '@fuelmark/domain/workoutImport';
-import { applyLogChanges } from '@fuelmark/domain/workoutProgress';
+import { listExerciseSessions } from '@fuelmark/domain/workoutProgress';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getUserCollection, getUserReference } from '../platform/firestore';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
+import { addSessions } from './rankings';
 import { readSummaries, writeSummary } from './summaryDocuments';
 
 /** Marks a record that is unchanged since its import. Any edit on a device is newer. */
@@ -53,12 +54,12 @@ export function storeImportedLogs(
       transaction.create(getUserCollection(userId, 'customExercises').doc(exercise.id), exercise);
     }
     for (const stored of summaries) {
-      writeSummary(
-        transaction,
-        userId,
-        stored,
-        applyLogChanges(stored.id, stored.keySessions, logs),
-      );
+      const sessions = listExerciseSessions(logs, stored.id);
+      writeSummary(transaction, userId, {
+        ...stored,
+        keySessions: [...stored.keySessions, ...sessions],
+        rankings: addSessions(stored.rankings, sessions),
+      });
     }
     return { addedCount: logs.length };
   });

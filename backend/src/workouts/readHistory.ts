@@ -1,12 +1,8 @@
-import {
-  type ExerciseSession,
-  KEY_SESSION_COUNT,
-  listExerciseSessions,
-  selectKeySessions,
-} from '@fuelmark/domain/workoutProgress';
+import { KEY_SESSION_COUNT, listExerciseSessions } from '@fuelmark/domain/workoutProgress';
 import { type WorkoutLog, workoutLogSchema } from '@fuelmark/domain/workouts';
 import type { Query, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
 import { getUserCollection } from '../platform/firestore';
+import { addSessions, EMPTY_RANKINGS, type Rankings } from './rankings';
 
 const SCAN_PAGE_SIZE = 250;
 /** Firestore's limit for `array-contains-any`. */
@@ -25,6 +21,16 @@ function buildLogsQuery(userId: string, exerciseIds: readonly string[]): Query {
   return getUserCollection(userId, 'workoutLogs')
     .where('exerciseIds', 'array-contains-any', exerciseIds)
     .orderBy('startedAt', 'desc');
+}
+
+export async function readLogs(
+  transaction: Transaction,
+  userId: string,
+  logIds: readonly string[],
+): Promise<WorkoutLog[]> {
+  const logs = getUserCollection(userId, 'workoutLogs');
+  const snapshots = await Promise.all(logIds.map((id) => transaction.get(logs.doc(id))));
+  return parseLogs(snapshots.map((snapshot) => snapshot.data()));
 }
 
 export async function readLatestLogs(
@@ -47,21 +53,21 @@ async function* readLogPages(transaction: Transaction, query: Query): AsyncGener
   }
 }
 
-/** Returns each exercise's key sessions from its whole history. The exercises share one pass. */
-export async function scanKeySessions(
+/** Returns each exercise's rankings from its whole history. The exercises share one pass. */
+export async function scanRankings(
   transaction: Transaction,
   userId: string,
   exerciseIds: readonly string[],
-): Promise<Map<string, ExerciseSession[]>> {
-  const sessionsById = new Map<string, ExerciseSession[]>();
+): Promise<Map<string, Rankings>> {
+  const rankingsById = new Map(exerciseIds.map((id) => [id, EMPTY_RANKINGS]));
   for (let start = 0; start < exerciseIds.length; start += MAX_QUERY_VALUES) {
     const queriedIds = exerciseIds.slice(start, start + MAX_QUERY_VALUES);
     for await (const logs of readLogPages(transaction, buildLogsQuery(userId, queriedIds))) {
       for (const id of queriedIds) {
-        const sessions = [...(sessionsById.get(id) ?? []), ...listExerciseSessions(logs, id)];
-        sessionsById.set(id, selectKeySessions(sessions));
+        const rankings = rankingsById.get(id) ?? EMPTY_RANKINGS;
+        rankingsById.set(id, addSessions(rankings, listExerciseSessions(logs, id)));
       }
     }
   }
-  return sessionsById;
+  return rankingsById;
 }

@@ -11,7 +11,7 @@ import {
   toMeters,
   type TrackingType,
 } from '../workouts';
-import { type ExerciseSession, sortSessions } from './sessions';
+import type { ExerciseSession } from './sessions';
 
 /** The records that each tracking type keeps. The first one is its main measure of progress. */
 export const TRACKED_RECORDS: Record<TrackingType, readonly [RecordType, ...RecordType[]]> = {
@@ -54,15 +54,23 @@ export function findBestSet(
   return set && value > 0 ? { value, set, logId, achievedAt: startedAt } : null;
 }
 
-/** Returns each session's best set, highest first. Of equal results, the earliest ranks first. */
+/** One log's best value for one record type. */
+export type SessionResult = Omit<ExerciseRecord, 'set'>;
+
+/** Highest first. Of equal results, the earliest ranks first. */
+export function compareResults(first: SessionResult, second: SessionResult): number {
+  if (first.value !== second.value) return second.value - first.value;
+  if (first.achievedAt !== second.achievedAt) return first.achievedAt - second.achievedAt;
+  if (first.logId === second.logId) return 0;
+  return first.logId < second.logId ? -1 : 1;
+}
+
+/** Returns each session's best set, in the order of compareResults. */
 export function rankBestSets(
   sessions: readonly ExerciseSession[],
   recordType: RecordType,
 ): ExerciseRecord[] {
-  return sortSessions(sessions)
-    .reverse()
-    .flatMap((session) => findBestSet(session, recordType) ?? [])
-    .sort((first, second) => second.value - first.value);
+  return sessions.flatMap((session) => findBestSet(session, recordType) ?? []).sort(compareResults);
 }
 
 /** Tells whether a set of `exercise` exceeds one of `records`. A first result exceeds nothing. */

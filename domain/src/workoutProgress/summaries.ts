@@ -31,13 +31,13 @@ function isWorkoutLog(version: LogVersion): version is WorkoutLog {
 }
 
 /** Returns the ids of the logs that hold a record or its runner-up. */
-export function listRecordLogIds(sessions: readonly ExerciseSession[]): string[] {
+function listRecordLogIds(sessions: readonly ExerciseSession[]): string[] {
   return RECORD_TYPES.flatMap((recordType) =>
     rankBestSets(sessions, recordType).slice(0, KEY_SESSION_COUNT),
   ).map(({ logId }) => logId);
 }
 
-export function selectKeySessions(sessions: readonly ExerciseSession[]): ExerciseSession[] {
+function selectKeySessions(sessions: readonly ExerciseSession[]): ExerciseSession[] {
   const recordLogIds = listRecordLogIds(sessions);
   return sortSessions(sessions).filter(
     ({ logId }, index) => index < KEY_SESSION_COUNT || recordLogIds.includes(logId),

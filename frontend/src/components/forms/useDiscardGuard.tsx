@@ -1,8 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCloseWithToast } from '../../hooks/app/useCloseWithToast';
-import { ConfirmSheet } from '../ui';
+import { DiscardSheet } from '../ui';
 
 interface DiscardGuard {
   /** Render it in the screen. */
@@ -15,7 +14,6 @@ interface DiscardGuard {
 
 /** Asks before a back gesture or button leaves a screen that `hasUnsavedInput`. */
 export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const closeWithToast = useCloseWithToast();
   const isExitAllowedRef = useRef(false);
@@ -37,12 +35,8 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
       closeWithToast(message);
     },
     discardSheet: blockedAction && (
-      <ConfirmSheet
-        title={t('discardChanges.title')}
-        message={t('discardChanges.message')}
-        confirmLabel={t('discard')}
-        cancelLabel={t('discardChanges.keepEditing')}
-        onConfirm={() => navigation.dispatch(blockedAction)}
+      <DiscardSheet
+        onDiscard={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />
     ),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BaseSheet } from './BaseSheet';
 import { Button } from './Button';
-import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 interface ConfirmSheetProps {
@@ -28,10 +28,10 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <BaseSheet title={title} onClose={onClose}>
       <Text color="secondaryText">{message}</Text>
       <Button variant={variant} label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
       <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={onClose} />
-    </Sheet>
+    </BaseSheet>
   );
 }

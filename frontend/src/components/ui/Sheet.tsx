@@ -1,107 +1,28 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-} from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../../constants/theme';
-import { IconButton } from './IconButton';
-import { Row, Stack } from './Layout';
-import { SheetLayer } from './SheetLayer';
-import { SheetScrollView } from './SheetScrollView';
-import { Text } from './Text';
-import { useSheetModal } from './useSheetModal';
-import { IsInSheetContext } from './useSurfaceColor';
+import { type ReactElement, useState } from 'react';
+import { BaseSheet, type BaseSheetProps } from './BaseSheet';
+import { DiscardSheet } from './DiscardSheet';
 
-interface SheetProps {
-  /** Also adds a close button. */
-  title?: string;
-  onClose: () => void;
-  /** Ignores swipes and taps on the backdrop, which would lose typed text by accident. */
+interface SheetProps extends BaseSheetProps {
+  /** Locks the sheet, and makes its close button and Android's back button ask first. */
   hasUnsavedInput?: boolean;
-  children: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={…} />}`. */
 export function Sheet({
-  title,
-  onClose,
   hasUnsavedInput = false,
-  children,
+  isLocked = false,
+  onClose,
+  ...props
 }: SheetProps): ReactElement {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const modalRef = useSheetModal(onClose);
-
-  // A new function is a new component type, which would remount the backdrop on each render.
-  const renderBackdrop = useCallback(
-    (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        accessible={false}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.65}
-        pressBehavior={hasUnsavedInput ? 0 : 'close'}
-        // Snapping to index 0 lowers the sheet, which an open keyboard would cover.
-        onPress={Keyboard.dismiss}
-      />
-    ),
-    [hasUnsavedInput],
-  );
-
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      // By default the whole sheet is one accessibility element, which hides its controls on iOS.
-      accessible={false}
-      stackBehavior="push"
-      topInset={insets.top + spacing.sm}
-      enablePanDownToClose={!hasUnsavedInput}
-      keyboardBlurBehavior="restore"
-      containerComponent={SheetLayer}
-      backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      onDismiss={() => modalRef.current && onClose()}
-    >
-      <SheetScrollView>
-        <Stack
-          onAccessibilityEscape={onClose}
-          onStartShouldSetResponderCapture={() => modalRef.current === null}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          {title ? (
-            <Row gap="sm">
-              <Text variant="heading" role="heading" isFlexible>
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                variant="muted"
-                label={t('closeSheet')}
-                onPress={onClose}
-                style={styles.closeButton}
-              />
-            </Row>
-          ) : null}
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </Stack>
-      </SheetScrollView>
-    </BottomSheetModal>
+    <>
+      <BaseSheet
+        {...props}
+        isLocked={isLocked || hasUnsavedInput}
+        onClose={hasUnsavedInput ? () => setIsConfirming(true) : onClose}
+      />
+      {isConfirming && <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirming(false)} />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  background: {
-    backgroundColor: colors.card,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
-  handle: { width: 40, backgroundColor: colors.inputBorder },
-  content: { paddingHorizontal: spacing.lg },
-  closeButton: { marginRight: -spacing.sm },
-});

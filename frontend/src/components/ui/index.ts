@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './ConfirmSheet';
+export * from './DiscardSheet';
 export * from './EmptyState';
 export * from './FormTextField';
 export * from './FullScreenSheet';

@@ -33,7 +33,7 @@ export function UpgradeSheet({ onClose }: { onClose: () => void }): ReactElement
   const price = priceQuery.data;
 
   return (
-    <Sheet onClose={onClose} hasUnsavedInput={lastAttempt.isPending}>
+    <Sheet onClose={onClose} isLocked={lastAttempt.isPending}>
       <Stack gap="sm" align="center">
         <IconButton
           icon="close"

@@ -7,12 +7,14 @@ import { getValidationMessage } from '../../i18n/messages';
 interface ManualBarcodeFormProps {
   /** Receives a valid or an in-store code. Other problems show at the field. */
   onSubmit: (barcode: ParsedBarcode) => void;
+  onChangeText?: (text: string) => void;
   isLoading?: boolean;
   autoFocus?: boolean;
 }
 
 export function ManualBarcodeForm({
   onSubmit,
+  onChangeText,
   isLoading,
   autoFocus,
 }: ManualBarcodeFormProps): ReactElement {
@@ -23,6 +25,7 @@ export function ManualBarcodeForm({
   function changeText(nextText: string): void {
     setText(nextText);
     setProblem(undefined);
+    onChangeText?.(nextText);
   }
 
   function submitText(): void {

@@ -6,7 +6,7 @@ import { useDraftActions } from '../../hooks/scan/useProductDrafts';
 import type { MealTarget } from '../../navigation/params/meals';
 import { useAppNavigation } from '../../navigation/routes';
 import { buildProductDraft } from '../../store/productDrafts';
-import { ManualBarcodeForm } from './ManualBarcodeForm';
+import { ManualBarcodeSheet } from './ManualBarcodeSheet';
 import type { ScanFlow } from './useScanFlow';
 
 export function ScanPromptSheet({
@@ -35,11 +35,7 @@ export function ScanPromptSheet({
 
   switch (prompt?.type) {
     case 'manualEntry':
-      return (
-        <Sheet key={prompt.type} title={t('manualEntry.title')} onClose={closePrompt}>
-          <ManualBarcodeForm autoFocus onSubmit={submitBarcode} />
-        </Sheet>
-      );
+      return <ManualBarcodeSheet onSubmit={submitBarcode} onClose={closePrompt} />;
     case 'inStoreCode':
       return (
         <ConfirmSheet
@@ -53,7 +49,7 @@ export function ScanPromptSheet({
       );
     case 'lookupFailed':
       return (
-        <Sheet key={prompt.type} title={t('lookupFailed.title')} onClose={closePrompt}>
+        <Sheet title={t('lookupFailed.title')} onClose={closePrompt}>
           <Text color="secondaryText">{t('lookupFailed.message')}</Text>
           <Button
             label={t('lookupFailed.saveDraft')}

@@ -1,6 +1,7 @@
+import { DAY_MS, MINUTE_MS } from '@fuelmark/domain/dates';
 import { FEED_PAGE_SIZE, FEED_WINDOW_MS } from '@fuelmark/domain/feed';
 import { watchFeedPage } from '@fuelmark/frontend/src/services/community/feedQueries';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   expectNoText,
   expectText,
@@ -34,6 +35,11 @@ async function sendComment(post, text) {
   await pressControl('Send comment');
 }
 
+/** Scrolls the list that contains `element` to the end of the items it has loaded. */
+function scrollToEnd(element) {
+  fireEvent.scroll(element, { nativeEvent: { contentOffset: { x: 0, y: 100_000 } } });
+}
+
 describe('the list', () => {
   test('a page holds only posts of the last 7 days', async () => {
     const user = await createUser();
@@ -48,6 +54,29 @@ describe('the list', () => {
     });
     unsubscribe();
     expect(posts.filter(({ authorId }) => authorId === user.id)).toMatchObject([recent]);
+  });
+
+  test('scrolling loads the posts after the first page', async () => {
+    const author = await createUser();
+    // These are a day old, so that the posts of concurrent tests stay on the first page.
+    const createdAt = Date.now() - DAY_MS;
+    await Promise.all(
+      Array.from({ length: 2 * FEED_PAGE_SIZE }, () => seedPost(author, { createdAt })),
+    );
+    const oldest = await seedPost(author, {
+      createdAt: Date.now() - FEED_WINDOW_MS + 5 * MINUTE_MS,
+    });
+    await openFeed(await createUser());
+    const listHeader = await screen.findByText('Train today to post');
+    await screen.findAllByText(/^Post /);
+    expect(screen.queryByText(oldest.text)).toBeNull();
+    await waitFor(
+      () => {
+        scrollToEnd(listHeader);
+        expect(screen.getByText(oldest.text)).toBeOnTheScreen();
+      },
+      { interval: 500 },
+    );
   });
 
   test('another member’s new post waits behind New posts', async () => {

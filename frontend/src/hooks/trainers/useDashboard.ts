@@ -1,6 +1,7 @@
 import { isConnectionError } from '@fuelmark/domain/errors';
 import {
   type ClientActivity,
+  type ClientLink,
   type Dashboard,
   endClientLinkContract,
   getClientActivityContract,
@@ -10,6 +11,7 @@ import {
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { callFunction } from '../../services/firebase/callFunction';
+import { fetchClientLink } from '../../services/trainers/trainerQueries';
 import { useToday } from '../app/useClock';
 import { useSession } from '../app/useSession';
 import { INLINE_ERROR } from '../data/createQueryClient';
@@ -52,6 +54,15 @@ export function useClientActivityQuery(clientId: string): Loadable<ClientActivit
     if (isRefused) void queryClient.invalidateQueries({ queryKey: DASHBOARD_KEY });
   }, [isRefused, queryClient]);
   return { data: isRefused ? undefined : data, error, refetch };
+}
+
+/** Returns the user's link, as a trainer, to `clientId`. It is invalidated with the dashboard. */
+export function useClientLinkQuery(clientId: string): Loadable<ClientLink | null> {
+  const { firestore, userId } = useSession();
+  return useQuery({
+    queryKey: [...DASHBOARD_KEY, 'clientLink', clientId],
+    queryFn: () => fetchClientLink(firestore, { trainerId: userId, clientId }),
+  });
 }
 
 export function useInviteClientMutation(): CallableMutation<typeof inviteClientContract> {

@@ -71,6 +71,8 @@ export const directory = {
     blockHint: 'They can’t send you another request.',
     invite: 'Invite as client',
     inviteMember: 'Invite {{username}} as a client',
+    isInvited: 'Invited as client',
+    isClient: 'Your client',
     findTrainer: 'Find a trainer',
     empty: {
       open: {

@@ -4,6 +4,7 @@ import {
   type ActiveClientLink,
   type ClientLink,
   isActiveLink,
+  type LinkParties,
   OPEN_LINK_STATES,
 } from '@fuelmark/domain/trainers';
 import { orderBy, query, where } from 'firebase/firestore';
@@ -30,6 +31,19 @@ export async function fetchProgram(firestore: Firestore, programId: string): Pro
   const program = await fetchDocument<Program>(firestore, `programs/${programId}`);
   if (!program) throw new AppError('notFound', `No program has id=${programId}.`);
   return program;
+}
+
+/** Uses a query, because the rules deny reading a link by its id if it does not exist. */
+export async function fetchClientLink(
+  firestore: Firestore,
+  { trainerId, clientId }: LinkParties,
+): Promise<ClientLink | null> {
+  const linkQuery = query(
+    getCollection<ClientLink>(firestore, 'clientLinks'),
+    where('trainerId', '==', trainerId),
+    where('clientId', '==', clientId),
+  );
+  return (await fetchDocuments(linkQuery, 1))[0] ?? null;
 }
 
 export async function fetchCoaching(firestore: Firestore, clientId: string): Promise<Coaching> {

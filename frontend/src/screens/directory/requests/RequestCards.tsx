@@ -7,6 +7,7 @@ import { spacing } from '../../../constants/theme';
 import { useUser } from '../../../hooks/accounts/useUser';
 import { formatRelativeTime } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
+import { ClientInvitation } from './ClientInvitation';
 import { RequestStatusBadge, RequestThread } from './RequestThread';
 
 interface RequestCardProps {
@@ -39,7 +40,6 @@ export function ReceivedRequestCard({
   onDecline,
 }: RequestCardProps & { onReply: () => void; onDecline: () => void }): ReactElement {
   const { t } = useTranslation('directory', { keyPrefix: 'requests' });
-  const navigation = useAppNavigation();
   const { senderUsername: username, status } = request;
   const canInvite = useUser().role === 'trainer' && status !== 'declined';
   return (
@@ -71,23 +71,13 @@ export function ReceivedRequestCard({
             />
           </Columns>
         )}
-        {canInvite && (
-          <Button
-            variant="link"
-            icon="person-add"
-            label={t('invite')}
-            accessibilityLabel={t('inviteMember', { username })}
-            onPress={() => navigation.navigate('InviteClient', { username })}
-            style={styles.inviteButton}
-          />
-        )}
+        {canInvite && <ClientInvitation request={request} />}
       </Stack>
     </Card>
   );
 }
 
-// ListRow and a link have vertical padding of their own.
+// ListRow has vertical padding of its own.
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs, paddingTop: spacing.sm - 2 },
-  inviteButton: { marginVertical: -spacing.sm + 2 },
 });

@@ -12,8 +12,16 @@ export const FLAGGED_FOOD_INGREDIENTS: FlaggedAdditive[] = [
     id: 'e443',
     name: 'Brominated vegetable oil',
     codes: ['443'],
-    aliases: ['brominated soybean oil', 'bvo', 'huile végétale bromée'],
-    exclusions: [],
+    aliases: [
+      'brominated soybean oil',
+      'bvo',
+      'huile végétale bromée',
+      'brominated',
+      'bromated vegetable oil',
+      'bromated soybean oil',
+      'huile de soya bromée',
+    ],
+    exclusions: ['brominated flour', 'brominated wheat flour'],
     sources: [
       EU_NOT_LISTED,
       {
@@ -55,6 +63,16 @@ export const FLAGGED_FOOD_INGREDIENTS: FlaggedAdditive[] = [
       'partially hydrogenated sunflower oil',
       'partially hydrogenated soybean and cottonseed oil',
       'partially hydrogenated soybean and/or cottonseed oil',
+      'part hydrogenated',
+      'part hydrog',
+      'partially hydrog',
+      'partial hydrogenated',
+      'partially and fully hydrogenated',
+      'partially or fully hydrogenated',
+      'partially and/or fully hydrogenated',
+      'partially hydrogenized',
+      'partially hardened',
+      'partly hardened',
     ],
     exclusions: [],
     sources: [
@@ -118,6 +136,9 @@ export const FLAGGED_FOOD_INGREDIENTS: FlaggedAdditive[] = [
       'parahydroxybenzoate de propyle',
       'p-hydroxybenzoate de propyle',
       'benzoate de p-hydroxypropyle',
+      'propyl hydroxybenzoate',
+      'propyl and methyl paraben',
+      'propyl and methyl p-hydroxybenzoate',
     ],
     exclusions: [],
     sources: [
@@ -144,7 +165,7 @@ export const FLAGGED_FOOD_INGREDIENTS: FlaggedAdditive[] = [
     id: 'e203',
     name: 'Calcium sorbate',
     codes: ['203'],
-    aliases: ['sorbate de calcium'],
+    aliases: ['sorbate de calcium', 'calcium and potassium sorbate'],
     exclusions: [],
     sources: [
       {
@@ -171,7 +192,7 @@ export const FLAGGED_FOOD_INGREDIENTS: FlaggedAdditive[] = [
     id: 'e311',
     name: 'Octyl gallate',
     codes: ['311'],
-    aliases: ["gallate d'octyle"],
+    aliases: ["gallate d'octyle", 'octyl and dodecyl gallate', 'octyl and propyl gallate'],
     exclusions: [],
     sources: [EU_GALLATE_REMOVED, CFIA_PRESERVATIVE_NOT_LISTED, FDA_PERMITTED_IN_MARGARINE],
     note: 'An antioxidant. The EU removed it for missing data, not a finding of harm; Canada does not list it; the US permits it in margarine.',
@@ -219,6 +240,7 @@ export const FLAGGED_FOOD_INGREDIENTS: FlaggedAdditive[] = [
       'acide cyclamique',
       'cyclamate de sodium',
       'cyclamate de calcium',
+      'cyclohexylsulfamate',
     ],
     exclusions: [],
     sources: [
@@ -247,8 +269,9 @@ export const FLAGGED_FOOD_INGREDIENTS: FlaggedAdditive[] = [
       'oil of sassafras',
       'huile de sassafras',
       'essence de sassafras',
+      'sassafras essential oil',
     ],
-    exclusions: [],
+    exclusions: ['safrole-free sassafras oil'],
     sources: [
       {
         body: 'EU',
@@ -284,6 +307,7 @@ export const FLAGGED_FOOD_INGREDIENTS: FlaggedAdditive[] = [
       'fève tonka',
       'fève de tonka',
       'dipteryx odorata',
+      'tonquin bean',
     ],
     exclusions: [],
     sources: [

@@ -16,6 +16,8 @@ export const FLAGGED_SUPPLEMENT_INGREDIENTS: FlaggedAdditive[] = [
       'ephedrine',
       'ephedrine hcl',
       'ephedrine alkaloids',
+      'ephedrae',
+      'ephedrin',
     ],
     exclusions: [],
     sources: [
@@ -52,6 +54,9 @@ export const FLAGGED_SUPPLEMENT_INGREDIENTS: FlaggedAdditive[] = [
       '2-amino-4-methylhexane',
       '4-methylhexan-2-amine',
       'geranamine',
+      'dimethylpentylamine',
+      '4-methyl-2-hexanamine',
+      '4-methyl-2-hexylamine',
     ],
     exclusions: [],
     sources: [
@@ -84,6 +89,9 @@ export const FLAGGED_SUPPLEMENT_INGREDIENTS: FlaggedAdditive[] = [
       '2-amino-5-methylheptane',
       '6-amino-2-methylheptane',
       '2-isooctyl amine',
+      'aminoisoheptane',
+      '6-methyl-2-heptanamine',
+      '6-methylheptan-2-amine',
     ],
     exclusions: [],
     sources: [
@@ -108,6 +116,9 @@ export const FLAGGED_SUPPLEMENT_INGREDIENTS: FlaggedAdditive[] = [
       '4-amino-2-methylpentane citrate',
       '4-methyl-2-pentanamine',
       'amperall',
+      '2-amino-4-methylpentane',
+      '4-amino-2-methylpentane',
+      '4-methylpentan-2-amine',
     ],
     exclusions: [],
     sources: [
@@ -129,6 +140,8 @@ export const FLAGGED_SUPPLEMENT_INGREDIENTS: FlaggedAdditive[] = [
       'r-beta-methylphenethylamine',
       'r-beta-methylphenethylamine hcl',
       'r-beta-methylphenylethylamine',
+      'b-methylphenethylamine',
+      'b-methylphenylethylamine',
     ],
     exclusions: [],
     sources: [
@@ -145,7 +158,13 @@ export const FLAGGED_SUPPLEMENT_INGREDIENTS: FlaggedAdditive[] = [
     id: 'methylsynephrine',
     name: 'Methylsynephrine',
     codes: [],
-    aliases: ['methylsynephrine hcl', 'oxilofrine', 'p-hydroxyephedrine'],
+    aliases: [
+      'methylsynephrine hcl',
+      'oxilofrine',
+      'p-hydroxyephedrine',
+      '4-hydroxyephedrine',
+      'oxilofrin',
+    ],
     exclusions: [],
     sources: [
       {
@@ -160,7 +179,14 @@ export const FLAGGED_SUPPLEMENT_INGREDIENTS: FlaggedAdditive[] = [
     id: 'picamilon',
     name: 'Picamilon',
     codes: [],
-    aliases: ['pikamilon', 'pikatropin', 'nicotinoyl-gaba', 'nicotinyl-gamma-aminobutyric acid'],
+    aliases: [
+      'pikamilon',
+      'pikatropin',
+      'nicotinoyl-gaba',
+      'nicotinyl-gamma-aminobutyric acid',
+      'nicotinyl-gaba',
+      'nicotinoyl-gamma-aminobutyric acid',
+    ],
     exclusions: [],
     sources: [
       {
@@ -183,6 +209,9 @@ export const FLAGGED_SUPPLEMENT_INGREDIENTS: FlaggedAdditive[] = [
       '4-amino-3-phenylbutanoic acid',
       'beta-phenyl-gaba',
       'beta-phenyl-gamma-aminobutyric acid',
+      'phenyl-gaba',
+      'phenyl-gamma-aminobutyric acid',
+      'phenyl-y-aminobutyric acid',
     ],
     exclusions: [],
     sources: [
@@ -231,6 +260,8 @@ export const FLAGGED_SUPPLEMENT_INGREDIENTS: FlaggedAdditive[] = [
       'yohimbine hcl',
       'yohimbine hydrochloride',
       'écorce de yohimbe',
+      'johimbe',
+      'yohimbin',
     ],
     exclusions: [],
     sources: [
@@ -324,6 +355,7 @@ export const FLAGGED_SUPPLEMENT_INGREDIENTS: FlaggedAdditive[] = [
       'sibutramine hydrochloride',
       'desmethylsibutramine',
       'chlorhydrate de sibutramine',
+      'sibutramin',
     ],
     exclusions: [],
     sources: [

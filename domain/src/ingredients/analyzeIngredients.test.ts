@@ -30,6 +30,19 @@ describe('flags', () => {
     'contains 2% or less of red 40 (0.1%)',
     'Ｒｅｄ ４０',
     'Red 40, 3 cheese blend',
+    'Red No . 40',
+    'Red Nr. 40',
+    'Red (No. 40)',
+    'Red Al Lk #40',
+    'Red Allura',
+    'C.I. 16035',
+    'INS No.: 129',
+    'colourant 129',
+    'colouring matter (129)',
+    'dyes: 129',
+    'colour(s) (129)',
+    'colours (natural 160b, artificial 129)',
+    '\u0415129',
   ])('%j flags Red 40', (text) => {
     expect(listFlags(text)).toEqual(['e129']);
   });
@@ -39,6 +52,8 @@ describe('flags', () => {
     ['Yellow No 5 and No 6', ['e102', 'e110']],
     ['Yellows 5 & 6', ['e102', 'e110']],
     ['yellow nos. 6, and #5 lakes', ['e110', 'e102']],
+    ['Yellow (#5 & #6)', ['e102', 'e110']],
+    ['YEL. 5 & 6', ['e102', 'e110']],
     ['colours (102, 110)', ['e102', 'e110']],
     ['colours (150d,102,110)', ['e102', 'e110']],
     ['sprinkles (sugar, 102, 110)', ['e102', 'e110']],
@@ -53,6 +68,8 @@ describe('flags', () => {
     'titanium\ndioxide',
     'tita-\nnium dioxide',
     'titanium dioxide added for color',
+    'titanium, dioxide',
+    'TiO₂',
   ])('%j is one flag and one additive', (text) => {
     expect(analyzeText(text)).toMatchObject({ flaggedIngredientIds: ['e171'], additiveCount: 1 });
   });
@@ -70,7 +87,24 @@ describe('flags', () => {
     ['amaranth (for colour)', 'e123'],
     ['citric acid, amaranth, brilliant blue FCF', 'e123'],
     ['water, sodium benzoate, amaranth.', 'e123'],
+    ['natural flavour, amaranth and brilliant blue FCF', 'e123'],
     ['E924 b', 'e924b'],
+    ['calcium bromate', 'e924b'],
+    ['bromated high gluten flour', 'e924a'],
+    ['flour (unbleached, bromated)', 'e924a'],
+    ['bromated vegetable oil', 'e443'],
+    ['brominated veg. oil', 'e443'],
+    ['wheat flour, bleached, niacin', 'bleached-flour'],
+    ['bleached soft wheat flour', 'bleached-flour'],
+    ['dough conditioners (DATEM, ADA)', 'e927a'],
+    ['ADA (dough conditioner)', 'e927a'],
+    ['part. hydrog. palm oil', 'partially-hydrogenated-oils'],
+    ['partially and/or fully hydrogenated oils', 'partially-hydrogenated-oils'],
+    ['propyl and methyl parabens', 'e216'],
+    ['Brown H.T.', 'e155'],
+    ['anti-oxidant (311)', 'e311'],
+    ['ß-methylphenethylamine', 'bmpea'],
+    ['β-phenyl-γ-aminobutyric acid', 'phenibut'],
   ])('%j flags %s', (text, expectedId) => {
     expect(listFlags(text)).toEqual([expectedId]);
   });
@@ -94,6 +128,13 @@ describe('flags', () => {
     'calcium ascorbate',
     'fully hydrogenated vegetable oil',
     'E1518',
+    'peppers, red (2)',
+    'colour (160a), 110 calories',
+    "amarante, jaune d'œuf",
+    'flour, bleached lecithin',
+    'bleached wheat starch',
+    'leeks (white part, hydrogenated oil)',
+    'rice ada, milk',
   ])('%j only resembles a flagged name', (text) => {
     expect(listFlags(text)).toEqual([]);
   });
@@ -107,6 +148,7 @@ describe('flags', () => {
     'no 1,3-dimethylamylamine',
     'ephedra-free',
     'non-bromated flour',
+    'flour, never bleached or bromated',
     'sans dioxyde de titane',
   ])('%j says that the additive is absent', (text) => {
     expect(analyzeText(text).additiveIds).toEqual([]);

@@ -9,7 +9,7 @@ import { type TextRange, tokenizeLabel } from './tokens';
 import { qualifyUnmarkedColors } from './unmarkedColors';
 
 /** Increment when a change to the tokenizer, the matching or the catalog can change a result. */
-export const ANALYZER_VERSION = 1;
+export const ANALYZER_VERSION = 2;
 
 /** A longer phrase is a list whose commas are missing. */
 const MAX_INGREDIENT_WORD_COUNT = 9;

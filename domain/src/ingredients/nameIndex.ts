@@ -1,4 +1,4 @@
-import { getTokenText, type TextRange, type Token, tokenizeLabel } from './tokens';
+import { createWordSet, getTokenText, type TextRange, type Token, tokenizeLabel } from './tokens';
 
 /** Consecutive tokens without a separator between them; `endIndex` is exclusive. */
 export interface Span extends TextRange {
@@ -19,6 +19,9 @@ export interface NameMatch<Value> extends Span {
 }
 
 const INITIALS_LENGTH = 2;
+const ABBREVIATION = /^([a-z]{1,2}|part)$/;
+/** These words name no ingredient alone, so a separator after one is a misprint. */
+const INCOMPLETE_NAMES = createWordSet('partially partly titanium');
 
 export function removeParenthetical(name: string): string {
   return name.replace(/ ?\(.*\)/, '');
@@ -31,12 +34,17 @@ export function getNameKey(name: string): string {
     .join('');
 }
 
-/** True for the period in `St. John's wort`, where `key` is `st`. */
-function isAbbreviationPeriod(tokens: readonly Token[], index: number, key: string): boolean {
+/**
+ * True for the separator in `St. John's wort`, `C.I. 16035` and `titanium, dioxide`.
+ * `key` is the part of the name before `index`.
+ */
+function isInnerSeparator(tokens: readonly Token[], index: number, key: string): boolean {
+  if (!tokens[index]?.isSeparator) return false;
+  if (INCOMPLETE_NAMES.has(key)) return true;
   return (
     getTokenText(tokens, index) === '.' &&
-    /^[a-z]{1,2}$/.test(key) &&
-    /^[a-z]{3}/.test(getTokenText(tokens, index + 1))
+    ABBREVIATION.test(key) &&
+    /^([a-z]{3}|\d{5})/.test(getTokenText(tokens, index + 1))
   );
 }
 
@@ -47,7 +55,7 @@ export function listSpans(tokens: readonly Token[], canExtend: (key: string) => 
     let key = '';
     let endIndex = startIndex;
     do {
-      if (isAbbreviationPeriod(tokens, endIndex, key)) endIndex += 1;
+      if (isInnerSeparator(tokens, endIndex, key)) endIndex += 1;
       const token = tokens[endIndex];
       if (!token || token.isSeparator) return;
       const { end, qualifier } = token;

@@ -32,7 +32,13 @@ export function removeNegated<Match extends Span>(
   const isInClaim = createOverlapTest(statements.filter(({ type }) => type === 'absenceClaim'));
   const negatedIndexes = new Set<number>();
   tokens.forEach((_, index) => {
-    if (isNegation(tokens, index)) negatedIndexes.add(skipTokens(tokens, index + 1, MODIFIERS));
+    if (!isNegation(tokens, index)) return;
+    const negatedIndex = skipTokens(tokens, index + 1, MODIFIERS);
+    negatedIndexes.add(negatedIndex);
+    // The first alternative of `never bleached or bromated` is not a match.
+    if (['or', 'nor'].includes(getTokenText(tokens, negatedIndex + 1))) {
+      negatedIndexes.add(skipTokens(tokens, negatedIndex + 1, MODIFIERS));
+    }
   });
   return matches.filter((match) => {
     if (!negatedIndexes.has(match.startIndex)) {

@@ -35,6 +35,8 @@ test.each([
   'unbleached all-purpose flour',
   'calcium ascorbate, calcium iodide',
   'palm olein',
+  'sel, aromates',
+  'ascorbic acid added as a dough conditioner',
   'Yellow 7',
   'E927b',
 ])('%j raises no question', (text) => {

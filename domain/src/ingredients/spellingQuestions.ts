@@ -69,6 +69,8 @@ function findNearMisses(tokens: Token[], additives: readonly FlaggedAdditive[]):
   for (const span of listSpans(tokens, (key) => key.length < MAX_SPAN_LENGTH)) {
     const spanTokens = tokens.slice(span.startIndex, span.endIndex);
     if (valuesByKey.has(span.key) || !spanTokens.some(isPossibleMisreading)) continue;
+    // A stated function lengthens the key, but does not make `as a` resemble `ADA`.
+    if (spanTokens.map(({ text }) => text).join('').length < MIN_LENGTH_FOR_LOOKALIKES) continue;
     // `unbleached` is two edits from `bleached`, and its opposite.
     if (spanTokens.some(({ text }) => text.startsWith('un'))) continue;
     const printed = describeSpelling(span.key);

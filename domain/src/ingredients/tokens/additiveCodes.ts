@@ -5,12 +5,13 @@ import { createWordSet } from './words';
 /** Captures the code without a subtype in Roman numerals: `160a` of `160aii`. */
 const CODE = /^((?:[1-9]\d\d|1[1-5]\d\d)[a-h]?)[iv]*$/;
 const CODE_LETTER = /^[a-f]$/;
-const CODE_PREFIXES = createWordSet('e ins sin');
+const CYRILLIC_E = '\u0435';
+const CODE_PREFIXES = createWordSet(`e ${CYRILLIC_E} ins sin`);
 const VITAMIN_WORDS = createWordSet('vitamin vitamine vit');
 const PREFIX_CONNECTORS = new Set(['.', ':', '(']);
 const LIST_CONNECTORS = new Set([
   ...[',', ':', '(', ')'],
-  ...createWordSet('and or et a b c d i ii iii iv v vi'),
+  ...createWordSet('and or et natural artificial synthetic s a b c d i ii iii iv v vi'),
 ]);
 
 /** Reads the letter of `150 d` and `160(b)`. */

@@ -7,6 +7,7 @@ const YELLOW = normalizeWord('yellow');
 const DYE_NUMBERS = new Map([
   ['red', ['2', '3', '4', '40']],
   [YELLOW, ['5', '6', '10']],
+  ['yel', ['5', '6']],
   ['blue', ['1', '2']],
   ['green', ['3']],
   ['rouge', ['3', '40']],
@@ -18,7 +19,7 @@ const HUE_BY_NUMBER = new Map([
   ['5', YELLOW],
   ['6', YELLOW],
 ]);
-const DYE_WORDS = createWordSet('lake aluminum color dye food fdc');
+const DYE_WORDS = createWordSet('lake lk aluminum al alum certified color dye food fdc');
 const WORDS_AFTER_DYE = new Set([
   ...DYE_WORDS,
   ...DYE_NUMBERS.keys(),
@@ -33,11 +34,19 @@ function endsDyeName(tokens: readonly Token[], numberIndex: number): boolean {
   return isItemBoundary(tokens, nextIndex) || WORDS_AFTER_DYE.has(getTokenText(tokens, nextIndex));
 }
 
+/** Enters the brackets of `Yellow (5 & 6)`, but not those of a count, as in `peppers, red (2)`. */
+function findFirstNumberIndex(tokens: readonly Token[], hueIndex: number): number {
+  const index = skipTokens(tokens, hueIndex + 1, NUMBER_PREFIXES);
+  const opensNumbers =
+    getTokenText(tokens, index) === '(' && HUE_BY_NUMBER.has(getTokenText(tokens, index + 1));
+  return opensNumbers ? index + 1 : index;
+}
+
 function listNumberIndexes(tokens: readonly Token[], hueIndex: number): number[] {
   const dyeNumbers = DYE_NUMBERS.get(getTokenText(tokens, hueIndex));
   if (!dyeNumbers) return [];
   const numberIndexes: number[] = [];
-  let index = skipTokens(tokens, hueIndex + 1, NUMBER_PREFIXES);
+  let index = findFirstNumberIndex(tokens, hueIndex);
   while (dyeNumbers.includes(getTokenText(tokens, index))) {
     const followsHue = numberIndexes.length === 0 && !isItemBoundary(tokens, hueIndex + 1);
     if (!followsHue && !endsDyeName(tokens, index)) break;

@@ -3,18 +3,22 @@ import { createWordSet } from './words';
 
 /** The last word of each functional class that labels print, such as `acidity regulator`. */
 export const FUNCTION_WORDS = createWordSet(`
-  acid acidifier acidulant agent antioxidant color conditioner emulsifier enhancer gas gum humectant
-  improver leavening preservative propellant regulator sequestrant stabilizer sweetener thickener
+  acid acidifier acidulant additive agent antioxidant color conditioner dye emulsifier enhancer gas
+  gum humectant improver inhibitor leavening matter opacifier oxidant preservative propellant
+  regulator sequestrant stabilizer substance sweetener thickener whitener
   acidifiant antioxydant conservateur édulcorant émulsifiant épaississant gélifiant stabilisant
 `);
-const TRAILING_QUALIFIERS = new Set([...FUNCTION_WORDS, 'dye', 'bleached', 'bromated']);
+const TRAILING_QUALIFIERS = new Set([...FUNCTION_WORDS, 'bleached', 'bromated']);
 const QUALIFIER_PREFIXES = new Set([
   '(',
-  ...createWordSet('added used for as a an natural artificial food'),
+  ...createWordSet('added used for as a an natural artificial food dough'),
 ]);
 
-/** Finds the qualifier in `amaranth (color)` and `turmeric added for color`. */
+/** Finds the qualifier in `amaranth (color)`, `turmeric added for color` and `flour, bleached`. */
 function findTrailingQualifier(tokens: readonly Token[], index: number): string | null {
+  const precedesBleached =
+    getTokenText(tokens, index + 1) === ',' && getTokenText(tokens, index + 2) === 'bleached';
+  if (precedesBleached && isItemBoundary(tokens, index + 3)) return 'bleached';
   const qualifierIndex = skipTokens(tokens, index + 1, QUALIFIER_PREFIXES);
   const text = getTokenText(tokens, qualifierIndex);
   return qualifierIndex > index + 1 && TRAILING_QUALIFIERS.has(text) ? text : null;

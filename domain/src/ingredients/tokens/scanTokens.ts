@@ -14,15 +14,15 @@ export interface Token extends TextRange {
   qualifier: string | null;
 }
 
-const UNIT = String.raw`(?:[mµμuk]g|mcg|ml|iu|ppm|oz|kcal|kj|percent)(?!\p{L})`;
+const UNIT = String.raw`(?:[mµμuk]g|mcg|ml|iu|ppm|oz|k?cal|calories|kj|percent)(?!\p{L})`;
 /** `2g` is not an amount here, because it is also part of the name Red 2G. */
 const AMOUNT = String.raw`\d+(?:[.,]\d+)?(?:\s?(?:%|${UNIT})|\sg(?!\p{L}))|\d+[.,]\d+g(?!\p{L})`;
 /** `No.` before a number is not a negation. */
-const NUMBER_SIGN = String.raw`(?:nos?|n[°º.]|number)[.,]?(?=[\s#]{0,3}\d(?!,\d-|-\p{L}))`;
+const NUMBER_SIGN = String.raw`(?:nos?|nr|n[°º.]|number) ?[.,:]{0,2}(?=[\s#]{0,3}\d(?!,\d-|-\p{L}))`;
 const LOCANTS = String.raw`\d(?:,\d){1,3}(?=-|\s?di|\s?tri)`;
-const NUMBER = String.raw`\p{Nd}+(?:\.\d(?!\d\d)\d?|[a-z]?[iv]{0,3}(?!\p{L}))?`;
+const NUMBER = String.raw`[\p{Nd}₀-₉]+(?:\.\d(?!\d\d)\d?|[a-z]?[iv]{0,3}(?!\p{L}))?`;
 const FDC = String.raw`f\.? ?d\.? ?[&,] ?c`;
-const INITIALISM = String.raw`\p{L}(?:\.\p{L}(?!\p{L})){2,}`;
+const INITIALISM = String.raw`\p{L}(?:\.\p{L}(?!\p{L}))+`;
 const WORD = String.raw`[\p{L}\p{M}]+(?:['’]s(?!\p{L}))?`;
 const SYMBOL = String.raw`[,;•·●|.!:()[\]{}&+/]`;
 const TOKEN = new RegExp(

@@ -6,6 +6,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   colorant: 'color',
   coloring: 'color',
   colouring: 'color',
+  colourant: 'color',
   colour: 'color',
   flavour: 'flavor',
   ised: 'ized',
@@ -13,6 +14,9 @@ const SPELLING_VARIANTS: Record<string, string> = {
   sulph: 'sulf',
   œ: 'oe',
   β: 'beta',
+  // Labels print the German letter for the Greek one.
+  ß: 'beta',
+  γ: 'gamma',
 };
 const SPELLING_VARIANT = new RegExp(Object.keys(SPELLING_VARIANTS).join('|'), 'g');
 const ASCII_WORD = /^[a-z\d]+$/i;

@@ -1,6 +1,6 @@
 /** Common words of French food labels. */
 export const FRENCH_WORDS = `
-abricot acide acidifiant ail amande amarante amidon ananas antioxydant arachide arôme artificiel
+abricot acide acidifiant ail amande amarante amidon ananas antioxydant arachide aromate arôme artificiel
 avec avoine banane betterave beurre biologique blanc blanche blé bœuf cacao café calcium canne
 cannelle canola caramel carotte céleri cerise champignon chocolat citrique citron coco colza
 concentré conservateur contenir contient crème de dextrose eau écrémé édulcorant émulsifiant

@@ -22,7 +22,7 @@ interface ImportedWorkout {
   startedAt: number;
   endedAt: number;
   notes: string;
-  exercises: NamedSets[];
+  exerciseByKey: Map<string, NamedSets>;
 }
 
 /** Uses the local start minute, so that the id survives another time zone or a spreadsheet's save. */
@@ -33,8 +33,9 @@ function getLogId(startedAt: number, title: string): string {
 
 function readEndTime(row: Row, startedAt: number, readTime: (cell: Cell) => number): number {
   const endCell = row.getCell('end');
-  if (endCell.text === '')
+  if (endCell.text === '') {
     return startedAt + readDurationSeconds(row.getCell('duration')) * SECOND_MS;
+  }
   const endedAt = readTime(endCell);
   if (endedAt < startedAt) throw createCellError(endCell);
   return endedAt;
@@ -47,22 +48,22 @@ function addNote(workout: ImportedWorkout, cell: Cell, prefix = ''): void {
   workout.notes = validateCell(cell, workoutLogSchema.shape.notes, `${workout.notes}\n${note}`);
 }
 
-function addRow(workout: ImportedWorkout, row: Row): void {
+function addRow(workout: ImportedWorkout, row: Row, exerciseKey: string): void {
   const nameCell = row.getCell('exercise');
   addNote(workout, row.getCell('workoutNotes'));
   addNote(workout, row.getCell('exerciseNotes'), `${nameCell.text}: `);
   const set = readSet(row);
   if (!set) return;
 
-  let exercise = workout.exercises.find(({ name }) => name === nameCell.text);
-  if (!exercise) {
-    exercise = { name: validateCell(nameCell, exerciseNameSchema, nameCell.text), sets: [] };
-    workout.exercises.push(exercise);
-  }
+  const exercise = workout.exerciseByKey.get(exerciseKey) ?? {
+    name: validateCell(nameCell, exerciseNameSchema, nameCell.text),
+    sets: [],
+  };
+  workout.exerciseByKey.set(exerciseKey, exercise);
   exercise.sets.push(set);
   if (
     exercise.sets.length > MAX_SETS_PER_EXERCISE ||
-    workout.exercises.length > MAX_EXERCISES_PER_WORKOUT
+    workout.exerciseByKey.size > MAX_EXERCISES_PER_WORKOUT
   ) {
     const { rowNumber } = nameCell;
     throw new AppError('importWorkoutTooLarge', `row=${rowNumber} exceeds a log's limits.`, {
@@ -81,21 +82,21 @@ function createWorkout(row: Row, readTime: (cell: Cell) => number): ImportedWork
     startedAt,
     endedAt: readEndTime(row, startedAt, readTime),
     notes: '',
-    exercises: [],
+    exerciseByKey: new Map(),
   };
 }
 
 /** Groups `rows`, which hold one set each, by start minute and workout name. */
 export function groupRows(rows: readonly Row[]): ImportedWorkout[] {
   const readTime = createTimeReader(rows);
-  const getTitleKey = memoizeByText(getNameKey);
+  const getKey = memoizeByText(getNameKey);
   const workoutByKey = new Map<string, ImportedWorkout>();
   for (const row of rows) {
     const startMinute = Math.floor(readTime(row.getCell('start')) / MINUTE_MS);
-    const key = `${startMinute} ${getTitleKey(row.getCell('title').text)}`;
+    const key = `${startMinute} ${getKey(row.getCell('title').text)}`;
     const workout = workoutByKey.get(key) ?? createWorkout(row, readTime);
     workoutByKey.set(key, workout);
-    addRow(workout, row);
+    addRow(workout, row, getKey(row.getCell('exercise').text));
   }
   return [...workoutByKey.values()];
 }

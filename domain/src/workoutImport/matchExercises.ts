@@ -18,13 +18,18 @@ export interface NamedSets {
   sets: LoggedSet[];
 }
 
+function inferTracking(hasField: (field: SetField) => boolean): TrackingType {
+  if (!hasField('reps')) {
+    if (hasField('distance')) return 'distanceAndTime';
+    if (hasField('seconds')) return hasField('load') ? 'loadAndTime' : 'time';
+  }
+  return hasField('load') ? 'loadAndReps' : 'reps';
+}
+
 /** Returns `preferred` if it has a column for the main values of `sets`; otherwise a type that has. */
 function chooseTracking(sets: readonly LoggedSet[], preferred?: TrackingType): TrackingType {
   const hasField = (field: SetField): boolean => sets.some((set) => set[field] !== null);
-  let inferred: TrackingType = hasField('load') ? 'loadAndReps' : 'reps';
-  if (!hasField('reps') && hasField('seconds'))
-    inferred = hasField('load') ? 'loadAndTime' : 'time';
-  if (!hasField('reps') && hasField('distance')) inferred = 'distanceAndTime';
+  const inferred = inferTracking(hasField);
   const usedFields = TRACKED_FIELDS[inferred].filter(hasField);
   return preferred && usedFields.every((field) => TRACKED_FIELDS[preferred].includes(field))
     ? preferred

@@ -98,6 +98,7 @@ describe('Hevy', () => {
     ['3 Jul 2024, 15:36', new Date(2024, 6, 3, 15, 36)],
     ['Oct 17, 2026, 8:30 PM', new Date(2026, 9, 17, 20, 30)],
     ['Oct 17, 2026, 8:30\u202fPM', new Date(2026, 9, 17, 20, 30)],
+    ['15 Sept 2025, 07:48', new Date(2025, 8, 15, 7, 48)],
     ['17/10/2026 20:30', new Date(2026, 9, 17, 20, 30)],
   ])('the date %s is read', (start, expected) => {
     expect(parseLog(HEVY_HEADER, buildHevyRow({ start })).startedAt).toBe(expected.getTime());
@@ -151,6 +152,7 @@ test.each([
   ['a byte-order mark', (text) => `\ufeff${text}`],
   ['an uppercase header', (text) => text.replace(STRONG_HEADER, STRONG_HEADER.toUpperCase())],
   ['a workout name spelled in two ways', (text) => text.replace(/Full body(?=.*$)/, 'FULL BODY.')],
+  ['an exercise name spelled in two ways', (text) => text.replace('Squat (', 'Squat\u00a0(')],
   ['empty rows', (text) => `\n${text.replace('\n', '\n\n,,,,\n')}\n\n`],
   [
     'semicolons and an empty row after each row',

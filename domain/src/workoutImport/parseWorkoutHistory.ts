@@ -33,12 +33,15 @@ export function parseWorkoutHistory(
   const { matchExercise, createdExercises } = createExerciseMatcher(ownExercises);
   const logs = groupRows(rows)
     .sort((first, second) => second.startedAt - first.startedAt)
-    .map((workout) => ({
+    .map(({ exerciseByKey, ...workout }) => ({
       ...workout,
       date: toLocalDate(workout.startedAt),
       workoutId: null,
       ...buildLogExerciseFields(
-        workout.exercises.map((exercise) => ({ ...matchExercise(exercise), sets: exercise.sets })),
+        [...exerciseByKey.values()].map((exercise) => ({
+          ...matchExercise(exercise),
+          sets: exercise.sets,
+        })),
       ),
     }));
   return {

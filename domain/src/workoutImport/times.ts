@@ -19,7 +19,8 @@ function listSlashFormats(rows: readonly Row[]): string[] {
 /** Returns NaN when no format matches. */
 function parseTime(text: string, formats: readonly string[]): number {
   if (ISO_DATE.test(text)) return parseISO(text).getTime();
-  const spacedText = text.replace(/[,\s]+/g, ' ');
+  // British and Australian locales write `Sept`, which date-fns does not parse.
+  const spacedText = text.replace(/[,\s]+/g, ' ').replace(/\bSept\b/i, 'Sep');
   for (const format of formats) {
     const time = parse(spacedText, format, 0).getTime();
     if (time > 0) return time;

@@ -11,6 +11,7 @@ import { createCommunityFunctions } from './community';
 import { createDirectoryFunctions } from './directory';
 import { createMarketFunctions, createWebsiteWebhook, type WebhookSecret } from './market';
 import { createTrainerFunctions } from './trainers';
+import { createJobFunctions } from './jobs';
 import type { FunctionMap } from './platform/callable';
 
 export function createFunctions(
@@ -31,5 +32,6 @@ export function createFunctions(
     ...createMarketFunctions(),
     websiteWebhook: createWebsiteWebhook(dependencies.webhookSecret),
     ...createTrainerFunctions(),
+    ...createJobFunctions(),
   };
 }

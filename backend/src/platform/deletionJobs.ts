@@ -1,13 +1,17 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { getCollection, type TypedDocument } from './firestore';
+import { getCollection, type TypedCollection, type TypedDocument } from './firestore';
 
 /** The document `accountDeletions/{userId}`. Each write to it triggers one more page. */
 interface DeletionJob {
   pageCount: number;
 }
 
+export function getDeletionJobs(): TypedCollection<DeletionJob> {
+  return getCollection('accountDeletions');
+}
+
 export function getDeletionJobReference(userId: string): TypedDocument<DeletionJob> {
-  return getCollection<DeletionJob>('accountDeletions').doc(userId);
+  return getDeletionJobs().doc(userId);
 }
 
 export function scheduleDeletionPage(transaction: Transaction, userId: string): void {

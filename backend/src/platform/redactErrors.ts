@@ -13,7 +13,7 @@ export function redactErrors<Event>(
       await handleEvent(event);
     } catch (error) {
       logError(functionName, error);
-      throw new Error(`${functionName} failed. The event will be retried.`);
+      throw new Error(`${functionName} failed. It will run again.`);
     }
   };
 }

@@ -96,9 +96,13 @@ export function rescoreNextPage(jobId: string): Promise<RescoringJob> {
   });
 }
 
+export function buildRunningJobsQuery(): Query<RescoringJob> {
+  return getRescoringJobs().where('status', '==', 'running');
+}
+
 /** Runs every unfinished job in this process. Safe while the trigger works on the same jobs. */
 export async function finishRescoring(reportProgress?: (job: RescoringJob) => void): Promise<void> {
-  const runningJobs = getRescoringJobs().where('status', '==', 'running').limit(1);
+  const runningJobs = buildRunningJobsQuery().limit(1);
   for (;;) {
     const [snapshot] = (await runningJobs.get()).docs;
     if (!snapshot) return;

@@ -1,0 +1,65 @@
+import { createAccountDataFunctions } from '@fuelmark/backend/src/accountData';
+import { resumeStalledJobs, STALL_TIMEOUT_MS } from '@fuelmark/backend/src/jobs/resumeStalledJobs';
+import { publishDefaultFlaggedList } from '@fuelmark/backend/src/products/editFlaggedList';
+import { createRescoringJob, finishRescoring } from '@fuelmark/backend/src/products/rescoring';
+import { deleteAccountContract } from '@fuelmark/domain/accountData';
+import { MINUTE_MS } from '@fuelmark/domain/dates';
+import { getFirestore } from 'firebase-admin/firestore';
+import { warn as logWarning } from 'firebase-functions/logger';
+import { isDeepStrictEqual } from 'node:util';
+import { createInvoker, createUser, readDocument } from '../../support/functions';
+
+jest.mock('firebase-functions/logger');
+
+const getStalledTime = () => Date.now() + STALL_TIMEOUT_MS + MINUTE_MS;
+
+/** Returns the job's path. */
+async function startRescoring() {
+  const jobId = await getFirestore().runTransaction(async (transaction) =>
+    createRescoringJob(transaction, null, Date.now()),
+  );
+  return `rescoringJobs/${jobId}`;
+}
+
+/** Returns the job's path. */
+async function startDeletion() {
+  const user = await createUser();
+  await createInvoker(createAccountDataFunctions())(deleteAccountContract, user, {});
+  return `accountDeletions/${user.id}`;
+}
+
+/** Any change to a job's document triggers its next page. */
+async function isJobTriggered(jobPath, now) {
+  const previousJob = await readDocument(jobPath);
+  await resumeStalledJobs(now);
+  return !isDeepStrictEqual(await readDocument(jobPath), previousJob);
+}
+
+describe.each([
+  ['a re-scoring', startRescoring],
+  ['an account deletion', startDeletion],
+])('%s', (_, startJob) => {
+  test('is triggered once it has stalled', async () => {
+    expect(await isJobTriggered(await startJob(), getStalledTime())).toBe(true);
+  });
+
+  test('is not triggered while it advances', async () => {
+    expect(await isJobTriggered(await startJob(), Date.now() + MINUTE_MS)).toBe(false);
+  });
+});
+
+test('a finished re-scoring is not triggered', async () => {
+  await publishDefaultFlaggedList(Date.now());
+  const jobPath = await startRescoring();
+  await finishRescoring();
+  expect(await isJobTriggered(jobPath, getStalledTime())).toBe(false);
+});
+
+test('the warning has the counts and no user id', async () => {
+  await startDeletion();
+  await resumeStalledJobs(getStalledTime());
+  expect(logWarning).toHaveBeenLastCalledWith('Resumed stalled jobs', {
+    rescoringCount: 0,
+    deletionCount: 1,
+  });
+});

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { distanceBetween } from 'geofire-common';
+import { createRandomSource } from '../numbers';
 import { findNearest, getCityKey, getGeohash, MAX_NEARBY_RADIUS_KM, profileDetailsSchema } from '.';
 
 const buildItem = (id, location) => ({ id: String(id), location, geohash: getGeohash(location) });
@@ -70,4 +71,27 @@ test('the closest item is found in a city with far more items than the query lim
   );
   const { id, location } = items[1275];
   expect((await findNearest(location, createRangeFetcher(items, 50)))[0].id).toBe(id);
+});
+
+describe.each([300, 3000])('among %i items in a region', (itemCount) => {
+  const getRandom = createRandomSource(1);
+  const items = Array.from({ length: itemCount }, (_, index) =>
+    buildItem(index, { lat: 44.5 + 2 * getRandom(), lng: -123.5 + 2 * getRandom() }),
+  );
+  const centers = items.slice(0, 20).map(({ location }) => location);
+
+  test('the query limit does not change the 20 closest', async () => {
+    for (const center of centers) {
+      const expected = await findNearest(center, createRangeFetcher(items));
+      const results = await findNearest(center, createRangeFetcher(items, 50));
+      expect(results.slice(0, 20)).toEqual(expected.slice(0, 20));
+    }
+  });
+
+  test('no item is fetched twice', async () => {
+    const fetchRange = jest.fn(createRangeFetcher(items));
+    await findNearest(centers[0], fetchRange);
+    const fetched = (await Promise.all(fetchRange.mock.results.map(({ value }) => value))).flat();
+    expect(fetched).toHaveLength(new Set(fetched).size);
+  });
 });

@@ -3,7 +3,8 @@ import type { Coordinates } from './location';
 
 export const MAX_NEARBY_RADIUS_KM = 80;
 
-const SEARCH_RADII_KM = [2, 8, 25, MAX_NEARBY_RADIUS_KM];
+/** Each is about twice the last, so that a step adds too few items for a range to be truncated. */
+const SEARCH_RADII_KM = [2, 4, 9, 18, 36, MAX_NEARBY_RADIUS_KM];
 const SUFFICIENT_RESULT_COUNT = 20;
 
 interface Located {
@@ -26,6 +27,25 @@ function listWithinRadius<Item extends Located>(
   });
 }
 
+/** Returns the parts of `range` before and after `removedRange`. */
+function subtractRange(range: GeohashRange, removedRange: GeohashRange): GeohashRange[] {
+  const [start, end] = range;
+  const [removedStart, removedEnd] = removedRange;
+  if (removedEnd <= start || removedStart >= end) return [range];
+  const parts: GeohashRange[] = [
+    [start, removedStart],
+    [removedEnd, end],
+  ];
+  return parts.filter(([partStart, partEnd]) => partStart < partEnd);
+}
+
+function listUnfetchedParts(range: GeohashRange, fetchedRanges: GeohashRange[]): GeohashRange[] {
+  return fetchedRanges.reduce(
+    (parts, fetchedRange) => parts.flatMap((part) => subtractRange(part, fetchedRange)),
+    [range],
+  );
+}
+
 /**
  * Returns items around `center`, closest first. A limited `fetchRange` truncates in geohash order,
  * not by distance, so the search starts with a small circle and widens only while results are few.
@@ -34,14 +54,17 @@ export async function findNearest<Item extends Located>(
   center: Coordinates,
   fetchRange: (range: GeohashRange) => Promise<Item[]>,
 ): Promise<Nearby<Item>[]> {
-  const itemsById = new Map<string, Item>();
+  const fetchedRanges: GeohashRange[] = [];
+  const items: Item[] = [];
   let results: Nearby<Item>[] = [];
   for (const radiusKm of SEARCH_RADII_KM) {
-    const ranges = geohashQueryBounds([center.lat, center.lng], radiusKm * 1000);
-    for (const item of (await Promise.all(ranges.map(fetchRange))).flat()) {
-      itemsById.set(item.id, item);
+    const requests: Promise<Item[]>[] = [];
+    for (const range of geohashQueryBounds([center.lat, center.lng], radiusKm * 1000)) {
+      requests.push(...listUnfetchedParts(range, fetchedRanges).map(fetchRange));
+      fetchedRanges.push(range);
     }
-    results = listWithinRadius([...itemsById.values()], center, radiusKm);
+    items.push(...(await Promise.all(requests)).flat());
+    results = listWithinRadius(items, center, radiusKm);
     if (results.length >= SUFFICIENT_RESULT_COUNT) break;
   }
   return results.sort((first, second) => first.distanceKm - second.distanceKm);

@@ -1,8 +1,13 @@
 import { getAge, type User } from '@fuelmark/domain/accounts';
 import { findExerciseById } from '@fuelmark/domain/exercises';
 import { isTombstone } from '@fuelmark/domain/sync';
-import { type GenerationInput, RECOVERY_PERIOD_MS } from '@fuelmark/domain/workoutGeneration';
-import type { CustomExercise, ExerciseSummary, WorkoutLog } from '@fuelmark/domain/workouts';
+import {
+  type ExerciseHistory,
+  type GenerationInput,
+  RECOVERY_PERIOD_MS,
+} from '@fuelmark/domain/workoutGeneration';
+import { SUMMARIES_COLLECTION_NAME } from '@fuelmark/domain/workoutProgress';
+import type { CustomExercise, WorkoutLog } from '@fuelmark/domain/workouts';
 import { randomInt } from 'node:crypto';
 import { getUserCollection } from '../platform/firestore';
 
@@ -20,12 +25,13 @@ async function readRecentLogs(userId: string, now: number): Promise<WorkoutLog[]
   return docs.map((snapshot) => snapshot.data());
 }
 
-async function readSummaries(userId: string): Promise<ExerciseSummary[]> {
-  const { docs } = await getUserCollection<ExerciseSummary>(userId, 'exerciseSummaries')
+async function readSummaries(userId: string): Promise<ExerciseHistory[]> {
+  const { docs } = await getUserCollection(userId, SUMMARIES_COLLECTION_NAME)
+    .select('id', 'lastPerformedAt', 'lastSets')
     .orderBy('lastPerformedAt', 'desc')
     .limit(MAX_SUMMARIES)
     .get();
-  return docs.map((snapshot) => snapshot.data());
+  return docs.map((snapshot) => snapshot.data() as ExerciseHistory);
 }
 
 async function readCustomExercises(userId: string, logs: WorkoutLog[]): Promise<CustomExercise[]> {

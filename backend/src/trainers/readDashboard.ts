@@ -44,13 +44,14 @@ async function readLogReferences(query: Query, maxCount: number): Promise<LogRef
   return documents.flatMap((document) => logReferenceSchema.safeParse(document).data ?? []);
 }
 
-/** Returns this week's logs or, without any, the latest one. */
-async function readLatestLogs(link: ActiveClientLink, today: LocalDate): Promise<LogReference[]> {
+function readWeekLogs(link: ActiveClientLink, today: LocalDate): Promise<LogReference[]> {
   const weekQuery = buildSharedQuery(link, 'workoutLogs', getWeekStart(today));
-  const weekLogs = await readLogReferences(weekQuery, RECENT_LOG_COUNT);
-  return weekLogs.length > 0
-    ? weekLogs
-    : readLogReferences(buildSharedQuery(link, 'workoutLogs'), 1);
+  return readLogReferences(weekQuery, RECENT_LOG_COUNT);
+}
+
+async function readLastWorkoutDate(link: ActiveClientLink): Promise<LocalDate | null> {
+  const [latestLog] = await readLogReferences(buildSharedQuery(link, 'workoutLogs'), 1);
+  return latestLog?.date ?? null;
 }
 
 export async function readDashboard({
@@ -66,16 +67,16 @@ export async function readDashboard({
 
   async function summarizeClient(link: ActiveClientLink): Promise<ClientSummary> {
     const { clientId, clientUsername, sharedFromDate, assignment } = link;
-    const logs = await readLatestLogs(link, today);
     const program = findAssignedProgram(programs, assignment);
+    const weekLogs = program ? await readWeekLogs(link, today) : [];
     return {
       id: clientId,
       username: clientUsername,
       sharedFromDate,
       assignment,
       isSubscribed: subscriberIds.has(clientId),
-      lastWorkoutDate: logs[0]?.date ?? null,
-      weekWorkouts: program ? listWeekWorkouts(program, logs, today) : [],
+      lastWorkoutDate: weekLogs[0]?.date ?? (await readLastWorkoutDate(link)),
+      weekWorkouts: program ? listWeekWorkouts(program, weekLogs, today) : [],
     };
   }
 

@@ -46,7 +46,7 @@ test.each([
   expect((await readDashboard(trainer)).clients).toMatchObject([{ isSubscribed }]);
 });
 
-describe('with 100 clients', () => {
+describe('the dashboard’s reads', () => {
   async function writeLogs(links, dayOffsets) {
     const batch = getFirestore().batch();
     for (const { clientId } of links) {
@@ -66,7 +66,7 @@ describe('with 100 clients', () => {
     return snapshots.flatMap(({ docs }) => docs).length;
   }
 
-  test('the dashboard’s reads do not depend on the length of their histories', async () => {
+  test('do not depend on the length of the histories of 100 clients', async () => {
     const trainer = await createUser(TRAINER);
     const links = Array.from({ length: 100 }, () =>
       buildActiveLink(trainer, buildTestUser(), { sharedFromDate: '2020-01-01' }),
@@ -80,5 +80,12 @@ describe('with 100 clients', () => {
 
     // One link and one log for each client.
     expect([shortHistoryCount, await countQueriedDocuments(trainer)]).toEqual([200, 200]);
+  });
+
+  test('include only the latest log of a client without a program', async () => {
+    const { trainer, client } = await createLink();
+    await writeLogs([{ clientId: client.id }], [0, 0, 0]);
+    // The link and one log.
+    expect(await countQueriedDocuments(trainer)).toBe(2);
   });
 });

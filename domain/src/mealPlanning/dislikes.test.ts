@@ -16,6 +16,10 @@ describe('findDislikedRecipes', () => {
     ['cheese', 'Spinach and feta omelet'],
     ['red meat', 'Lamb kofta with bulgur'],
     ['soup', 'Chicken and rice soup'],
+    ['lactose', 'Berry protein smoothie'],
+    ['soya', 'Salted edamame'],
+    ['nightshades', 'Shakshuka with pita'],
+    ['raw fish', 'Smoked salmon bagel'],
     ['kale tuna', 'Nicoise salad'],
     ['beef broccoli', 'Beef tacos'],
   ])('reads %j as excluding %s', (dislikes, recipeName) => {
@@ -26,6 +30,8 @@ describe('findDislikedRecipes', () => {
     ['eggs', 'Pasta with eggplant and tomato'],
     ['olives', 'Vegetable paella'],
     ['peas', 'Apple with peanut butter'],
+    ['raw fish', 'Chickpea tabbouleh'],
+    ['black pepper', 'Black bean quesadilla'],
     ['sweet potatoes', 'Corn and potato chowder'],
   ])('reads %j as keeping %s', (dislikes, recipeName) => {
     expect(listDislikedNames(dislikes)).not.toContain(recipeName);

@@ -5,13 +5,17 @@ import { toSearchTerms } from '../search';
 
 const DISLIKE_SEPARATOR = /[,;./&+\n]|\b(?:and|or|nor|with)\b/i;
 /** Read as one word: someone who dislikes olives still cooks with olive oil. */
-const INDIVISIBLE_NAMES = /olive oil|rice milk|soy milk/gi;
+const INDIVISIBLE_NAMES = /black pepper|olive oil|rice milk|soy milk/gi;
+/** In a phrase that names no ingredient, such as `raw fish`, these are not foods of their own. */
+const ADJECTIVES = new Set('black canned cooked dark green raw red smoked sweet white'.split(' '));
 const MIN_TERM_LENGTH = 3;
 const MIN_LENGTH_FOR_TYPO = 6;
 const TAG_WORDS: Readonly<Record<string, string>> = {
   treeNut: 'tree nut',
   peanut: 'peanut nut',
   gluten: 'gluten wheat',
+  dairy: 'dairy lactose',
+  soy: 'soy soya',
 };
 
 /** The terms of an ingredient or of a recipe's name, and the recipes that disliking it excludes. */
@@ -62,7 +66,8 @@ function findDislikedTargets(phrase: string): DislikeTarget[] {
   if (terms.length === 0) return [];
   const targets = findTargets(terms);
   const isOneIngredient = targets.some(({ isIngredient }) => isIngredient);
-  return isOneIngredient ? targets : terms.flatMap((term) => findTargets([term]));
+  if (isOneIngredient) return targets;
+  return terms.filter((term) => !ADJECTIVES.has(term)).flatMap((term) => findTargets([term]));
 }
 
 /** Finds the recipes whose name or ingredients the free text `dislikes` mentions. */

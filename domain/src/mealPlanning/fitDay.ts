@@ -17,11 +17,12 @@ const COSTS = {
   protein: 1.5,
   carbsAndFat: 40,
   fiberShortfall: 1,
-  fiberExcess: 6,
+  fiberExcess: 40,
   repeatedIngredient: 4,
 };
 /** A quarter above the recommended 14 g per 1,000 kcal. Much more is hard to digest. */
 const MAX_FIBER_GRAMS_PER_KCAL = 0.0175;
+const MAX_FIBER_GRAMS = 45;
 const MIN_IMPROVEMENT = 0.001;
 
 /** Returns 0 in the middle of `range` and 1 at either end. */
@@ -42,7 +43,7 @@ function getDayCost(
   const carbsDeviation = ((meal.carbs + others.carbs - carbs) * KCAL_PER_GRAM.carbs) / kcal;
   const fatDeviation = ((meal.fat + others.fat - fat) * KCAL_PER_GRAM.fat) / kcal;
   const fiberShortfall = Math.max(0, fiber - meal.fiber - others.fiber) / Math.max(fiber, 1);
-  const maxFiber = Math.max(fiber, kcal * MAX_FIBER_GRAMS_PER_KCAL);
+  const maxFiber = Math.max(fiber, Math.min(kcal * MAX_FIBER_GRAMS_PER_KCAL, MAX_FIBER_GRAMS));
   const fiberExcess = Math.max(0, meal.fiber + others.fiber - maxFiber) / maxFiber;
   return (
     missWeight * Math.max(0, kcalDeviation - MISS_THRESHOLD) ** 2 +
@@ -51,7 +52,7 @@ function getDayCost(
     COSTS.protein * proteinDeviation ** 2 +
     COSTS.carbsAndFat * (carbsDeviation ** 2 + fatDeviation ** 2) +
     COSTS.fiberShortfall * fiberShortfall +
-    COSTS.fiberExcess * fiberExcess
+    COSTS.fiberExcess * fiberExcess ** 2
   );
 }
 

@@ -1,7 +1,7 @@
 import { listRecipeCandidates, planMeals, type MealPlanResult } from '.';
 import { buildMealPlanInput, buildTargets } from '../../../test/support/mealPlanInputs';
 import { RESTRICTIONS } from '../accounts';
-import type { MealPlanRequest } from '../mealPlans';
+import { sumPlannedMacros, type MealPlanRequest } from '../mealPlans';
 
 function planRequest(overrides: Partial<MealPlanRequest>, modelRecipeIds?: string[]) {
   return planMeals(buildMealPlanInput(overrides), modelRecipeIds);
@@ -40,6 +40,14 @@ describe('planMeals with the built-in selector', () => {
 
   test('plans a week with 40% of its calories from protein', () => {
     expect(planRequest({ targets: buildTargets(1800, 180) }).plan?.days).toHaveLength(7);
+  });
+
+  test.each<Partial<MealPlanRequest>>([
+    { restrictions: ['vegan'], targets: buildTargets(2200, 110) },
+    { targets: buildTargets(3400, 170) },
+  ])('keeps each day under 55 g of fiber for %j', (overrides) => {
+    const { days } = planRequest(overrides).plan!;
+    expect(Math.max(...days.map(({ meals }) => sumPlannedMacros(meals).fiber))).toBeLessThan(55);
   });
 
   test('favors quick dinners when asked', () => {

@@ -39,10 +39,10 @@ export const CANNED_GOODS = defineIngredients('cannedGoods', {
   chickpeas: ['16057', 'Chickpeas, drained', 'cup', 164, [], 'legumes garbanzo beans'],
   lentils: ['16070', 'Cooked lentils, drained', 'cup', 198, [], 'legumes'],
   redLentils: ['16144', 'Red lentils, dry', 'cup', 192, [], 'legumes'],
-  cannedTomatoes: ['11693', 'Crushed tomatoes', 'cup', 242, []],
+  cannedTomatoes: ['11693', 'Crushed tomatoes', 'cup', 242, [], 'nightshade'],
   coconutMilk: ['12118', 'Coconut milk', 'cup', 226, ['treeNut']],
   olives: ['09193', 'Black olives, sliced', 'tbsp', 8.4, []],
-  salsa: ['06164', 'Salsa', 'tbsp', 16, [], 'tomato onion cilantro coriander spicy'],
+  salsa: ['06164', 'Salsa', 'tbsp', 16, [], 'tomato onion cilantro coriander spicy nightshade'],
 });
 
 export const FROZEN = defineIngredients('frozen', {
@@ -105,10 +105,10 @@ export const PANTRY = defineIngredients('pantry', {
 export const SPICES = defineIngredients('spices', {
   cinnamon: ['02010', 'Cinnamon', 'tsp', 2.6, []],
   cumin: ['02014', 'Cumin', 'tsp', 2.1, []],
-  paprika: ['02028', 'Smoked paprika', 'tsp', 2.3, []],
-  chiliPowder: ['02009', 'Chili powder', 'tsp', 2.7, [], 'spicy chilli'],
-  chiliFlakes: ['02031', 'Chili flakes', 'tsp', 1.8, [], 'spicy chilli'],
-  curryPowder: ['02015', 'Curry powder, spices only', 'tsp', 2, [], 'spicy'],
+  paprika: ['02028', 'Smoked paprika', 'tsp', 2.3, [], 'nightshade'],
+  chiliPowder: ['02009', 'Chili powder', 'tsp', 2.7, [], 'spicy chilli nightshade'],
+  chiliFlakes: ['02031', 'Chili flakes', 'tsp', 1.8, [], 'spicy chilli nightshade'],
+  curryPowder: ['02015', 'Curry powder, spices only', 'tsp', 2, [], 'spicy nightshade'],
   turmeric: ['02043', 'Turmeric', 'tsp', 3, []],
   oregano: ['02027', 'Oregano', 'tsp', 1, []],
   thyme: ['02042', 'Thyme', 'tsp', 1, []],

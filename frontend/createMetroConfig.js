@@ -3,9 +3,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 /** Shared with dev/, so that development builds load modules as a release does. */
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
-  // Evaluates each module at its first use, so that no catalog or screen delays the first screen.
+  // React Native's own defaults. Expo's import transform adds a getter for every export, which is
+  // 0.3 MB of bytecode. Inline requires keep catalogs and screens from delaying the first screen.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: { experimentalImportSupport: false, inlineRequires: true },
   });
   return config;
 };

@@ -1,13 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
-import { Platform } from 'react-native';
 import type { AppServices } from './appServices';
 import { unavailableBilling } from './billing/billing';
 import { deviceDocuments } from './documents';
 import { createDeviceFileStore } from './files/fileStore';
 import { createFirebaseClients } from './firebase/clients';
-import { healthConnectStore } from './health/healthConnectStore';
-import { healthKitStore } from './health/healthKitStore';
+import { deviceHealthStore } from './health/deviceHealthStore';
 import { deviceLocationProvider } from './location';
 import { createFirestoreMediaStore } from './media/mediaStore';
 import { devicePhotoPicker } from './media/photoPicker';
@@ -31,7 +29,7 @@ export function createDeviceServices(settings: AppSettings): AppServices {
     notifications: deviceNotifications,
     media: createFirestoreMediaStore(firebase.firestore, createDeviceFileStore('cache')),
     photoPicker: devicePhotoPicker,
-    health: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
+    health: deviceHealthStore,
     locationProvider: deviceLocationProvider,
   };
 }

@@ -1,0 +1,1 @@
+export { healthConnectStore as deviceHealthStore } from './healthConnectStore';

@@ -1,3 +1,4 @@
+import { SyncEngine } from '@fuelmark/frontend/src/services/sync/SyncEngine';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   expectLabel,
@@ -106,6 +107,25 @@ test('Add to meal log on Product Detail logs the product for today', async () =>
   await pressControl('Lunch', 'radio');
   await pressControl('Add to lunch');
   await expectServerEntries(user, [{ productId: product.id, date: getPastDate(0) }]);
+});
+
+describe('recent foods', () => {
+  test('a new phone lists a food that was logged last week', async () => {
+    await launchWithEntries([{ name: 'Barley stew', date: getPastDate(7) }]);
+    await pressControl('Log meal');
+    expect(await findControl('Add Barley stew')).toBeOnTheScreen();
+  });
+
+  test('a phone that has 50 entries fetches no others', async () => {
+    await launchWithEntries(Array(50).fill({ date: getPastDate(1), slot: 'lunch' }));
+    await findControl('Copy yesterday’s lunch');
+    const refreshPage = jest.spyOn(SyncEngine.prototype, 'refreshPage');
+    await pressControl('Log meal');
+    await findControl('Add Lentil soup');
+    const fetchedCollections = refreshPage.mock.calls.map(([collection]) => collection.name);
+    refreshPage.mockRestore();
+    expect(fetchedCollections).toEqual(['foods']);
+  });
 });
 
 test('search finds a shared product', async () => {

@@ -54,10 +54,13 @@ function useProductRefresh(entries: readonly MealEntry[]): void {
 /** Never waits for the network: it searches what the device has, and grows as replies arrive. */
 export function useFoodSearch(slot: MealSlot): PersonalFoodSearch {
   const [openedAt] = useState(Date.now);
-  useSyncedRecords(mealEntriesCollection, { pageSize: FETCHED_ENTRY_COUNT });
+  const entries = useLocalEntries();
+  useSyncedRecords(mealEntriesCollection, {
+    pageSize: FETCHED_ENTRY_COUNT,
+    enabled: entries.length < FETCHED_ENTRY_COUNT,
+  });
   const ownFoodsQuery = useSyncedRecords(ownFoodsCollection, { pageSize: OWN_FOODS_PAGE_SIZE });
   const ownFoodRecords = useLocalRecords(ownFoodsCollection.name);
-  const entries = useLocalEntries();
   const addedEntries = entries.filter(({ loggedAt }) => loggedAt >= openedAt);
   const cachedProducts = useCachedProducts();
   useProductRefresh(addedEntries);

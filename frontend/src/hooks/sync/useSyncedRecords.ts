@@ -50,13 +50,14 @@ export function useLocalRecords(collectionName: SyncedCollectionName): RecordMap
  */
 export function useSyncedRecords<Item extends SyncedRecord>(
   collection: SyncedCollection<Item>,
-  { from, to, pageSize }: RecordRange & { pageSize: number },
+  { from, to, pageSize, enabled }: RecordRange & { pageSize: number; enabled?: boolean },
 ): SyncedRecords<Item> {
   const { sync } = useSession();
   const localRecords = useLocalRecords(collection.name);
   const [requestedPageCount, setRequestedPageCount] = useState(1);
   const query = useInfiniteQuery({
     queryKey: [...getSyncedQueryKey(collection.name), { from, to, pageSize }],
+    enabled,
     staleTime: RECORDS_STALE_TIME_MS,
     initialPageParam: null as Item | null,
     queryFn: ({ pageParam }) =>

@@ -142,13 +142,20 @@ export const scenarios: Scenarios = {
     await app.saveScreenshot('lookup-loading');
     await app.pressControl('Save a draft');
     await pickLabelPhoto(app, 'From library', 'INGREDIENTS: Sugar, citric acid, Yellow 5.');
-    await app.waitForText('Reading the label');
-    await app.saveScreenshot('label-loading');
-    await app.pressControl('Type it instead');
+    await app.waitForText('Photo saved with your draft');
     await app.fillField('Ingredients', 'Sugar, citric acid, Yellow 5');
     await app.fillField('Name', 'Lemon drops');
     await app.pressControl('Confirm and score');
     await app.waitForText('1 flagged ingredient');
+  },
+
+  async slowReading(app) {
+    await openScanTab(app, (await seedUser('slow_reading')).username);
+    await app.stallRequests('functions');
+    await typeBarcode(app, buildBarcodeKey());
+    await pickLabelPhoto(app, 'From library', 'INGREDIENTS: Sugar, citric acid, Yellow 5.');
+    await app.waitForText('Reading the label');
+    await app.saveScreenshot('label-loading');
   },
 
   async newProductForMeal(app) {

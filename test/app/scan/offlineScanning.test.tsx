@@ -13,6 +13,17 @@ import { readDocument } from '../../support/server';
 import { createProduct } from '../../support/serverProducts';
 import { openScanTab, prepareLabelPhoto, readScanEvents } from './scanSupport';
 
+let requestSpies = [];
+afterEach(() => requestSpies.forEach((spy) => spy.mockRestore()));
+
+/** The phone reports a connection, but no request is answered. */
+function stallRequests() {
+  requestSpies = [
+    jest.spyOn(XMLHttpRequest.prototype, 'send').mockImplementation(() => {}),
+    jest.spyOn(globalThis, 'fetch').mockImplementation(() => new Promise(() => {})),
+  ];
+}
+
 async function saveOfflineDraft(barcode = buildBarcodeKey()) {
   const { user, device } = await openScanTab();
   await waitFor(async () =>
@@ -74,6 +85,15 @@ test('a draft resolves to the existing product on reconnection', async () => {
       { productId: product.id, createdProduct: false },
     ]),
   );
+});
+
+test('on a stalled connection, a label photo is saved without waiting for its reading', async () => {
+  await openScanTab();
+  stallRequests();
+  await scanBarcode(buildBarcodeKey());
+  await pressControl('Save a draft');
+  await pressControl('Photograph the label');
+  await expectText(/^Photo saved with your draft/);
 });
 
 test("a draft's photo survives a restart and is read for confirmation", async () => {

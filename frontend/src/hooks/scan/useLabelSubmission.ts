@@ -62,14 +62,11 @@ export function useConfirmLabelMutation(): UseMutationResult<
   ConfirmedLabel
 > {
   const createProduct = useCreateProduct();
-  const { findDraft, saveDraft } = useDraftActions();
+  const { isLookupPending, saveDraft } = useDraftActions();
   return useMutation({
     mutationFn: async ({ draft, label, photo }) => {
-      const storedDraft = findDraft(draft.barcodeKeys[0]);
-      // While the draft's lookup is unanswered, this request would only wait for its timeout.
-      const isLookupPending = storedDraft !== undefined && storedDraft.status !== 'unknown';
       try {
-        if (!isLookupPending) return await createProduct({ draft, label, photo });
+        if (!isLookupPending(draft)) return await createProduct({ draft, label, photo });
       } catch (error) {
         if (!isConnectionError(error)) throw error;
       }

@@ -8,6 +8,8 @@ import type { Photo } from '../media/usePhotos';
 
 interface DraftActions {
   findDraft: (barcodeKey: string) => ProductDraft | undefined;
+  /** While the draft's lookup is unanswered, another request would only wait for its timeout. */
+  isLookupPending: (draft: ProductDraft) => boolean;
   /** Replaces the draft of the same barcode, and its photo. */
   saveDraft: (draft: ProductDraft, photo: Photo | null) => Promise<void>;
   removeDraft: (draft: ProductDraft) => Promise<void>;
@@ -36,6 +38,10 @@ export function useDraftActions(): DraftActions {
 
   return {
     findDraft,
+    isLookupPending(draft) {
+      const storedDraft = findDraft(draft.barcodeKeys[0]);
+      return storedDraft !== undefined && storedDraft.status !== 'unknown';
+    },
     async saveDraft(draft, photo) {
       if (photo) await photos.writePhoto(photo);
       await replaceDraft(draft.barcodeKeys[0], { ...draft, photoId: photo?.id ?? null });

@@ -1,5 +1,4 @@
 import { formatBarcode } from '@fuelmark/domain/barcodes';
-import { isConnectionError } from '@fuelmark/domain/errors';
 import { EMPTY_LABEL, readableLabelSchema } from '@fuelmark/domain/productForms';
 import type { CreateProductResponse } from '@fuelmark/domain/products';
 import { type ReactElement, useState } from 'react';
@@ -38,8 +37,9 @@ export function AddProductScreen({ navigation, route }: ScreenProps<'AddProduct'
     readableLabelSchema,
     draft.label ?? EMPTY_LABEL,
   );
-  const { step, photo, reading, pickPhoto, skipPhoto } = useLabelFlow(draft, (text) =>
-    setValue('ingredientsText', text, { shouldDirty: true }),
+  const { step, photo, isReadingDeferred, reading, pickPhoto, skipPhoto } = useLabelFlow(
+    draft,
+    (text) => setValue('ingredientsText', text, { shouldDirty: true }),
   );
   const { discardSheet, allowExit } = useDiscardGuard(formState.isDirty);
   const confirmLabel = useConfirmLabelMutation();
@@ -92,7 +92,7 @@ export function AddProductScreen({ navigation, route }: ScreenProps<'AddProduct'
         {t(isKnownToBeNew ? 'confirm.firstScan' : 'confirm.matchPackage')}
       </Text>
       <LabelPhotoPreview photo={photo} isReading={reading.isPending} onPickPhoto={pickPhoto} />
-      {isConnectionError(reading.error) ? (
+      {isReadingDeferred ? (
         <OfflineNotice message={t('confirm.photoSaved')} />
       ) : (
         <ErrorNotice error={reading.error} />

@@ -9,6 +9,8 @@ import { showErrorToast } from '../../store/toast';
 interface LabelFlow {
   step: 'photo' | 'confirmation';
   photo: Photo | null;
+  /** True when `photo` was saved with the draft, to be read later. */
+  isReadingDeferred: boolean;
   reading: ReturnType<typeof useReadLabelMutation>;
   pickPhoto: (source: PhotoSource) => void;
   skipPhoto: () => void;
@@ -19,12 +21,21 @@ export function useLabelFlow(
   draft: ProductDraft,
   onTextRead: (ingredientsText: string) => void,
 ): LabelFlow {
-  const { saveDraft } = useDraftActions();
+  const { isLookupPending, saveDraft } = useDraftActions();
   const picker = usePickPhotoMutation('document');
   const reading = useReadLabelMutation('ingredients');
   const draftPhoto = useDraftPhotoQuery(draft).data ?? null;
   const [newPhoto, setNewPhoto] = useState<Photo | null>(null);
   const [step, setStep] = useState<LabelFlow['step']>(draft.label ? 'confirmation' : 'photo');
+  const [deferredPhoto, setDeferredPhoto] = useState<Photo | null>(null);
+
+  function deferReading(photo: Photo): void {
+    saveDraft(draft, photo).then(() => {
+      reading.reset();
+      setDeferredPhoto(photo);
+      setStep('confirmation');
+    }, showErrorToast);
+  }
 
   function readPhoto(photo: Photo): void {
     reading.mutate(photo, {
@@ -33,8 +44,7 @@ export function useLabelFlow(
         setStep('confirmation');
       },
       onError: (error) => {
-        if (isConnectionError(error))
-          saveDraft(draft, photo).then(() => setStep('confirmation'), showErrorToast);
+        if (isConnectionError(error)) deferReading(photo);
       },
     });
   }
@@ -45,16 +55,19 @@ export function useLabelFlow(
     if (unreadPhoto) readDraftPhoto(unreadPhoto);
   }, [unreadPhoto]);
 
+  const currentPhoto = newPhoto ?? draftPhoto;
   return {
     step,
-    photo: newPhoto ?? draftPhoto,
+    photo: currentPhoto,
+    isReadingDeferred: currentPhoto !== null && currentPhoto === deferredPhoto,
     reading,
     pickPhoto: (source) =>
       picker.mutate(source, {
         onSuccess: (photo) => {
           if (!photo) return;
           setNewPhoto(photo);
-          readPhoto(photo);
+          if (isLookupPending(draft)) deferReading(photo);
+          else readPhoto(photo);
         },
       }),
     skipPhoto() {

@@ -20,8 +20,9 @@ function expandUpcE(digits: string): string {
   const mode = Number(digits.charAt(6));
   const checkDigit = digits.charAt(7);
   if (mode <= 2) return `${digits.slice(0, 3)}${mode}0000${digits.slice(3, 6)}${checkDigit}`;
-  if (mode <= 4)
+  if (mode <= 4) {
     return `${digits.slice(0, mode + 1)}00000${digits.slice(mode + 1, 6)}${checkDigit}`;
+  }
   return `${digits.slice(0, 6)}0000${mode}${checkDigit}`;
 }
 

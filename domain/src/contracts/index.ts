@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const DEFAULT_TIMEOUT_SECONDS = 20;
+const DEFAULT_TIMEOUT_SECONDS = 20;
 
 /** The interface of one callable function, shared by the app and the server. */
 export interface Contract<Request extends z.ZodType, Response extends z.ZodType> {

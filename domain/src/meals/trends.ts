@@ -16,8 +16,9 @@ export function listTrendDays(
 ): TrendDay[] {
   return dates.map((date) => {
     const dayEntries = entries.filter((entry) => entry.date === date);
-    if (dayEntries.length === 0)
+    if (dayEntries.length === 0) {
       return { date, ...UNKNOWN_MACROS, additiveCount: null, flagCount: null };
+    }
     const { macros, ...counts } = getDayTotals(dayEntries);
     return { date, ...macros, ...counts };
   });

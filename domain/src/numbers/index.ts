@@ -1,3 +1,4 @@
 export * from './arithmetic';
 export * from './parseDecimal';
 export * from './random';
+export * from './sortBy';

@@ -1,3 +1,5 @@
+import { sortBy } from './sortBy';
+
 /** Returns a number in [0, 1). */
 export type RandomSource = () => number;
 
@@ -13,8 +15,5 @@ export function createRandomSource(seed: number): RandomSource {
 }
 
 export function shuffleItems<Item>(items: readonly Item[], getRandom: RandomSource): Item[] {
-  return items
-    .map((item) => ({ item, sortKey: getRandom() }))
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ item }) => item);
+  return sortBy(items, getRandom);
 }

@@ -5,6 +5,7 @@ import {
   estimateWorkoutMinutes,
   type ExerciseReference,
   type LoggedExercise,
+  MAX_WARM_UP_SETS,
   TRACKED_FIELDS,
   type Workout,
   type WorkoutBlock,
@@ -21,7 +22,6 @@ import { SET_TEXT_SCHEMAS } from './draftSet';
 
 const DEFAULT_REPS = 10;
 const DEFAULT_CARDIO_SECONDS = 600;
-const MAX_WARM_UP_SETS = 3;
 
 export const blockFormSchema = z.object({
   sets: createDecimalTextSchema(workoutBlockSchema.shape.sets),

@@ -1,5 +1,5 @@
 import { isCompound, isFloorExercise, type Exercise } from '../exercises';
-import { sumBy } from '../numbers';
+import { sortBy, sumBy } from '../numbers';
 import type { GenerationContext } from './context';
 
 const RANDOM_SCORE_RANGE = 2;
@@ -88,16 +88,5 @@ export function rankExercises(
   const getScore = (exercise: Exercise): number =>
     context.getRandom() * RANDOM_SCORE_RANGE +
     sumBy(preferences, ({ score, isMatch }) => (isMatch(exercise, context) ? score : 0));
-  return sortByScore(exercises, getScore);
-}
-
-/** Sorts by descending score, and keeps the order of equal scores. */
-export function sortByScore(
-  exercises: readonly Exercise[],
-  getScore: (exercise: Exercise) => number,
-): Exercise[] {
-  return exercises
-    .map((exercise) => ({ exercise, score: getScore(exercise) }))
-    .sort((first, second) => second.score - first.score)
-    .map(({ exercise }) => exercise);
+  return sortBy(exercises, (exercise) => -getScore(exercise));
 }

@@ -5,6 +5,7 @@ import {
   type Exercise,
   type ExerciseCategory,
 } from '../exercises';
+import { sortBy } from '../numbers';
 import type { WorkoutBlock } from '../workouts';
 import { isHeavySet } from './setSchemes';
 
@@ -16,16 +17,14 @@ const CATEGORY_ORDER: readonly ExerciseCategory[] = [
   'stretch',
 ];
 
-/** Sorts by ascending key, and keeps the order of equal keys. */
 function sortBlocks(
   blocks: readonly WorkoutBlock[],
   getKey: (exercise: Exercise, block: WorkoutBlock) => number,
 ): WorkoutBlock[] {
-  const getBlockKey = (block: WorkoutBlock): number => {
+  return sortBy(blocks, (block) => {
     const exercise = findExerciseById(block.exerciseId);
     return exercise ? getKey(exercise, block) : 0;
-  };
-  return [...blocks].sort((first, second) => getBlockKey(first) - getBlockKey(second));
+  });
 }
 
 /** Puts heavy lifts first, then the other compound lifts. Core work follows all lifts. */

@@ -1,12 +1,13 @@
 import { AppError } from '../errors';
 import { findExerciseById, isCompound, isResistanceExercise, type Exercise } from '../exercises';
+import { sortBy } from '../numbers';
 import { estimateWorkoutSeconds, type GeneratedWorkout, type WorkoutBlock } from '../workouts';
 import { isMainCandidate, listCandidates } from './candidates';
 import { createContext, type GenerationContext } from './context';
 import { describeWorkout } from './describeWorkout';
 import { fitBlocks } from './fitBlocks';
 import { prescribeBlock } from './prescribeBlock';
-import { isTooEasy, rankExercises, sortByScore } from './rankExercises';
+import { isTooEasy, rankExercises } from './rankExercises';
 import { getLiftRole } from './setSchemes';
 import type { GenerationInput, GenerationResult } from './types';
 import { isValidWorkout } from './validateBlocks';
@@ -37,10 +38,11 @@ function listAlternatives(
       exercise.category === original.category &&
       (!sparesMuscles || isMainCandidate(exercise, context)),
   );
-  return sortByScore(rankExercises(candidates, context), (exercise) => {
+  const getScore = (exercise: Exercise): number => {
     if (context.previousExerciseIds.includes(exercise.id)) return -1;
     return getSimilarity(exercise, original) / (isTooEasy(exercise, context) ? 4 : 1);
-  });
+  };
+  return sortBy(rankExercises(candidates, context), (exercise) => -getScore(exercise));
 }
 
 /** Replaces the block at `blockIndex` and leaves the others unchanged. */

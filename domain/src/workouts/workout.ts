@@ -8,6 +8,7 @@ import { workoutInputsSchema } from './workoutRequest';
 // Workouts and logs share these bounds, so that any log can be saved as a workout.
 export const MAX_EXERCISES_PER_WORKOUT = 60;
 export const MAX_SETS_PER_EXERCISE = 100;
+export const MAX_WARM_UP_SETS = 3;
 
 export const repsSchema = z.int('repsRange').min(0, 'repsRange').max(10_000, 'repsRange');
 export const setSecondsSchema = z
@@ -29,7 +30,7 @@ export const workoutBlockSchema = exerciseReferenceSchema.extend({
   section: z.enum(WORKOUT_SECTIONS),
   sets: z.int('setsRange').min(1, 'setsRange').max(MAX_SETS_PER_EXERCISE, 'setsRange'),
   /** Lighter sets before `sets`; listWarmUpSets gives their reps and loads. */
-  warmUpSets: z.int().min(0).max(3),
+  warmUpSets: z.int().min(0).max(MAX_WARM_UP_SETS),
   reps: repsSchema.nullable(),
   seconds: setSecondsSchema.nullable(),
   isEachSide: z.boolean(),

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@fuelmark/domain/dates';
-import { getFirestore, type Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { getDeletionJobs, scheduleDeletionPage } from '../platform/deletionJobs';
+import { getDeletionJobs, triggerDeletionPage } from '../platform/deletionJobs';
 import { getRescoringJobs } from '../products/collections';
 import { buildRunningJobsQuery } from '../products/rescoring';
 
@@ -22,13 +22,13 @@ export async function resumeStalledJobs(now: number): Promise<void> {
   const rescoringIds = await listStalledJobIds(buildRunningJobsQuery(), now);
   const deletionIds = await listStalledJobIds(getDeletionJobs(), now);
   if (rescoringIds.length === 0 && deletionIds.length === 0) return;
-  await getFirestore().runTransaction(async (transaction) => {
-    for (const id of rescoringIds)
-      transaction.update(getRescoringJobs().doc(id), { updatedAt: now });
-    for (const userId of deletionIds) scheduleDeletionPage(transaction, userId);
-  });
-  logger.warn('Resumed stalled jobs', {
+  logger.warn('Resuming stalled jobs', {
     rescoringCount: rescoringIds.length,
     deletionCount: deletionIds.length,
   });
+  // Separate writes, so that a job which a failing page has locked holds back no other.
+  await Promise.all([
+    ...rescoringIds.map((id) => getRescoringJobs().doc(id).update({ updatedAt: now })),
+    ...deletionIds.map((userId) => triggerDeletionPage(userId)),
+  ]);
 }

@@ -1,7 +1,6 @@
 import type { User } from '@fuelmark/domain/accounts';
 import type { Contract } from '@fuelmark/domain/contracts';
 import { AppError, ERROR_CODES } from '@fuelmark/domain/errors';
-import { getFirestore } from 'firebase-admin/firestore';
 import {
   type CallableFunction,
   type CallableOptions,
@@ -11,7 +10,7 @@ import {
 } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 import { type AccessLevel, authorizeUser } from './access';
-import { scheduleDeletionPage } from './deletionJobs';
+import { triggerDeletionPage } from './deletionJobs';
 import { getUserReference } from './firestore';
 import { logError } from './logError';
 import { RUNTIME_OPTIONS } from './runtimeOptions';
@@ -76,9 +75,7 @@ function createCallable(
 /** A call can outlast the deletion of its account, and write to it afterwards. */
 async function repeatConcurrentDeletion(userId: string): Promise<void> {
   if ((await getUserReference(userId).get()).data()?.isActive) return;
-  await getFirestore().runTransaction(async (transaction) =>
-    scheduleDeletionPage(transaction, userId),
-  );
+  await triggerDeletionPage(userId);
 }
 
 /** Implements `contract` for callers who have an active account and the given `access`. */

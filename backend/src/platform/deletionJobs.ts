@@ -1,4 +1,4 @@
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { getCollection, type TypedCollection, type TypedDocument } from './firestore';
 
 /** The document `accountDeletions/{userId}`. Each write to it triggers one more page. */
@@ -19,5 +19,12 @@ export function scheduleDeletionPage(transaction: Transaction, userId: string): 
     getDeletionJobReference(userId),
     { pageCount: FieldValue.increment(1) },
     { merge: true },
+  );
+}
+
+/** scheduleDeletionPage for a caller that has no transaction. */
+export function triggerDeletionPage(userId: string): Promise<void> {
+  return getFirestore().runTransaction(async (transaction) =>
+    scheduleDeletionPage(transaction, userId),
   );
 }

@@ -58,7 +58,7 @@ test('a finished re-scoring is not triggered', async () => {
 test('the warning has the counts and no user id', async () => {
   await startDeletion();
   await resumeStalledJobs(getStalledTime());
-  expect(logWarning).toHaveBeenLastCalledWith('Resumed stalled jobs', {
+  expect(logWarning).toHaveBeenLastCalledWith('Resuming stalled jobs', {
     rescoringCount: 0,
     deletionCount: 1,
   });

@@ -15,7 +15,7 @@ const PRIVATE_PAGE_SIZE = 400;
 export async function startAccountDeletion({
   auth,
   now,
-}: PublicCallContext<unknown>): Promise<Record<string, never>> {
+}: PublicCallContext<unknown>): Promise<void> {
   const { uid, token } = requireAuth(auth);
   if (now - token.auth_time * SECOND_MS > MAX_SIGN_IN_AGE_MS) {
     throw new AppError('recentSignInRequired', `auth_time is older than ${MAX_SIGN_IN_AGE_MS} ms.`);
@@ -25,7 +25,6 @@ export async function startAccountDeletion({
     if (user.exists) transaction.update(user.ref, { isActive: false });
     scheduleDeletionPage(transaction, uid);
   });
-  return {};
 }
 
 /** Returns the number of documents that it removed outside `users/{userId}`. */

@@ -1,26 +1,11 @@
-import { buildUser, type User } from '@fuelmark/domain/accounts';
+import { buildUser } from '@fuelmark/domain/accounts';
 import { AppError } from '@fuelmark/domain/errors';
 import { getAuth } from 'firebase-admin/auth';
-import { randomInt } from 'node:crypto';
 import { getDeletionJobReference } from '../platform/deletionJobs';
-import { getCollection, getUserReference } from '../platform/firestore';
+import { getUserReference } from '../platform/firestore';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
+import { generateReferralCode } from './referralCodes';
 import { getUsernameReference } from './usernames';
-
-/** Omits 0, 1, I and O, which are confused when a code is typed. */
-const REFERRAL_CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
-const REFERRAL_CODE_LENGTH = 8;
-
-async function generateReferralCode(): Promise<string> {
-  const code = Array.from({ length: REFERRAL_CODE_LENGTH }, () =>
-    REFERRAL_CODE_ALPHABET.charAt(randomInt(REFERRAL_CODE_ALPHABET.length)),
-  ).join('');
-  const owners = await getCollection<User>('users')
-    .where('referralCode', '==', code)
-    .limit(1)
-    .get();
-  return owners.empty ? code : generateReferralCode();
-}
 
 /** Asks Auth, because the ID token of a deleted account stays valid for up to an hour. */
 async function getSignInEmail(userId: string): Promise<string> {

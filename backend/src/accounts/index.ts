@@ -8,9 +8,8 @@ export function createAccountFunctions(): FunctionMap {
     checkUsername: definePublicCallable(checkUsernameContract, async ({ input }) => ({
       isAvailable: (await findUserIdByUsername(input.username)) === null,
     })),
-    createAccount: definePublicCallable(createAccountContract, async ({ input, auth, now }) => {
-      await createAccount(requireAuth(auth).uid, input.username, now);
-      return {};
-    }),
+    createAccount: definePublicCallable(createAccountContract, ({ input, auth, now }) =>
+      createAccount(requireAuth(auth).uid, input.username, now),
+    ),
   };
 }

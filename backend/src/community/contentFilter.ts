@@ -61,3 +61,9 @@ export function assertAcceptableText(text: string): void {
   const reason = findTextViolation(text);
   if (reason) throw new AppError(reason, 'text fails the content filter.');
 }
+
+/** For a private message. Links pass, so that two parties can exchange an address. */
+export function assertNoSlur(text: string): void {
+  if (slurMatcher.hasMatch(text))
+    throw new AppError('textHasSlur', 'text fails the content filter.');
+}

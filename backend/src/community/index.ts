@@ -23,52 +23,29 @@ import { createPost, deletePost } from './posts';
 import { resolveReport, submitReport } from './reports';
 import { setSuspension } from './suspensions';
 
-const MEMBER = { access: 'member' } as const;
-const CONTRIBUTOR = { access: 'contributor' } as const;
-const ADMIN = { access: 'admin' } as const;
-
-async function respondEmpty(operation: Promise<void>): Promise<Record<string, never>> {
-  await operation;
-  return {};
-}
-
 export function createCommunityFunctions(): FunctionMap {
   return {
-    createPost: defineCallable(createPostContract, CONTRIBUTOR, (call) =>
-      respondEmpty(createPost(call)),
+    createPost: defineCallable(createPostContract, { access: 'contributor' }, createPost),
+    createComment: defineCallable(createCommentContract, { access: 'contributor' }, createComment),
+    setLike: defineCallable(setLikeContract, { access: 'contributor' }, ({ input, user, now }) =>
+      input.isLiked ? addLike(user.id, input.postId, now) : removeLike(user.id, input.postId),
     ),
-    createComment: defineCallable(createCommentContract, CONTRIBUTOR, (call) =>
-      respondEmpty(createComment(call)),
+    submitReport: defineCallable(submitReportContract, { access: 'contributor' }, submitReport),
+
+    deletePost: defineCallable(deletePostContract, { access: 'member' }, ({ input, user }) =>
+      deletePost(user.id, input.postId),
     ),
-    setLike: defineCallable(setLikeContract, CONTRIBUTOR, ({ input, user, now }) =>
-      respondEmpty(
-        input.isLiked ? addLike(user.id, input.postId, now) : removeLike(user.id, input.postId),
-      ),
+    deleteComment: defineCallable(deleteCommentContract, { access: 'member' }, ({ input, user }) =>
+      deleteComment(user.id, input.commentId),
     ),
-    submitReport: defineCallable(submitReportContract, CONTRIBUTOR, (call) =>
-      respondEmpty(submitReport(call)),
+    setBlock: defineCallable(setBlockContract, { access: 'member' }, ({ input, user, now }) =>
+      input.isBlocked
+        ? blockMember(user.id, input.userId, now)
+        : unblockMember(user.id, input.userId),
     ),
 
-    deletePost: defineCallable(deletePostContract, MEMBER, ({ input, user }) =>
-      respondEmpty(deletePost(user.id, input.postId)),
-    ),
-    deleteComment: defineCallable(deleteCommentContract, MEMBER, ({ input, user }) =>
-      respondEmpty(deleteComment(user.id, input.commentId)),
-    ),
-    setBlock: defineCallable(setBlockContract, MEMBER, ({ input, user, now }) =>
-      respondEmpty(
-        input.isBlocked
-          ? blockMember(user.id, input.userId, now)
-          : unblockMember(user.id, input.userId),
-      ),
-    ),
-
-    resolveReport: defineCallable(resolveReportContract, ADMIN, (call) =>
-      respondEmpty(resolveReport(call)),
-    ),
-    setSuspension: defineCallable(setSuspensionContract, ADMIN, (call) =>
-      respondEmpty(setSuspension(call)),
-    ),
+    resolveReport: defineCallable(resolveReportContract, { access: 'admin' }, resolveReport),
+    setSuspension: defineCallable(setSuspensionContract, { access: 'admin' }, setSuspension),
 
     deletePostReactions: onDocumentDeleted(
       { ...TRIGGER_OPTIONS, document: 'posts/{postId}' },

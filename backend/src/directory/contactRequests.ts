@@ -2,7 +2,7 @@ import type { ContactAnswer, ContactRequest, NewContactRequest } from '@fuelmark
 import { AppError } from '@fuelmark/domain/errors';
 import { getFirestore, type Query } from 'firebase-admin/firestore';
 import { getBlockReference } from '../community/collections';
-import { findTextViolation } from '../community/contentFilter';
+import { assertNoSlur } from '../community/contentFilter';
 import { readActiveUser } from '../platform/activeUsers';
 import type { CallContext } from '../platform/callable';
 import { getUserReference, requireData } from '../platform/firestore';
@@ -13,14 +13,7 @@ import { getContactRequests, getDirectoryProfiles } from './collections';
 const CONTACT_RATE_LIMIT = { action: 'sendContactRequest', hourlyLimit: 10 };
 const PAGE_SIZE = 200;
 
-/** Links pass, because the two parties need to exchange an email address or a booking page. */
-function assertNoSlur(text: string): void {
-  if (findTextViolation(text) === 'textHasSlur') {
-    throw new AppError('textHasSlur', 'text fails the content filter.');
-  }
-}
-
-function getOpenRequests(recipientId: string): Query<ContactRequest, ContactRequest> {
+function buildOpenRequestsQuery(recipientId: string): Query<ContactRequest, ContactRequest> {
   return getContactRequests().where('recipientId', '==', recipientId).where('status', '==', 'open');
 }
 
@@ -41,7 +34,9 @@ export async function sendContactRequest({
       readActiveUser(transaction, recipientId),
       transaction.get(getDirectoryProfiles().doc(recipientId)),
       transaction.get(getBlockReference(recipientId, sender.id)),
-      transaction.get(getOpenRequests(recipientId).where('senderId', '==', sender.id).limit(1)),
+      transaction.get(
+        buildOpenRequestsQuery(recipientId).where('senderId', '==', sender.id).limit(1),
+      ),
     ]);
     const profile = profileSnapshot.data();
     if (!recipient || !profile?.verified || block.exists) {
@@ -83,7 +78,7 @@ export async function answerContactRequest({
 
 export async function declineOpenRequests(recipientId: string): Promise<void> {
   const declinedCount = await getFirestore().runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(getOpenRequests(recipientId).limit(PAGE_SIZE));
+    const { docs } = await transaction.get(buildOpenRequestsQuery(recipientId).limit(PAGE_SIZE));
     for (const { ref } of docs) transaction.update(ref, { status: 'declined' });
     return docs.length;
   });

@@ -14,43 +14,33 @@ import { answerContactRequest, sendContactRequest } from './contactRequests';
 import { refreshProfileVisibility, updateDirectoryProfile } from './profiles';
 import { reviewVerification } from './reviewVerification';
 
-const CONTRIBUTOR = { access: 'contributor' } as const;
-const ADMIN = { access: 'admin' } as const;
-
 export function createDirectoryFunctions(): FunctionMap {
   return {
     applyForVerification: defineCallable(
       applyForVerificationContract,
-      CONTRIBUTOR,
-      async (call) => {
-        await applyForVerification(call);
-        return {};
-      },
+      { access: 'contributor' },
+      applyForVerification,
     ),
     updateDirectoryProfile: defineCallable(
       updateDirectoryProfileContract,
-      CONTRIBUTOR,
-      async (call) => {
-        await updateDirectoryProfile(call);
-        return {};
-      },
+      { access: 'contributor' },
+      updateDirectoryProfile,
     ),
-    sendContactRequest: defineCallable(sendContactRequestContract, CONTRIBUTOR, async (call) => {
-      await sendContactRequest(call);
-      return {};
-    }),
+    sendContactRequest: defineCallable(
+      sendContactRequestContract,
+      { access: 'contributor' },
+      sendContactRequest,
+    ),
     answerContactRequest: defineCallable(
       answerContactRequestContract,
-      CONTRIBUTOR,
-      async (call) => {
-        await answerContactRequest(call);
-        return {};
-      },
+      { access: 'contributor' },
+      answerContactRequest,
     ),
-    reviewVerification: defineCallable(reviewVerificationContract, ADMIN, async (call) => {
-      await reviewVerification(call);
-      return {};
-    }),
+    reviewVerification: defineCallable(
+      reviewVerificationContract,
+      { access: 'admin' },
+      reviewVerification,
+    ),
 
     refreshProfileVisibility: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: 'suspensions/{userId}' },

@@ -18,7 +18,6 @@ import { markReferralsPaid } from './referrals';
 export { createWebsiteWebhook } from './webhook';
 export { createManagedWebhookSecret, type WebhookSecret } from './webhookSecret';
 
-const ADMIN = { access: 'admin' } as const;
 const PRODUCT_TRIGGER = { ...TRIGGER_OPTIONS, document: 'products/{productId}' } as const;
 
 export function createMarketFunctions(): FunctionMap {
@@ -30,18 +29,13 @@ export function createMarketFunctions(): FunctionMap {
       inviter: await setInviteCode(call),
     })),
 
-    saveListing: defineCallable(saveListingContract, ADMIN, async (call) => {
-      await saveListing(call);
-      return {};
-    }),
-    removeListing: defineCallable(removeListingContract, ADMIN, async (call) => {
-      await removeListing(call);
-      return {};
-    }),
-    markReferralsPaid: defineCallable(markReferralsPaidContract, ADMIN, async (call) => {
-      await markReferralsPaid(call);
-      return {};
-    }),
+    saveListing: defineCallable(saveListingContract, { access: 'admin' }, saveListing),
+    removeListing: defineCallable(removeListingContract, { access: 'admin' }, removeListing),
+    markReferralsPaid: defineCallable(
+      markReferralsPaidContract,
+      { access: 'admin' },
+      markReferralsPaid,
+    ),
 
     // Two triggers instead of one for all writes, so that an import's new products run nothing.
     updateProductListing: onDocumentUpdated(

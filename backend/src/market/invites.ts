@@ -1,17 +1,9 @@
 import { hasTrainerAccess, type User } from '@fuelmark/domain/accounts';
 import { AppError } from '@fuelmark/domain/errors';
 import type { Inviter } from '@fuelmark/domain/invites';
+import { findCodeOwner } from '../accounts/referralCodes';
 import type { CallContext } from '../platform/callable';
-import { getCollection, getUserReference } from '../platform/firestore';
-
-export async function findCodeOwner(code: string): Promise<User | null> {
-  const owners = await getCollection<User>('users')
-    .where('referralCode', '==', code)
-    .limit(1)
-    .get();
-  const owner = owners.docs[0]?.data();
-  return owner?.isActive ? owner : null;
-}
+import { getUserReference } from '../platform/firestore';
 
 export async function findInviter(code: string, now: number): Promise<Inviter | null> {
   const owner = await findCodeOwner(code);

@@ -2,10 +2,10 @@ import { inviteCodeSchema } from '@fuelmark/domain/invites';
 import { sumBy } from '@fuelmark/domain/numbers';
 import type { OrderPaidEvent } from '@fuelmark/domain/website';
 import type { Transaction } from 'firebase-admin/firestore';
+import { findCodeOwner } from '../accounts/referralCodes';
 import { readActiveUser } from '../platform/activeUsers';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
 import { getListings, getOrders, getReferrals, type Order } from './collections';
-import { findCodeOwner } from './invites';
 import { createReferral, voidReferral } from './referrals';
 import { hadPlanForOrder } from './trainerPlans';
 

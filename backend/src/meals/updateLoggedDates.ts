@@ -8,7 +8,8 @@ import {
   removeDate,
 } from '@fuelmark/domain/meals';
 import { getFirestore } from 'firebase-admin/firestore';
-import { getUserCollection, getUserReference, type TypedDocument } from '../platform/firestore';
+import { readActiveUser } from '../platform/activeUsers';
+import { getUserCollection, type TypedDocument } from '../platform/firestore';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
 
 /** An entry's date before and after a write. null stands for a missing entry or a tombstone. */
@@ -26,8 +27,7 @@ async function recomputeDates(userId: string, dates: readonly LocalDate[]): Prom
   const reference = getLoggedDatesReference(userId);
   const entries = getUserCollection(userId, mealEntriesCollection.name);
   await runSerializedTransaction(reference, async (transaction) => {
-    const user = (await transaction.get(getUserReference(userId))).data();
-    if (!user?.isActive) return;
+    if (!(await readActiveUser(transaction, userId))) return;
     const storedRanges = (await transaction.get(reference)).data()?.ranges ?? [];
     let ranges = storedRanges;
     for (const date of dates) {

@@ -25,6 +25,10 @@ export type FunctionMap = Record<string, object>;
 
 type AuthData = NonNullable<CallableRequest['auth']>;
 
+/** The handler of a contract with `emptySchema` as its response returns nothing. */
+type HandlerResult<Response extends z.ZodType> =
+  z.output<Response> extends Record<string, never> ? void : z.output<Response>;
+
 export interface CallContext<Input> {
   input: Input;
   user: User;
@@ -65,7 +69,7 @@ function createCallable(
 ): Callable {
   return onCall({ ...RUNTIME_OPTIONS, timeoutSeconds, ...options }, async (request) => {
     try {
-      return await handleRequest(request);
+      return (await handleRequest(request)) ?? {};
     } catch (error) {
       throw toHttpsError(name, error);
     }
@@ -82,7 +86,7 @@ async function repeatConcurrentDeletion(userId: string): Promise<void> {
 export function defineCallable<Request extends z.ZodType, Response extends z.ZodType>(
   contract: Contract<Request, Response>,
   { access, ...options }: CallableOptions & { access: AccessLevel },
-  handleCall: (context: CallContext<z.output<Request>>) => Promise<z.output<Response>>,
+  handleCall: (context: CallContext<z.output<Request>>) => Promise<HandlerResult<Response>>,
 ): Callable {
   return createCallable(contract, options, async ({ auth, data }) => {
     const now = Date.now();
@@ -99,7 +103,7 @@ export function defineCallable<Request extends z.ZodType, Response extends z.Zod
 /** Implements `contract` without an account check, for the steps of sign-up and deletion. */
 export function definePublicCallable<Request extends z.ZodType, Response extends z.ZodType>(
   contract: Contract<Request, Response>,
-  handleCall: (context: PublicCallContext<z.output<Request>>) => Promise<z.output<Response>>,
+  handleCall: (context: PublicCallContext<z.output<Request>>) => Promise<HandlerResult<Response>>,
 ): Callable {
   return createCallable(contract, {}, ({ auth, data }) =>
     handleCall({ input: parseInput(contract.request, data), auth, now: Date.now() }),

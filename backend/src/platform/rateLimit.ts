@@ -8,7 +8,7 @@ import { runSerializedTransaction } from './runSerializedTransaction';
 const AI_REQUESTS_PER_HOUR = 60;
 const SERVER_FAULT_CODES: readonly string[] = ['internal', 'unavailable', 'deadline-exceeded'];
 
-export type AiUsageKind = 'workout' | 'plan' | 'photo' | 'label';
+type AiUsageKind = 'workout' | 'plan' | 'photo' | 'label';
 
 interface Usage {
   id: string;

@@ -8,7 +8,7 @@ import { runSerializedTransaction } from '../platform/runSerializedTransaction';
 /** More than one, so that the draft on screen survives a lost response or a second device. */
 const MAX_DRAFT_COUNT = 5;
 
-export interface StoredDraft {
+interface StoredDraft {
   id: string;
   workout: GeneratedWorkout;
   swappedOutExerciseIds: string[];

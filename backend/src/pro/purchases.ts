@@ -1,9 +1,10 @@
 import { AppError } from '@fuelmark/domain/errors';
 import { extendsProPlan, verifyPurchaseContract } from '@fuelmark/domain/pro';
 import { createHash } from 'node:crypto';
+import { readActiveUser } from '../platform/activeUsers';
 import { type Callable, defineCallable } from '../platform/callable';
 import { writeEntitlement } from '../platform/entitlements';
-import { getCollection, getUserReference, type TypedCollection } from '../platform/firestore';
+import { getCollection, type TypedCollection } from '../platform/firestore';
 import { enforceRateLimit } from '../platform/rateLimit';
 import { runSerializedTransaction } from '../platform/runSerializedTransaction';
 import type { PurchaseVerifier, VerifiedPurchase } from './purchaseVerifier';
@@ -30,8 +31,8 @@ async function claimPurchase(
   const claimReference = getPurchaseClaims().doc(id);
   await runSerializedTransaction(claimReference, async (transaction) => {
     const claim = (await transaction.get(claimReference)).data();
-    const user = (await transaction.get(getUserReference(userId))).data();
-    if (!user?.isActive) throw new AppError('accountInactive', 'The account is being deleted.');
+    const user = await readActiveUser(transaction, userId);
+    if (!user) throw new AppError('accountInactive', 'The account is being deleted.');
     if (claim && claim.userId !== userId) {
       throw new AppError('receiptInUse', 'Another account has claimed this subscription.');
     }
@@ -54,7 +55,6 @@ export function createVerifyPurchase(purchaseVerifier: PurchaseVerifier): Callab
         throw new AppError('receiptExpired', `expiresAt=${purchase.expiresAt} is in the past.`);
       }
       await claimPurchase(user.id, purchase, now);
-      return {};
     },
   );
 }

@@ -25,53 +25,67 @@ import { shareLabelPhotos } from './labelPhotos';
 import { createAdminProduct, removeProduct, setTierEvidence } from './moderateProducts';
 import { rescoreNextPage } from './rescoring';
 
-const CONTRIBUTOR = { access: 'contributor' } as const;
-const ADMIN = { access: 'admin' } as const;
-
 export function createProductFunctions(): FunctionMap {
   return {
-    createProduct: defineCallable(createProductContract, CONTRIBUTOR, createProduct),
+    createProduct: defineCallable(createProductContract, { access: 'contributor' }, createProduct),
     addProductNutrition: defineCallable(
       addProductNutritionContract,
-      CONTRIBUTOR,
+      { access: 'contributor' },
       async ({ input, now }) => ({
         product: await addProductNutrition(input.productId, input.nutrition, now),
       }),
     ),
-    reportProductError: defineCallable(reportProductErrorContract, CONTRIBUTOR, async (call) => {
-      await reportProductError(call);
-      return {};
-    }),
+    reportProductError: defineCallable(
+      reportProductErrorContract,
+      { access: 'contributor' },
+      reportProductError,
+    ),
 
-    saveFlaggedAdditive: defineCallable(saveFlaggedAdditiveContract, ADMIN, async (call) => ({
-      jobId: await saveFlaggedAdditive(call),
-    })),
-    removeFlaggedAdditive: defineCallable(removeFlaggedAdditiveContract, ADMIN, async (call) => ({
-      jobId: await removeFlaggedAdditive(call),
-    })),
-    shareLabelPhotos: defineCallable(shareLabelPhotosContract, ADMIN, ({ input }) =>
+    saveFlaggedAdditive: defineCallable(
+      saveFlaggedAdditiveContract,
+      { access: 'admin' },
+      async (call) => ({
+        jobId: await saveFlaggedAdditive(call),
+      }),
+    ),
+    removeFlaggedAdditive: defineCallable(
+      removeFlaggedAdditiveContract,
+      { access: 'admin' },
+      async (call) => ({
+        jobId: await removeFlaggedAdditive(call),
+      }),
+    ),
+    shareLabelPhotos: defineCallable(shareLabelPhotosContract, { access: 'admin' }, ({ input }) =>
       shareLabelPhotos(input.correctionId),
     ),
-    getCorrectionMembers: defineCallable(getCorrectionMembersContract, ADMIN, ({ input }) =>
-      getCorrectionMembers(input.correctionId),
+    getCorrectionMembers: defineCallable(
+      getCorrectionMembersContract,
+      { access: 'admin' },
+      ({ input }) => getCorrectionMembers(input.correctionId),
     ),
-    approveCorrection: defineCallable(approveCorrectionContract, ADMIN, async (call) => ({
-      product: await approveCorrection(call),
-    })),
-    rejectCorrection: defineCallable(rejectCorrectionContract, ADMIN, async (call) => {
-      await rejectCorrection(call);
-      return {};
-    }),
-    setTierEvidence: defineCallable(setTierEvidenceContract, ADMIN, async (call) => ({
+    approveCorrection: defineCallable(
+      approveCorrectionContract,
+      { access: 'admin' },
+      async (call) => ({
+        product: await approveCorrection(call),
+      }),
+    ),
+    rejectCorrection: defineCallable(
+      rejectCorrectionContract,
+      { access: 'admin' },
+      rejectCorrection,
+    ),
+    setTierEvidence: defineCallable(setTierEvidenceContract, { access: 'admin' }, async (call) => ({
       product: await setTierEvidence(call),
     })),
-    createAdminProduct: defineCallable(createAdminProductContract, ADMIN, async (call) => ({
-      product: await createAdminProduct(call),
-    })),
-    removeProduct: defineCallable(removeProductContract, ADMIN, async (call) => {
-      await removeProduct(call);
-      return {};
-    }),
+    createAdminProduct: defineCallable(
+      createAdminProductContract,
+      { access: 'admin' },
+      async (call) => ({
+        product: await createAdminProduct(call),
+      }),
+    ),
+    removeProduct: defineCallable(removeProductContract, { access: 'admin' }, removeProduct),
 
     // Each page writes the job, and that write triggers the next page.
     rescoreProducts: onDocumentWritten(

@@ -14,9 +14,7 @@ export async function submitSupportTicket({
   input,
   user,
   now,
-}: CallContext<Pick<SupportTicket, 'id' | 'message' | 'appVersion'>>): Promise<
-  Record<string, never>
-> {
+}: CallContext<Pick<SupportTicket, 'id' | 'message' | 'appVersion'>>): Promise<void> {
   await enforceRateLimit(user.id, { action: 'supportTicket', hourlyLimit: 5 });
   const reference = getTickets().doc(input.id);
   await runSerializedTransaction(reference, async (transaction) => {
@@ -30,14 +28,13 @@ export async function submitSupportTicket({
       createdAt: now,
     });
   });
-  return {};
 }
 
 export async function closeSupportTicket({
   input,
   user,
   now,
-}: CallContext<{ ticketId: string }>): Promise<Record<string, never>> {
+}: CallContext<{ ticketId: string }>): Promise<void> {
   const reference = getTickets().doc(input.ticketId);
   await getFirestore().runTransaction(async (transaction) => {
     if (requireData(await transaction.get(reference)).status === 'closed') return;
@@ -49,5 +46,4 @@ export async function closeSupportTicket({
       at: now,
     });
   });
-  return {};
 }

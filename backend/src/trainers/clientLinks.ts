@@ -17,7 +17,7 @@ export async function acceptTrainer({
   user,
   input: { trainerId, sharing, today },
   now,
-}: CallContext<SharingRequest & { today: LocalDate }>): Promise<Record<string, never>> {
+}: CallContext<SharingRequest & { today: LocalDate }>): Promise<void> {
   if (!isCurrentLocalDate(today, now)) {
     throw new AppError('invalidInput', `today=${today} is not the current date in any time zone.`);
   }
@@ -40,26 +40,20 @@ export async function acceptTrainer({
       sharedFromDate: link.sharedFromDate ?? today,
     });
   });
-  return {};
 }
 
 export async function setClientSharing({
   user,
   input,
-}: CallContext<SharingRequest>): Promise<Record<string, never>> {
+}: CallContext<SharingRequest>): Promise<void> {
   const reference = getLinkReference({ trainerId: input.trainerId, clientId: user.id });
   await runSerializedTransaction(reference, async (transaction) => {
     requireActiveLink(await transaction.get(reference));
     transaction.update(reference, { sharing: input.sharing });
   });
-  return {};
 }
 
-export async function endClientLink({
-  user,
-  input,
-  now,
-}: CallContext<LinkParties>): Promise<Record<string, never>> {
+export async function endClientLink({ user, input, now }: CallContext<LinkParties>): Promise<void> {
   if (user.id !== input.trainerId && user.id !== input.clientId) {
     throw new AppError('permissionDenied', 'The caller is neither trainerId nor clientId.');
   }
@@ -75,5 +69,4 @@ export async function endClientLink({
       endedByClientAt: user.id === input.clientId ? now : null,
     });
   });
-  return {};
 }

@@ -43,7 +43,7 @@ export async function inviteClient({
   user: trainer,
   input: { username },
   now,
-}: CallContext<{ username: string }>): Promise<Record<string, never>> {
+}: CallContext<{ username: string }>): Promise<void> {
   await enforceRateLimit(trainer.id, RATE_LIMIT);
   const inviteeId = await findUserIdByUsername(username);
   if (inviteeId === trainer.id) throw new AppError('inviteeIsSelf', 'username is the caller’s.');
@@ -64,5 +64,4 @@ export async function inviteClient({
     await assertBelowClientLimit(transaction, trainer.id);
     transaction.set(reference, buildInvitation(trainer, invitee, now));
   });
-  return {};
 }

@@ -33,19 +33,18 @@ export async function saveProgram({
   user,
   input,
   now,
-}: CallContext<ProgramContent>): Promise<Record<string, never>> {
+}: CallContext<ProgramContent>): Promise<void> {
   await runSerializedTransaction(getUserReference(user.id), async (transaction) => {
     const stored = await readOwnProgram(transaction, user.id, input.id);
     if (!stored.exists) await assertBelowProgramLimit(transaction, user.id);
     transaction.set(stored.ref, { ...input, trainerId: user.id, updatedAt: now });
   });
-  return {};
 }
 
 export async function deleteProgram({
   user,
   input,
-}: CallContext<{ programId: string }>): Promise<Record<string, never>> {
+}: CallContext<{ programId: string }>): Promise<void> {
   await runSerializedTransaction(getUserReference(user.id), async (transaction) => {
     const stored = await readOwnProgram(transaction, user.id, input.programId);
     const assignedLinks = await transaction.get(
@@ -54,7 +53,6 @@ export async function deleteProgram({
     for (const { ref } of assignedLinks.docs) transaction.update(ref, { assignment: null });
     transaction.delete(stored.ref);
   });
-  return {};
 }
 
 /** Changes every link of `clientIds`, or none. */
@@ -62,9 +60,7 @@ export async function assignProgram({
   user,
   input: { clientIds, assignment },
   now,
-}: CallContext<{ clientIds: string[]; assignment: Assignment | null }>): Promise<
-  Record<string, never>
-> {
+}: CallContext<{ clientIds: string[]; assignment: Assignment | null }>): Promise<void> {
   if (assignment && !isValidStartDate(assignment.startDate, now)) {
     throw new AppError('startDateOutOfRange', `startDate=${assignment.startDate} is out of range.`);
   }
@@ -78,5 +74,4 @@ export async function assignProgram({
       transaction.update(link.ref, { assignment });
     }
   });
-  return {};
 }

@@ -1,27 +1,16 @@
-import { deleteAccountContract } from '@fuelmark/domain/accountData';
 import { createAccountContract } from '@fuelmark/domain/accounts';
 import { HOUR_MS } from '@fuelmark/domain/dates';
 import { submitSupportTicketContract } from '@fuelmark/domain/support';
 import { getAuth } from 'firebase-admin/auth';
 import { DocumentReference, Firestore, getFirestore } from 'firebase-admin/firestore';
 import { buildTestUser } from '../../support/buildTestUser';
+import { deleteAccount, finishDeletion, startDeletion } from '../../support/deleteAccount';
 import { createUser, expectRefusal, readDocument } from '../../support/functions';
-import {
-  CREATED_BARCODE,
-  finishDeletion,
-  invokeCallable,
-  seedActiveAccount,
-  walkDatabase,
-} from './sampleDatabase';
+import { CREATED_BARCODE, invokeCallable, seedActiveAccount, walkDatabase } from './sampleDatabase';
 
 const TICKET = { id: 'ticket', message: 'Help', appVersion: '1' };
 
 afterEach(() => jest.restoreAllMocks());
-
-async function deleteAccount(user) {
-  await invokeCallable(deleteAccountContract, user, {});
-  await finishDeletion(user);
-}
 
 async function listPathsNaming({ id, username, email }) {
   return (await walkDatabase())
@@ -85,7 +74,7 @@ test.each([
 test('deletion requires a recent sign-in', async () => {
   const user = await createUser();
   await expectRefusal(
-    invokeCallable(deleteAccountContract, { ...user, signedInAt: Date.now() - HOUR_MS }, {}),
+    startDeletion({ ...user, signedInAt: Date.now() - HOUR_MS }),
     'recentSignInRequired',
   );
   expect(await readDocument(`users/${user.id}`)).toMatchObject({ isActive: true });
@@ -93,7 +82,7 @@ test('deletion requires a recent sign-in', async () => {
 
 test('a token is refused from the moment that deletion starts', async () => {
   const user = await createUser();
-  await invokeCallable(deleteAccountContract, user, {});
+  await startDeletion(user);
   await expectRefusal(invokeCallable(submitSupportTicketContract, user, TICKET), 'accountInactive');
 });
 
@@ -109,7 +98,7 @@ test('the token of a deleted account cannot recreate it', async () => {
 test('a sign-up cannot be finished once its deletion has started', async () => {
   const user = buildTestUser();
   await getAuth().createUser({ uid: user.id, email: user.email });
-  await invokeCallable(deleteAccountContract, user, {});
+  await startDeletion(user);
   await expectRefusal(
     invokeCallable(createAccountContract, user, { username: user.username }),
     'accountInactive',

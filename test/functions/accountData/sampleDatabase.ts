@@ -1,4 +1,3 @@
-import { continueAccountDeletion } from '@fuelmark/backend/src/accountData/deleteAccount';
 import { EXPORT_FILES, exportAccountDataContract } from '@fuelmark/domain/accountData';
 import { toLocalDate } from '@fuelmark/domain/dates';
 import {
@@ -117,11 +116,6 @@ export async function walkDatabase(parent = getFirestore()) {
     documents.push(...nested.flat());
   }
   return documents;
-}
-
-export async function finishDeletion(user) {
-  while ((await getFirestore().doc(`accountDeletions/${user.id}`).get()).exists)
-    await continueAccountDeletion(user.id);
 }
 
 export async function exportFile(user, kind) {

@@ -1,6 +1,6 @@
-import { COMMUNITY_ACCOUNT_DATA } from '@fuelmark/backend/src/community/accountData';
 import { setBlockContract } from '@fuelmark/domain/feed';
 import { setSuspensionContract } from '@fuelmark/domain/reports';
+import { deleteAccount } from '../../support/deleteAccount';
 import { ADMIN, createUser, readCollection } from '../../support/functions';
 import {
   createAuthor,
@@ -16,14 +16,6 @@ import {
 
 const COLLECTION_NAMES = ['posts', 'comments', 'likes', 'blocks', 'reports', 'suspensions'];
 
-async function removeAccountData(user) {
-  for (const { getQuery, removeDocument } of COMMUNITY_ACCOUNT_DATA) {
-    for (const snapshot of (await getQuery(user.id).get()).docs) {
-      await (removeDocument ? removeDocument(snapshot, user.id) : snapshot.ref.delete());
-    }
-  }
-}
-
 test('a deleted account’s likes and comments leave the counts right', async () => {
   const [author, member] = [await createAuthor(), await createUser()];
   const postId = await createPost(author);
@@ -31,7 +23,7 @@ test('a deleted account’s likes and comments leave the counts right', async ()
     await setLike(user, postId, true);
     await createComment(user, postId);
   }
-  await removeAccountData(member);
+  await deleteAccount(member);
   expect(await readPost(postId)).toMatchObject({ likeCount: 1, commentCount: 1 });
 });
 
@@ -47,7 +39,7 @@ test('no feed document names a deleted account', async () => {
   await invokeCallable(setBlockContract, admin, { userId: user.id, isBlocked: true });
   await invokeCallable(setSuspensionContract, admin, { userId: user.id, isSuspended: true });
 
-  await removeAccountData(user);
+  await deleteAccount(user);
 
   const remaining = JSON.stringify(await Promise.all(COLLECTION_NAMES.map(readCollection)));
   expect(remaining).not.toContain(user.id);
@@ -56,7 +48,7 @@ test('no feed document names a deleted account', async () => {
 
 test('a hidden post stays in the queue after a reporter deletes their account', async () => {
   const [reporter] = await reportByNewMembers(await createPost(await createAuthor()));
-  await removeAccountData(reporter);
+  await deleteAccount(reporter);
   expect(await readCollection('reports')).toMatchObject([
     { status: 'open', reasons: ['spam', 'spam', 'spam'] },
   ]);

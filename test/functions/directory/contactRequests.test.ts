@@ -1,6 +1,6 @@
-import { DIRECTORY_ACCOUNT_DATA } from '@fuelmark/backend/src/directory/accountData';
 import { answerContactRequestContract } from '@fuelmark/domain/directory';
 import { setBlockContract } from '@fuelmark/domain/feed';
+import { deleteAccount } from '../../support/deleteAccount';
 import { createUser, expectRefusal, readCollection } from '../../support/functions';
 import {
   createApplicant,
@@ -92,17 +92,12 @@ describe('answering', () => {
   });
 });
 
-test.each(['sender', 'recipient'])(
-  'the account data of a %s covers every document that names them',
-  async (party) => {
-    await sendRequest(member, trainer);
-    const { id } = party === 'sender' ? member : trainer;
-    for (const { getQuery } of DIRECTORY_ACCOUNT_DATA) {
-      for (const { ref } of (await getQuery(id).get()).docs) await ref.delete();
-    }
-    const remaining = await Promise.all(
-      ['directoryProfiles', 'verificationRequests', 'contactRequests'].map(readCollection),
-    );
-    expect(JSON.stringify(remaining)).not.toContain(id);
-  },
-);
+test.each(['sender', 'recipient'])('no directory document names a deleted %s', async (party) => {
+  await sendRequest(member, trainer);
+  const { id } = party === 'sender' ? member : trainer;
+  await deleteAccount({ id });
+  const remaining = await Promise.all(
+    ['directoryProfiles', 'verificationRequests', 'contactRequests'].map(readCollection),
+  );
+  expect(JSON.stringify(remaining)).not.toContain(id);
+});

@@ -1,20 +1,19 @@
-import { createAccountDataFunctions } from '@fuelmark/backend/src/accountData';
 import { resumeStalledJobs, STALL_TIMEOUT_MS } from '@fuelmark/backend/src/jobs/resumeStalledJobs';
 import { publishDefaultFlaggedList } from '@fuelmark/backend/src/products/editFlaggedList';
 import { createRescoringJob, finishRescoring } from '@fuelmark/backend/src/products/rescoring';
-import { deleteAccountContract } from '@fuelmark/domain/accountData';
 import { MINUTE_MS } from '@fuelmark/domain/dates';
 import { getFirestore } from 'firebase-admin/firestore';
 import { warn as logWarning } from 'firebase-functions/logger';
 import { isDeepStrictEqual } from 'node:util';
-import { createInvoker, createUser, readDocument } from '../../support/functions';
+import { startDeletion } from '../../support/deleteAccount';
+import { createUser, readDocument } from '../../support/functions';
 
 jest.mock('firebase-functions/logger');
 
 const getStalledTime = () => Date.now() + STALL_TIMEOUT_MS + MINUTE_MS;
 
 /** Returns the job's path. */
-async function startRescoring() {
+async function startRescoringJob() {
   const jobId = await getFirestore().runTransaction(async (transaction) =>
     createRescoringJob(transaction, null, Date.now()),
   );
@@ -22,9 +21,9 @@ async function startRescoring() {
 }
 
 /** Returns the job's path. */
-async function startDeletion() {
+async function startDeletionJob() {
   const user = await createUser();
-  await createInvoker(createAccountDataFunctions())(deleteAccountContract, user, {});
+  await startDeletion(user);
   return `accountDeletions/${user.id}`;
 }
 
@@ -36,8 +35,8 @@ async function isJobTriggered(jobPath, now) {
 }
 
 describe.each([
-  ['a re-scoring', startRescoring],
-  ['an account deletion', startDeletion],
+  ['a re-scoring', startRescoringJob],
+  ['an account deletion', startDeletionJob],
 ])('%s', (_, startJob) => {
   test('is triggered once it has stalled', async () => {
     expect(await isJobTriggered(await startJob(), getStalledTime())).toBe(true);
@@ -50,13 +49,13 @@ describe.each([
 
 test('a finished re-scoring is not triggered', async () => {
   await publishDefaultFlaggedList(Date.now());
-  const jobPath = await startRescoring();
+  const jobPath = await startRescoringJob();
   await finishRescoring();
   expect(await isJobTriggered(jobPath, getStalledTime())).toBe(false);
 });
 
 test('the warning has the counts and no user id', async () => {
-  await startDeletion();
+  await startDeletionJob();
   await resumeStalledJobs(getStalledTime());
   expect(logWarning).toHaveBeenLastCalledWith('Resuming stalled jobs', {
     rescoringCount: 0,

@@ -1,8 +1,8 @@
-import { continueAccountDeletion } from '@fuelmark/backend/src/accountData/deleteAccount';
 import { applyWebsiteEvent } from '@fuelmark/backend/src/market/applyWebsiteEvent';
 import { recordClientSubscription } from '@fuelmark/backend/src/market/clientSubscriptions';
 import { saveListing } from '@fuelmark/backend/src/market/listings';
 import { getMediaDocumentPath } from '@fuelmark/domain/media';
+import { deleteAccount } from '../../support/deleteAccount';
 import {
   ADMIN,
   createUser,
@@ -13,11 +13,6 @@ import {
 } from '../../support/functions';
 import { buildPayment, buildRefund, TEST_OFFER } from '../../support/market';
 import { buildTestProduct } from '../../support/products';
-
-async function deleteAccount({ id }) {
-  await writeDocument(`accountDeletions/${id}`, { pageCount: 1 });
-  while (await readDocument(`accountDeletions/${id}`)) await continueAccountDeletion(id);
-}
 
 describe("after a trainer's deletion", () => {
   let trainer;

@@ -1,4 +1,3 @@
-import { PRODUCTS_ACCOUNT_DATA } from '@fuelmark/backend/src/products/accountData';
 import { publishDefaultFlaggedList } from '@fuelmark/backend/src/products/editFlaggedList';
 import {
   addProductNutritionContract,
@@ -6,6 +5,7 @@ import {
   FLAGGED_LIST_PATH,
 } from '@fuelmark/domain/products';
 import { getFirestore } from 'firebase-admin/firestore';
+import { deleteAccount } from '../../support/deleteAccount';
 import {
   createUser,
   createUsers,
@@ -83,10 +83,10 @@ describe('createProduct', () => {
     expect(JSON.stringify(await readProduct(product))).not.toContain(member.id);
   });
 
-  test('account deletion finds the creator link', async () => {
+  test('account deletion removes the creator link', async () => {
     await createProduct();
-    const source = PRODUCTS_ACCOUNT_DATA.find(({ name }) => name === 'createdProducts');
-    expect((await source.getQuery(member.id).get()).size).toBe(1);
+    await deleteAccount(member);
+    expect(await readCollection('productCreators')).toEqual([]);
   });
 
   test.each([

@@ -1,4 +1,3 @@
-import { AUDIT_ACCOUNT_DATA } from '@fuelmark/backend/src/platform/auditLog';
 import { publishDefaultFlaggedList } from '@fuelmark/backend/src/products/editFlaggedList';
 import { DEFAULT_FLAGGED_ADDITIVES } from '@fuelmark/domain/flaggedAdditives';
 import {
@@ -15,6 +14,7 @@ import {
   setTierEvidenceContract,
   shareLabelPhotosContract,
 } from '@fuelmark/domain/products';
+import { deleteAccount } from '../../support/deleteAccount';
 import {
   ADMIN,
   createUser,
@@ -205,11 +205,7 @@ test('an admin learns who added and who reported a product', async () => {
 
 test("an audit entry outlasts its admin's account without naming it", async () => {
   await setEvidence(LAB_REPORT);
-  for (const { getQuery, removeDocument } of AUDIT_ACCOUNT_DATA) {
-    await Promise.all(
-      (await getQuery(admin.id).get()).docs.map((snapshot) => removeDocument(snapshot)),
-    );
-  }
+  await deleteAccount(admin);
   expect(await readCollection('auditLog')).toMatchObject([
     { action: 'attachEvidence', actor: null },
   ]);

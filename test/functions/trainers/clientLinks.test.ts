@@ -1,4 +1,3 @@
-import { TRAINERS_ACCOUNT_DATA } from '@fuelmark/backend/src/trainers/accountData';
 import { DAY_MS } from '@fuelmark/domain/dates';
 import {
   acceptTrainerContract,
@@ -6,6 +5,7 @@ import {
   setClientSharingContract,
 } from '@fuelmark/domain/trainers';
 import { buildTestUser } from '../../support/buildTestUser';
+import { deleteAccount } from '../../support/deleteAccount';
 import {
   createUser,
   expectRefusal,
@@ -177,9 +177,7 @@ test.each(['trainer', 'client'])('no link or program names a deleted %s', async 
   const parties = await createLink();
   await assignProgram(parties.trainer, await saveProgram(parties.trainer), [parties.client]);
   const { id, username } = parties[party];
-  for (const { getQuery } of TRAINERS_ACCOUNT_DATA) {
-    await Promise.all((await getQuery(id).get()).docs.map(({ ref }) => ref.delete()));
-  }
+  await deleteAccount({ id });
   const remaining = await Promise.all(['clientLinks', 'programs'].map(readCollection));
   expect(JSON.stringify(remaining)).not.toMatch(new RegExp(`${id}|${username}`));
 });

@@ -1,5 +1,5 @@
 import { ADDITIVES } from '../additives';
-import { createLazyGetter } from '../memoization';
+import { createLazyGetter, memoizeByIdentity } from '../memoization';
 import type { FlaggedAdditive } from '../products';
 import {
   buildNameIndex,
@@ -60,16 +60,10 @@ export function listFlaggedNames(additive: FlaggedAdditive): FlaggedName[] {
   ];
 }
 
-const flaggedIndexes = new WeakMap<readonly FlaggedAdditive[], NameIndex<FlaggedName>>();
-
-/** Cached by the identity of `additives`, which must not be mutated. */
-export function getFlaggedIndex(additives: readonly FlaggedAdditive[]): NameIndex<FlaggedName> {
-  const index =
-    flaggedIndexes.get(additives) ??
-    buildNameIndex(additives.flatMap(listFlaggedNames).map((entry) => [entry.name, entry]));
-  flaggedIndexes.set(additives, index);
-  return index;
-}
+export const getFlaggedIndex = memoizeByIdentity(
+  (additives: readonly FlaggedAdditive[]): NameIndex<FlaggedName> =>
+    buildNameIndex(additives.flatMap(listFlaggedNames).map((entry) => [entry.name, entry])),
+);
 
 /** Joins one additive's overlapping names (`Allura Red 40`). An exclusion cancels what it overlaps. */
 function mergeMatches(matches: readonly NameMatch<FlaggedName>[]): AdditiveMatch[] {

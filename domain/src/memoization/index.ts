@@ -15,3 +15,15 @@ export function memoizeByText<Result>(
     return result;
   };
 }
+
+/** Returns a function that calls `convertObject` once for each object, which must not be mutated. */
+export function memoizeByIdentity<Input extends object, Result>(
+  convertObject: (input: Input) => Result,
+): (input: Input) => Result {
+  const resultByInput = new WeakMap<Input, Result>();
+  return (input) => {
+    const result = resultByInput.get(input) ?? convertObject(input);
+    resultByInput.set(input, result);
+    return result;
+  };
+}

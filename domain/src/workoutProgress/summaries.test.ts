@@ -67,6 +67,13 @@ test('after a queued deletion, last sets and records are right without any other
   );
 });
 
+test('a log of another exercise does not recompute the summary', () => {
+  const stored = storeSummary([buildSquatLog('squat', 1, 185)]);
+  const otherLog = buildTestLog({ exercises: [{ ...SQUAT, exerciseId: 'other' }] });
+  const summary = overlaySummary(ID, stored, { sent: [], queued: [] });
+  expect(overlaySummary(ID, stored, { sent: [], queued: [otherLog] })).toBe(summary);
+});
+
 test('a cached log that another device deleted does not override the newer summary', () => {
   const localLogs = { sent: [buildSquatLog('deleted', 2, 500)], queued: [] };
   const stored = storeSummary([buildSquatLog('kept', 1, 185)]);

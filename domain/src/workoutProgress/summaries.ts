@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../memoization';
 import { isTombstone, type Tombstone } from '../sync';
 import { type ExerciseSummary, RECORD_TYPES, type WorkoutLog } from '../workouts';
 import { rankBestSets } from './records';
@@ -89,14 +90,24 @@ export function listUnsummarizedLogs(
   return [...sent.filter(({ editedAt }) => editedAt >= (stored?.editedAt ?? 0)), ...queued];
 }
 
+/** A log changes a few exercises, and every screen overlays all of them again. */
+const summarizeUnchangedSessions = memoizeByIdentity(summarizeSessions);
+
 /** Returns the summary as the server will have it once it has processed `localLogs`. */
 export function overlaySummary(
   exerciseId: string,
   stored: StoredSummary | undefined,
   localLogs: LocalLogs,
 ): DetailedSummary | null {
-  const changedLogs = listUnsummarizedLogs(localLogs, stored);
-  return summarizeSessions(applyLogChanges(exerciseId, stored?.keySessions ?? [], changedLogs));
+  const storedSessions = stored?.keySessions ?? [];
+  const storedLogIds = storedSessions.map(({ logId }) => logId);
+  const changedLogs = listUnsummarizedLogs(localLogs, stored).filter(
+    (log) =>
+      storedLogIds.includes(log.id) || (isWorkoutLog(log) && log.exerciseIds.includes(exerciseId)),
+  );
+  return changedLogs.length === 0
+    ? summarizeUnchangedSessions(storedSessions)
+    : summarizeSessions(applyLogChanges(exerciseId, storedSessions, changedLogs));
 }
 
 export function overlaySummaries(

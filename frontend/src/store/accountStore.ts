@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@fuelmark/domain/memoization';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountStorage } from '../services/storage/AccountStorage';
 import { showErrorToast } from './toast';
@@ -10,17 +11,12 @@ export function defineAccountStore<State extends object>(
   getInitialState: () => State,
 ): AccountStoreDefinition<State> {
   const storageKey = `stores/${name}`;
-  const stores = new WeakMap<AccountStorage, StoreApi<State>>();
-  return (storage) => {
-    let store = stores.get(storage);
-    if (!store) {
-      store = createStore<State>(() => ({
-        ...getInitialState(),
-        ...storage.readValue<State>(storageKey),
-      }));
-      store.subscribe((state) => storage.writeValue(storageKey, state).catch(showErrorToast));
-      stores.set(storage, store);
-    }
+  return memoizeByIdentity((storage: AccountStorage) => {
+    const store = createStore<State>(() => ({
+      ...getInitialState(),
+      ...storage.readValue<State>(storageKey),
+    }));
+    store.subscribe((state) => storage.writeValue(storageKey, state).catch(showErrorToast));
     return store;
-  };
+  });
 }

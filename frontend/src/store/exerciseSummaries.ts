@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@fuelmark/domain/memoization';
 import type { StoredSummary } from '@fuelmark/domain/workoutProgress';
 import { createStore, type StoreApi } from 'zustand';
 import type { AccountStorage } from '../services/storage/AccountStorage';
@@ -7,18 +8,13 @@ const MAX_CACHE_BYTES = 600_000;
 
 type StoredSummaryMap = ReadonlyMap<string, StoredSummary>;
 
-const stores = new WeakMap<AccountStorage, StoreApi<StoredSummaryMap>>();
-
 /** The last known server version of each exercise summary. */
-export function getSummariesStore(storage: AccountStorage): StoreApi<StoredSummaryMap> {
-  let store = stores.get(storage);
-  if (!store) {
+export const getSummariesStore = memoizeByIdentity(
+  (storage: AccountStorage): StoreApi<StoredSummaryMap> => {
     const cached = storage.readCache<StoredSummary>(CACHE_NAME);
-    store = createStore<StoredSummaryMap>(() => new Map(cached.map((item) => [item.id, item])));
-    stores.set(storage, store);
-  }
-  return store;
-}
+    return createStore<StoredSummaryMap>(() => new Map(cached.map((item) => [item.id, item])));
+  },
+);
 
 export function mergeSummaries(storage: AccountStorage, received: readonly StoredSummary[]): void {
   const store = getSummariesStore(storage);

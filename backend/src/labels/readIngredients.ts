@@ -4,60 +4,91 @@ import {
   cleanIngredientsText,
   extractHeadedSection,
   extractIngredientSection,
-  hasIngredientsHeading,
   isMostlyFood,
+  isOtherText,
 } from '@fuelmark/domain/labelText';
 import { sumBy } from '@fuelmark/domain/numbers';
-import type { Page } from './ocr/detectPage';
+import { findFoodLines, findHeadingLines, listHeadingCandidates } from './findListLines';
+import {
+  detectCloseUp,
+  detectEnlargedPage,
+  detectPerpendicularPage,
+  needsCloseUp,
+  type Page,
+} from './ocr/detectPage';
 import { createPageReader, type PageReader } from './ocr/pageReader';
-import { followRows, groupParagraphs, type Paragraph } from './ocr/paragraphs';
-import { getAspectRatio, mergeLines, type TextLine } from './ocr/textLine';
+import { findSameLine, followRows, groupParagraphs, type Paragraph } from './ocr/paragraphs';
+import { getWidth, haveSameStart, mergeLines, type TextLine } from './ocr/textLine';
 
-/** The word "Ingredients" in condensed type. */
-const MIN_HEADING_ASPECT_RATIO = 2.5;
-/** In line heights: several times the longest lists, and within the function's timeout. */
-const MAX_RECOGNIZED_LENGTH = 3000;
+/** In line heights, for each detection: twice the longest lists, and within the function's timeout. */
+const MAX_RECOGNIZED_LENGTH = 1200;
+const MAX_LIST_LINE_COUNT = 80;
+/** Of the length of the lines that it replaces. The detector sometimes misses enlarged print. */
+const MIN_CLOSE_UP_COVERAGE = 0.8;
 
-function getMeanAspectRatio(paragraph: Paragraph): number {
-  // The extra line in the divisor ranks a lone line below a paragraph of the same width.
-  return sumBy(paragraph, getAspectRatio) / (paragraph.length + 1);
+function followLines(firstLine: TextLine, pageLines: TextLine[]): TextLine[] {
+  return followRows(firstLine, pageLines).slice(0, MAX_LIST_LINE_COUNT).map(mergeLines);
 }
 
-/** Yields the lines that contain a heading, the cheapest to find first. */
-async function* findHeadingLines(reader: PageReader, lines: TextLine[]): AsyncGenerator<TextLine> {
-  const candidates = lines.filter((line) => getAspectRatio(line) >= MIN_HEADING_ASPECT_RATIO);
-  for (const line of candidates) {
-    if (hasIngredientsHeading(await reader.readLineStart(line))) yield line;
-  }
-  // A heading in the middle of a line precedes a line that starts with food.
-  for (const [index, line] of candidates.entries()) {
-    const nextLine = candidates[index + 1];
-    if (!nextLine || !isMostlyFood(await reader.readLineStart(nextLine))) continue;
-    if (hasIngredientsHeading(await reader.readLine(line))) yield line;
-  }
+/** Returns the lines from `headingLine` down. Small ones come from a close-up if it shows more. */
+async function listLinesFrom(page: Page, headingLine: TextLine): Promise<TextLine[]> {
+  const lines = followLines(headingLine, groupParagraphs(page.lines).flat());
+  if (!needsCloseUp(page, headingLine)) return lines;
+
+  const closeUp = await detectCloseUp(page, headingLine, lines);
+  const closeUpPageLines = groupParagraphs(closeUp.lines).flat();
+  const closeUpHeading = findSameLine(headingLine, closeUpPageLines);
+  const closeUpLines = closeUpHeading ? followLines(closeUpHeading, closeUpPageLines) : [];
+  const isComplete =
+    sumBy(closeUpLines, getWidth) >= MIN_CLOSE_UP_COVERAGE * sumBy(lines, getWidth);
+  return isComplete ? closeUpLines : lines;
 }
 
-/** Reads from `headingLine` only as far as the end of its list. */
-async function readHeadedSection(
-  reader: PageReader,
-  headingLine: TextLine,
-  lines: TextLine[],
-): Promise<string | null> {
+/** Reads `lines`, which start with a heading, only as far as the end of their list. */
+async function readHeadedSection(reader: PageReader, lines: TextLine[]): Promise<string | null> {
   let text = '';
-  for (const row of followRows(headingLine, lines)) {
-    const rowText = await reader.readLineThoroughly(mergeLines(row));
-    if (rowText) text += `${rowText}\n`;
+  for (const line of lines) {
+    const draft = await reader.readLine(line);
+    const lineText = isOtherText(draft) ? draft : await reader.readLineThoroughly(line);
+    if (lineText) text += `${lineText}\n`;
     if (extractHeadedSection(text).isComplete) break;
   }
   return extractHeadedSection(text).section;
 }
 
-async function readAllText(reader: PageReader, paragraphs: Paragraph[]): Promise<string> {
+/** Returns the first English list with a heading. `searchedLines` are known to have none. */
+async function findHeadedSection(
+  page: Page,
+  reader: PageReader,
+  searchedLines: TextLine[] = [],
+): Promise<string | null> {
+  const candidates = listHeadingCandidates(groupParagraphs(page.lines)).filter(
+    ({ line }) => !searchedLines.some((searchedLine) => haveSameStart(line, searchedLine)),
+  );
+  for await (const headingLine of findHeadingLines(reader, candidates)) {
+    const section = await readHeadedSection(reader, await listLinesFrom(page, headingLine));
+    if (section && detectLanguage(section) === 'english') return section;
+  }
+  return null;
+}
+
+/** Looks for a list that is much smaller than the other print of `page`, or runs across it. */
+async function findUndetectedSection(page: Page): Promise<string | null> {
+  const searchPage = (otherPage: Page, searchedLines?: TextLine[]): Promise<string | null> =>
+    findHeadedSection(otherPage, createPageReader(otherPage, MAX_RECOGNIZED_LENGTH), searchedLines);
+  return (
+    (await searchPage(await detectEnlargedPage(page), page.lines)) ??
+    searchPage(await detectPerpendicularPage(page))
+  );
+}
+
+async function readText(reader: PageReader, paragraphs: Paragraph[]): Promise<string> {
   let text = '';
   for (const paragraph of paragraphs) {
     for (const line of paragraph) {
       const draft = await reader.readLine(line);
-      const lineText = draft.includes(',') ? await reader.readLineThoroughly(line) : draft;
+      const mayBeList = draft.includes(',') && isMostlyFood(draft);
+      const lineText = mayBeList ? await reader.readLineThoroughly(line) : draft;
       if (lineText) text += `${lineText}\n`;
     }
     text = `${text.trimEnd()}\n\n`;
@@ -65,23 +96,25 @@ async function readAllText(reader: PageReader, paragraphs: Paragraph[]): Promise
   return text.trim();
 }
 
+/** Looks for a list whose heading is missing or illegible, around the lines that start with food. */
+async function findUnheadedSection(page: Page, reader: PageReader): Promise<string | null> {
+  const excerpts: Paragraph[] = [];
+  for (const paragraph of groupParagraphs(page.lines)) {
+    excerpts.push(await findFoodLines(reader, paragraph));
+  }
+  return extractIngredientSection(await readText(reader, excerpts));
+}
+
 /** Recognition takes most of the CPU time, so the whole page is read only as a last resort. */
 export async function readIngredients(page: Page): Promise<Omit<LabelReading, 'nutritionFacts'>> {
   const reader = createPageReader(page, MAX_RECOGNIZED_LENGTH);
-  const paragraphs = groupParagraphs(page.lines);
-  const lines = paragraphs
-    .toSorted((first, second) => getMeanAspectRatio(second) - getMeanAspectRatio(first))
-    .flat();
-  for await (const headingLine of findHeadingLines(reader, lines)) {
-    const section = await readHeadedSection(reader, headingLine, lines);
-    if (section && detectLanguage(section) === 'english') {
-      return { ingredientsText: cleanIngredientsText(section), isSectionFound: true };
-    }
-  }
-
-  const text = await readAllText(reader, paragraphs);
-  const section = extractIngredientSection(text);
+  const readAllText = (): Promise<string> => readText(reader, groupParagraphs(page.lines));
+  const section =
+    (await findHeadedSection(page, reader)) ??
+    (await findUnheadedSection(page, reader)) ??
+    (await findUndetectedSection(page)) ??
+    extractIngredientSection(await readAllText());
   return section
     ? { ingredientsText: cleanIngredientsText(section), isSectionFound: true }
-    : { ingredientsText: text, isSectionFound: false };
+    : { ingredientsText: await readAllText(), isSectionFound: false };
 }

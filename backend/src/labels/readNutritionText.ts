@@ -1,7 +1,9 @@
 import {
+  countNutritionFacts,
   hasEssentialFacts,
   isNutritionPanelComplete,
   isNutritionText,
+  namesNutritionFact,
   startsWithNutrient,
   startsWithOtherNutrient,
 } from '@fuelmark/domain/labelText';
@@ -10,16 +12,20 @@ import { createPageReader, type PageReader } from './ocr/pageReader';
 import { groupTableRows } from './ocr/rows';
 import { getAspectRatio, getMeanY, type TextLine } from './ocr/textLine';
 
-/** In line heights: about three panels. */
-const MAX_RECOGNIZED_LENGTH = 350;
+/** In line heights: about two panels. */
+const MAX_RECOGNIZED_LENGTH = 380;
 const MAX_NAME_ASPECT_RATIO = 10;
-const MIN_PROSE_ASPECT_RATIO = 12;
+const MIN_PROSE_ASPECT_RATIO = 9;
 const MAX_AMOUNT_ASPECT_RATIO = 4;
 /** Two amounts, or two column headings, that the detector joined. */
 const MAX_CELL_ASPECT_RATIO = 8;
 // In heights of a nutrient's name.
 const MAX_INDENT = 4;
 const MAX_HEADER_HEIGHT = 16;
+const MAX_TABLE_HEIGHT = 22;
+
+/** `previousCells` are the texts to the left of `line` in its row. */
+type CellReader = (reader: PageReader, line: TextLine, previousCells: string[]) => Promise<string>;
 
 /** Finds the topmost nutrient name that has an amount beside it. */
 async function findNutrientLine(reader: PageReader, rows: TextLine[][]): Promise<TextLine | null> {
@@ -31,7 +37,7 @@ async function findNutrientLine(reader: PageReader, rows: TextLine[][]): Promise
     }),
   );
   for (const line of candidates) {
-    if (startsWithNutrient(await reader.readLine(line))) return line;
+    if (startsWithNutrient(await reader.readLineStart(line))) return line;
   }
   return null;
 }
@@ -40,46 +46,75 @@ function isInTable(line: TextLine, nutrientLine: TextLine): boolean {
   const indent = (line.left - nutrientLine.left) / nutrientLine.height;
   const distanceAbove = (getMeanY(nutrientLine) - getMeanY(line)) / nutrientLine.height;
   const isCell = indent > 0 && getAspectRatio(line) < MAX_CELL_ASPECT_RATIO;
-  return distanceAbove < MAX_HEADER_HEIGHT && (Math.abs(indent) < MAX_INDENT || isCell);
+  const isInRows = distanceAbove < MAX_HEADER_HEIGHT && -distanceAbove < MAX_TABLE_HEIGHT;
+  return isInRows && (Math.abs(indent) < MAX_INDENT || isCell);
 }
 
-async function readTableCell(reader: PageReader, line: TextLine): Promise<string> {
-  const isProse =
-    getAspectRatio(line) > MIN_PROSE_ASPECT_RATIO &&
-    !isNutritionText(await reader.readLineStart(line));
-  return isProse ? '' : reader.readLine(line);
+/** Reads only the start of a long line that is not about nutrition. */
+async function readCell(reader: PageReader, line: TextLine): Promise<string> {
+  if (getAspectRatio(line) < MIN_PROSE_ASPECT_RATIO) return reader.readLine(line);
+  const start = await reader.readLineStart(line);
+  return isNutritionText(start) ? reader.readLine(line) : start;
+}
+
+/** Reads a doubtful cell again if it names a fact that the app uses, or is an amount of one. */
+async function readCellThoroughly(
+  reader: PageReader,
+  line: TextLine,
+  previousCells: string[],
+): Promise<string> {
+  const draft = await readCell(reader, line);
+  const isAmount = getAspectRatio(line) < MAX_AMOUNT_ASPECT_RATIO;
+  const isNeeded =
+    namesNutritionFact(draft) || (isAmount && previousCells.some(namesNutritionFact));
+  return isNeeded ? reader.readLineThoroughly(line) : draft;
 }
 
 /** Returns `rows` from the top to the end of the panel, with tabs between cells. */
 async function readRows(
+  reader: PageReader,
   rows: TextLine[][],
-  readCell: (line: TextLine, firstCell: string) => Promise<string>,
+  readRowCell: CellReader,
 ): Promise<string> {
   let text = '';
   for (const row of rows) {
     const cells: string[] = [];
-    for (const line of row) cells.push(await readCell(line, cells[0] ?? ''));
+    for (const line of row) cells.push(await readRowCell(reader, line, cells));
     if (cells.some(Boolean)) text += `${cells.join('\t')}\n`;
     if (isNutritionPanelComplete(text)) break;
   }
   return text;
 }
 
-/** Reads the table around a nutrient's name. The rest of the page is read only if values are missing. */
-export async function readNutritionText(page: Page): Promise<string> {
-  const reader = createPageReader(page, MAX_RECOGNIZED_LENGTH);
-  const rows = groupTableRows(page.lines);
+/** Reads only the first cell of a row whose nutrient the app does not use. */
+function readTableRows(
+  reader: PageReader,
+  rows: TextLine[][],
+  readRowCell: CellReader,
+): Promise<string> {
+  return readRows(reader, rows, async (_, line, previousCells) =>
+    startsWithOtherNutrient(previousCells[0] ?? '') ? '' : readRowCell(reader, line, previousCells),
+  );
+}
+
+/** Yields readings of the panel, the cheapest first. */
+async function* listReadings(reader: PageReader, rows: TextLine[][]): AsyncGenerator<string> {
   const nutrientLine = await findNutrientLine(reader, rows);
   if (nutrientLine) {
     const tableRows = rows.map((row) => row.filter((line) => isInTable(line, nutrientLine)));
-    const tableText = await readRows(tableRows, async (line, firstCell) =>
-      startsWithOtherNutrient(firstCell) ? '' : readTableCell(reader, line),
-    );
-    if (hasEssentialFacts(tableText)) return tableText;
+    yield readTableRows(reader, tableRows, readCell);
+    yield readTableRows(reader, tableRows, readCellThoroughly);
   }
-  return readRows(rows, async (line) => {
-    const isRead = nutrientLine && isInTable(line, nutrientLine);
-    const draft = await (isRead ? reader.readLine(line) : reader.readLineStart(line));
-    return isRead || isNutritionText(draft) ? reader.readLineThoroughly(line) : draft;
-  });
+  yield readRows(reader, rows, readCellThoroughly);
+}
+
+/** Returns the first reading that has every essential fact, or else the one with the most facts. */
+export async function readNutritionText(page: Page): Promise<string> {
+  const reader = createPageReader(page, MAX_RECOGNIZED_LENGTH);
+  let bestText = '';
+  for await (const text of listReadings(reader, groupTableRows(page.lines))) {
+    if (hasEssentialFacts(text)) return text;
+    if (countNutritionFacts(text) >= countNutritionFacts(bestText)) bestText = text;
+  }
+  return bestText;
 }

@@ -1,14 +1,17 @@
 export { cleanIngredientsText } from './ingredients/cleanIngredientsText';
 export { hasIngredientsHeading } from './ingredients/heading';
+export { extractHeadedSection, extractIngredientSection } from './ingredients/section';
+export { isOtherText } from './ingredients/statements';
 export {
-  extractHeadedSection,
-  extractIngredientSection,
-  isMostlyFood,
-} from './ingredients/section';
-export {
+  countNutritionFacts,
   hasEssentialFacts,
   isNutritionPanelComplete,
   parseNutritionPanel,
 } from './nutrition/parseNutritionPanel';
-export { isNutritionText, startsWithNutrient, startsWithOtherNutrient } from './nutrition/rows';
-export { isKnownWord, isKnownWordPrefix } from './words/vocabulary';
+export {
+  isNutritionText,
+  namesNutritionFact,
+  startsWithNutrient,
+  startsWithOtherNutrient,
+} from './nutrition/rowNames';
+export { isKnownWord, isKnownWordPrefix, isMostlyFood } from './words/vocabulary';

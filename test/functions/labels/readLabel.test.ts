@@ -9,6 +9,8 @@ import { renderLabelImage } from '../../support/renderLabelImage';
 const INGREDIENTS =
   'Rolled oats, cane sugar, chocolate chips (cocoa mass, soy lecithin), Red 40, sea salt.';
 const PACKAGE_TEXT = `Harbor Mill Oat Bar\nINGREDIENTS: ${INGREDIENTS}\nCONTAINS: SOY.\nStore in a cool, dry place.`;
+const STORY =
+  'Our family has made these bars since 1952. We hope that you enjoy them as much as we do, at home or away.';
 
 const invoke = createInvoker(createLabelFunctions({ labelReader: { readLabel: readLabelImage } }));
 
@@ -25,6 +27,12 @@ function renderBlankImage(width, height) {
     .toBuffer();
 }
 
+function joinImages(images, columnCount = images.length) {
+  return sharp(images, { join: { across: columnCount, background: 'white' } })
+    .jpeg()
+    .toBuffer();
+}
+
 test.each([0, 20, 90, 180])(
   'the ingredient section is read from a photo rotated by %d degrees',
   async (rotationDegrees) => {
@@ -37,15 +45,32 @@ test.each([0, 20, 90, 180])(
 );
 
 test('a neighboring column stays out of the ingredient section', async () => {
-  const columns = await Promise.all([
-    renderLabelImage(
-      'Our family has made these bars since 1952. We hope that you enjoy them as much as we do, at home or away.',
-    ),
+  const columns = await Promise.all([renderLabelImage(STORY), renderLabelImage(PACKAGE_TEXT)]);
+  expect((await readLabel(await joinImages(columns))).ingredientsText).toBe(INGREDIENTS);
+});
+
+test('a list that runs across the other print is read', async () => {
+  const parts = await Promise.all([
+    renderLabelImage(`${STORY}\n`.repeat(5)),
+    renderLabelImage(`INGREDIENTS: ${INGREDIENTS}`, { rotationDegrees: 270 }),
+  ]);
+  expect((await readLabel(await joinImages(parts))).ingredientsText).toBe(INGREDIENTS);
+});
+
+test('a list that is much smaller than the other print is read', async () => {
+  const [story, list] = await Promise.all([
+    renderLabelImage(STORY),
     renderLabelImage(PACKAGE_TEXT),
   ]);
-  const photo = await sharp(columns, { join: { across: 2, background: 'white' } })
-    .jpeg()
-    .toBuffer();
+  const parts = await Promise.all([
+    sharp(story).resize(1700).toBuffer(),
+    sharp(list).resize(330).toBuffer(),
+  ]);
+  expect((await readLabel(await joinImages(parts, 1))).ingredientsText).toBe(INGREDIENTS);
+});
+
+test('a list without a heading is read', async () => {
+  const photo = await renderLabelImage(`${INGREDIENTS}\nStore in a cool, dry place.`);
   expect((await readLabel(photo)).ingredientsText).toBe(INGREDIENTS);
 });
 

@@ -37,7 +37,7 @@ function getScore({ logProbability, bonus }: Hypothesis): number {
 
 function getPunctuationBonus(character: string, isAtLineEnd: boolean): number {
   if (isAtLineEnd && ',.'.includes(character)) return LINE_END_BONUS;
-  return ' ,()[]%'.includes(character) ? PUNCTUATION_BONUS : 0;
+  return ' ,:()[]%'.includes(character) ? PUNCTUATION_BONUS : 0;
 }
 
 function markWordUnknown(hypothesis: Hypothesis): Hypothesis {

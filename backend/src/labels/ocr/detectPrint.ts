@@ -5,8 +5,8 @@ import {
   getBounds,
   getCentroid,
   getQuantile,
-  listCorners,
-  rotatePoint,
+  intersectBounds,
+  rotateBounds,
 } from './geometry';
 import type { RgbImage } from './image';
 
@@ -28,7 +28,7 @@ const MAX_TILT_RADIANS = 0.08;
 /** A smaller gain in scale is not worth another detection. */
 const MIN_ZOOM = 1.3;
 
-interface Detection {
+export interface Detection {
   viewport: Viewport;
   regions: Region[];
 }
@@ -58,6 +58,10 @@ function getMeanAngle(axes: RegionAxis[]): number {
   return Math.atan2(sine, cosine) / 2;
 }
 
+function getPageBounds({ width, height }: RgbImage, angle: number): Bounds {
+  return rotateBounds({ left: 0, top: 0, width, height }, -angle);
+}
+
 function getMaxScale({ width, height }: Bounds, pixelCount: number): number {
   return Math.min(MAX_SCALE, Math.sqrt(pixelCount / (width * height)));
 }
@@ -76,7 +80,7 @@ function fitViewport({ viewport, regions }: Detection): Viewport {
   const extent = isLevel
     ? getBounds(regions.flat(), VIEWPORT_PADDING / viewport.scale)
     : viewport.bounds;
-  const bounds = getBounds(listCorners(extent).map((corner) => rotatePoint(corner, -rotation)));
+  const bounds = rotateBounds(extent, -rotation);
   const thicknesses = axes.map(({ thickness }) => thickness);
   const thickness = getQuantile(thicknesses, SMALL_PRINT_QUANTILE);
   // At the limit of its resolution, the detector overstates the print's size and misses some.
@@ -88,7 +92,7 @@ function fitViewport({ viewport, regions }: Detection): Viewport {
 
 /** Detects on a small preview, and again for as long as the print is tilted or too small. */
 export async function detectPrint(image: RgbImage): Promise<Detection> {
-  const bounds = { left: 0, top: 0, width: image.width, height: image.height };
+  const bounds = getPageBounds(image, 0);
   let viewport = { angle: 0, bounds, scale: getMaxScale(bounds, PREVIEW_PIXELS) };
   let regions = await detectRegions(image, viewport);
   for (let passCount = 1; passCount < MAX_PASS_COUNT; passCount++) {
@@ -99,4 +103,19 @@ export async function detectPrint(image: RgbImage): Promise<Detection> {
     regions = await detectRegions(image, viewport);
   }
   return { viewport, regions };
+}
+
+/** Detects print that runs at `angle` in the whole of `image`, at the highest scale. */
+export async function detectAllPrint(image: RgbImage, angle: number): Promise<Detection> {
+  const bounds = getPageBounds(image, angle);
+  const viewport = { angle, bounds, scale: getMaxScale(bounds, MAX_VIEWPORT_PIXELS) };
+  return { viewport, regions: await detectRegions(image, viewport) };
+}
+
+/** Detects in `requested`, which is cropped to `image` and scaled down to the pixel limit. */
+export async function detectPrintWithin(image: RgbImage, requested: Viewport): Promise<Detection> {
+  const bounds = intersectBounds(requested.bounds, getPageBounds(image, requested.angle));
+  const scale = Math.min(requested.scale, getMaxScale(bounds, MAX_VIEWPORT_PIXELS));
+  const viewport = { angle: requested.angle, bounds, scale };
+  return { viewport, regions: await detectRegions(image, viewport) };
 }

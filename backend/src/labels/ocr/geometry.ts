@@ -37,8 +37,19 @@ export function getBounds(points: readonly Point[], padding = 0): Bounds {
   return { left, top, width: right - left, height: bottom - top };
 }
 
-export function listCorners({ left, top, width, height }: Bounds): Point[] {
-  return [left, left + width].flatMap((x) => [top, top + height].map((y) => ({ x, y })));
+/** `first` and `second` must overlap. */
+export function intersectBounds(first: Bounds, second: Bounds): Bounds {
+  const left = Math.max(first.left, second.left);
+  const top = Math.max(first.top, second.top);
+  const right = Math.min(first.left + first.width, second.left + second.width);
+  const bottom = Math.min(first.top + first.height, second.top + second.height);
+  return { left, top, width: right - left, height: bottom - top };
+}
+
+/** Returns the bounds of a rectangle after its rotation about the origin by `angle` radians. */
+export function rotateBounds({ left, top, width, height }: Bounds, angle: number): Bounds {
+  const corners = [left, left + width].flatMap((x) => [top, top + height].map((y) => ({ x, y })));
+  return getBounds(corners.map((corner) => rotatePoint(corner, angle)));
 }
 
 /** `fraction` is in [0, 1); 0.5 gives the median. Returns 0 for no values. */

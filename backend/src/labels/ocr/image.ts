@@ -53,24 +53,29 @@ export async function decodeImage(imageBytes: Buffer): Promise<RgbImage> {
   }
 }
 
-export function scaleImage({ pixels, width, height }: RgbImage, scale: number): Promise<RgbImage> {
-  return toRgbImage(
-    sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } }).resize({
-      width: Math.ceil(width * scale),
-      height: Math.ceil(height * scale),
-      fit: 'fill',
-    }),
-  );
+function toPipeline({ pixels, width, height }: RgbImage): Sharp {
+  return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } });
 }
 
-/** Blends the channel value at `index` with that of the pixel to its right. */
-function blendHorizontally(pixels: Buffer, index: number, weight: number): number {
-  return (pixels[index] ?? 0) * (1 - weight) + (pixels[index + CHANNEL_COUNT] ?? 0) * weight;
+export function scaleImage(image: RgbImage, scale: number): Promise<RgbImage> {
+  const width = Math.ceil(image.width * scale);
+  const height = Math.ceil(image.height * scale);
+  return toRgbImage(toPipeline(image).resize({ width, height, fit: 'fill' }));
+}
+
+/** `sigma` is in pixels. */
+export function blurImage(image: RgbImage, sigma: number): Promise<RgbImage> {
+  return toRgbImage(toPipeline(image).blur(sigma));
 }
 
 /** Converts a coordinate to a fractional pixel index, repeating the edge pixels outside the image. */
 function toPixelIndex(coordinate: number, size: number): number {
-  return Math.max(0, Math.min(coordinate - 0.5, size - 1));
+  if (coordinate < 0.5) return 0;
+  return coordinate < size - 0.5 ? coordinate - 0.5 : size - 1;
+}
+
+function interpolate(start = 0, end = 0, weight = 0): number {
+  return start + (end - start) * weight;
 }
 
 /** Returns the centers of `count` equal parts of the range from 0 to 1. */
@@ -80,27 +85,33 @@ export function listEvenPositions(count: number): number[] {
 
 /** Resamples a rotated or curved strip of `image`, given the end points of each output column. */
 export function sampleStrip(
-  image: RgbImage,
+  { pixels, width: imageWidth, height: imageHeight }: RgbImage,
   columns: { top: Point; bottom: Point }[],
   height: number,
 ): PlanarImage {
   const width = columns.length;
   const values = new Float32Array(CHANNEL_COUNT * width * height);
-  columns.forEach(({ top, bottom }, column) => {
-    for (let row = 0; row < height; row++) {
-      const x = toPixelIndex(top.x + ((bottom.x - top.x) * (row + 0.5)) / height, image.width);
-      const y = toPixelIndex(top.y + ((bottom.y - top.y) * (row + 0.5)) / height, image.height);
+  // Row by row, so that both images are traversed in the order of their memory.
+  for (const [row, position] of listEvenPositions(height).entries()) {
+    let outputIndex = row * width;
+    for (const { top, bottom } of columns) {
+      const x = toPixelIndex(top.x + (bottom.x - top.x) * position, imageWidth);
+      const y = toPixelIndex(top.y + (bottom.y - top.y) * position, imageHeight);
       const weightX = x - Math.floor(x);
       const weightY = y - Math.floor(y);
-      const blueIndex = (Math.floor(y) * image.width + Math.floor(x) + 1) * CHANNEL_COUNT - 1;
+      const rightOffset = weightX > 0 ? CHANNEL_COUNT : 0;
+      const belowOffset = weightY > 0 ? CHANNEL_COUNT * imageWidth : 0;
+      const blueIndex = (Math.floor(y) * imageWidth + Math.floor(x) + 1) * CHANNEL_COUNT - 1;
       for (let plane = 0; plane < CHANNEL_COUNT; plane++) {
-        const index = blueIndex - plane;
-        const upper = blendHorizontally(image.pixels, index, weightX);
-        const lower = blendHorizontally(image.pixels, index + image.width * CHANNEL_COUNT, weightX);
-        const intensity = upper * (1 - weightY) + lower * weightY;
-        values[(plane * height + row) * width + column] = intensity / 127.5 - 1;
+        const above = blueIndex - plane;
+        const below = above + belowOffset;
+        const upper = interpolate(pixels[above], pixels[above + rightOffset], weightX);
+        const lower = interpolate(pixels[below], pixels[below + rightOffset], weightX);
+        values[plane * width * height + outputIndex] =
+          interpolate(upper, lower, weightY) / 127.5 - 1;
       }
+      outputIndex++;
     }
-  });
+  }
   return { values, width, height };
 }

@@ -1,5 +1,10 @@
 import { ILLEGIBLE, type Recognition } from './decodeSteps';
-import { type OrientedImage, recognizeLine, type Rendition } from './recognizeLine';
+import {
+  getRecognizedLength,
+  type OrientedImage,
+  recognizeLine,
+  type Rendition,
+} from './recognizeLine';
 import { getAspectRatio, getMeanY, type TextLine, truncateLine } from './textLine';
 
 /** About two words. */
@@ -8,7 +13,7 @@ const LINE_START_ASPECT_RATIO = 4.5;
 const MIN_TRUNCATED_ASPECT_RATIO = 7;
 /** Below this, a line is a logo, a barcode or another script. */
 const MIN_CONFIDENCE = 0.15;
-const RETRY_CONFIDENCE = 0.72;
+const RETRY_CONFIDENCE = 0.65;
 
 /** Reads the lines of one page at three levels of cost. An illegible line is an empty string. */
 export interface PageReader {
@@ -33,7 +38,7 @@ export function createPageReader(source: OrientedImage, maxLength: number): Page
   async function recognizeOnce(line: TextLine, rendition: Rendition): Promise<Recognition> {
     const key = [line.left, line.right, getMeanY(line), rendition].join();
     if (!recognitions.has(key) && recognizedLength < maxLength) {
-      recognizedLength += getAspectRatio(line);
+      recognizedLength += getRecognizedLength(line);
       recognitions.set(key, await recognizeLine(source, line, rendition));
     }
     return recognitions.get(key) ?? ILLEGIBLE;
@@ -45,9 +50,11 @@ export function createPageReader(source: OrientedImage, maxLength: number): Page
 
   return {
     readLine,
-    readLineStart(line) {
-      const isShort = getAspectRatio(line) < MIN_TRUNCATED_ASPECT_RATIO;
-      return readLine(isShort ? line : truncateLine(line, LINE_START_ASPECT_RATIO));
+    async readLineStart(line) {
+      if (getAspectRatio(line) < MIN_TRUNCATED_ASPECT_RATIO) return readLine(line);
+      const text = await readLine(truncateLine(line, LINE_START_ASPECT_RATIO));
+      // The letter at the cut often reads as punctuation.
+      return text.replace(/[.,]$/, '');
     },
     async readLineThoroughly(line) {
       const plain = await recognizeOnce(line, 'plain');

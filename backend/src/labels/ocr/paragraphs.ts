@@ -55,6 +55,14 @@ export function followRows(firstLine: TextLine, lines: TextLine[]): TextLine[][]
   return rows;
 }
 
+/** Returns the leftmost of `lines` that covers part of `line`, from another detection of its page. */
+export function findSameLine(line: TextLine, lines: TextLine[]): TextLine | undefined {
+  return lines
+    .filter((other) => getOverlapWidth(line, other) > line.height)
+    .sort((first, second) => first.left - second.left)
+    .find((other) => Math.abs(getLineSpacing(line, other)) < MIN_LINE_SPACING);
+}
+
 /** A speck or an accent that the detector marked apart from the line it lies on. */
 function liesOnLine(fragment: TextLine, line: TextLine): boolean {
   const isWithin = line.left < fragment.left && fragment.right < line.right;

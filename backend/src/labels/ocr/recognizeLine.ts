@@ -54,8 +54,13 @@ function sampleLine(
   return sampleStrip(image, columns, STRIP_HEIGHT);
 }
 
+/** The length in line heights that recognizing `line` covers, which its cost is proportional to. */
+export function getRecognizedLength(line: TextLine): number {
+  return getAspectRatio(line) + 2 * END_MARGIN;
+}
+
 function sampleForMeasurement(source: OrientedImage, line: TextLine): PlanarImage {
-  const width = Math.round((getAspectRatio(line) + 2 * END_MARGIN) * STRIP_HEIGHT);
+  const width = Math.round(getRecognizedLength(line) * STRIP_HEIGHT);
   return normalizeContrast(sampleLine(source, line, listEvenPositions(width)));
 }
 

@@ -1,4 +1,3 @@
-import { sumBy } from '@fuelmark/domain/numbers';
 import type { PlanarImage } from './image';
 
 /** In columns, on each side. */
@@ -9,15 +8,25 @@ const TARGET_DEVIATION = 0.4;
 const INK_THRESHOLD = 0.2;
 
 function toLuminance({ values, width, height }: PlanarImage): Float32Array {
-  const planeSize = width * height;
-  return values
-    .subarray(0, planeSize)
-    .map(
-      (blue, index) =>
-        0.114 * blue +
-        0.587 * (values[planeSize + index] ?? 0) +
-        0.299 * (values[2 * planeSize + index] ?? 0),
-    );
+  const luminance = new Float32Array(width * height);
+  for (let index = 0; index < luminance.length; index++) {
+    const blue = values[index] ?? 0;
+    const green = values[luminance.length + index] ?? 0;
+    const red = values[2 * luminance.length + index] ?? 0;
+    luminance[index] = 0.114 * blue + 0.587 * green + 0.299 * red;
+  }
+  return luminance;
+}
+
+/** Returns the mean of the values within `CONTRAST_WINDOW` of each index. */
+function getMovingAverages(values: number[]): number[] {
+  let sum = 0;
+  const prefixSums = [0, ...values.map((value) => (sum += value))];
+  return values.map((_, index) => {
+    const start = Math.max(0, index - CONTRAST_WINDOW);
+    const end = Math.min(values.length, index + CONTRAST_WINDOW);
+    return ((prefixSums[end] ?? 0) - (prefixSums[start] ?? 0)) / (end - start);
+  });
 }
 
 /** Returns `strip` in gray with even contrast along its length, which undoes glare and shadow. */
@@ -25,20 +34,21 @@ export function normalizeContrast(strip: PlanarImage): PlanarImage {
   const { width, height } = strip;
   const luminance = toLuminance(strip);
   const columns = Array.from({ length: width }, (_, column) => {
-    const moments = { mean: 0, meanSquare: 0 };
-    for (let row = 0; row < height; row++) {
-      const value = luminance[row * width + column] ?? 0;
-      moments.mean += value / height;
-      moments.meanSquare += value ** 2 / height;
+    let sum = 0;
+    let squareSum = 0;
+    for (let index = column; index < luminance.length; index += width) {
+      const value = luminance[index] ?? 0;
+      sum += value;
+      squareSum += value * value;
     }
-    return moments;
+    return { mean: sum / height, meanSquare: squareSum / height };
   });
+  const means = getMovingAverages(columns.map(({ mean }) => mean));
+  const meanSquares = getMovingAverages(columns.map(({ meanSquare }) => meanSquare));
 
   const values = new Float32Array(strip.values.length);
-  for (let column = 0; column < width; column++) {
-    const window = columns.slice(Math.max(0, column - CONTRAST_WINDOW), column + CONTRAST_WINDOW);
-    const mean = sumBy(window, (moments) => moments.mean) / window.length;
-    const variance = sumBy(window, (moments) => moments.meanSquare) / window.length - mean ** 2;
+  for (const [column, mean] of means.entries()) {
+    const variance = (meanSquares[column] ?? 0) - mean ** 2;
     const gain = TARGET_DEVIATION / Math.sqrt(variance + MIN_DEVIATION ** 2);
     for (let index = column; index < luminance.length; index += width) {
       values[index] = ((luminance[index] ?? 0) - mean) * gain;

@@ -54,6 +54,12 @@ export function getCenterY(line: TextLine, x: number): number {
   return start.y + ((end.y - start.y) * (clampValue(x, left, right) - start.x)) / (end.x - start.x);
 }
 
+/** Whether two detections of a page found lines that start at the same point. */
+export function haveSameStart(first: TextLine, second: TextLine): boolean {
+  const offsetY = getCenterY(first, first.left) - getCenterY(second, first.left);
+  return Math.abs(first.left - second.left) < first.height && Math.abs(offsetY) < first.height / 2;
+}
+
 /** Joins the fragments of one printed line, given from left to right. */
 export function mergeLines(fragments: TextLine[]): TextLine {
   return {

@@ -15,6 +15,12 @@ test.each([
   ['a comma read as a period', 'sugar. palm oil.', 'sugar, palm oil.'],
   ['a lost comma', 'citric acid\nguar gum', 'citric acid, guar gum'],
   ['an imagined comma', 'salt, Red,\n40', 'salt, Red 40'],
+  ['a comma after a modifier', 'salt, Enriched, wheat flour', 'salt, Enriched wheat flour'],
+  ['a speck inside a name', 'salt, yeast.\nextract', 'salt, yeast extract'],
+  ['a bracket read as l', 'oil [palm (5%)l, salt', 'oil [palm (5%)], salt'],
+  ['a bracket read twice', 'oil [palm]l, salt', 'oil [palm], salt'],
+  ['a letter inside an additive code', 'salt, INS 5oo, E47l', 'salt, INS 500, E471'],
+  ['a B read as 8', 'salt, vitamin 86', 'salt, vitamin B6'],
   ['the rule of a box', 'salt, ammonium\n[bicarbonate', 'salt, ammonium bicarbonate'],
   ['mixed case', 'GluCOse, COcOA', 'Glucose, COCOA'],
 ])('%s is repaired', (_, recognized, expected) => {
@@ -29,6 +35,8 @@ test.each([
   'unbromated flour, blanched almonds',
   'lactic acid starter culture, honey mustard',
   'vitamin B12, vitamin E, colour (160c), E471, hazelnuts (2,5%)',
+  'food starch modified, salt',
+  'stabilizer (INS415)',
   'farine de blé, sucre, huile de tournesol, sel, levure',
 ])('the correct text %j is unchanged', (text) => {
   expect(cleanIngredientsText(text)).toBe(text);

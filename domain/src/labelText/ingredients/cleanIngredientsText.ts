@@ -1,20 +1,33 @@
 import { correctSpelling } from './correctSpelling';
 import { joinLines } from './joinLines';
 import { joinWordFragments } from './joinWordFragments';
-import { restoreCommas } from './lostCommas';
+import { removeFalseCommas, restoreCommas } from './commas';
 
 function repairPunctuation(text: string): string {
   return (
     text
       .replace(/ (?=[,.;:)\]}%])|(?<=[([{]) /g, '')
       .replace(/%[6o](?=\))/g, '%')
+      // A closing square bracket after another bracket reads as the letter l.
+      .replace(/(?<=[)\]]) ?l(?=[,.;]|$)/g, (_, index: number, whole: string) =>
+        whole[index - 1] === ']' ? '' : ']',
+      )
       .replace(/[.,]*,[.,]*/g, ',')
       // A period inside the list is a misread comma, unless a part such as "Dough:" follows.
       .replace(/(?<=[a-z]{3}|[)\]])(?<!\bvit)\.(?= ?[a-z])(?![\w ]{1,30}:)/gi, ',')
       .replace(/[,;:](?=[^\s\d])|(?<=\D)[,;:](?=\d)|(?<=\d{3}),(?=\d{3})|[)\]}](?=[\w(])/g, '$& ')
-      .replace(/(?<=[a-z]{3})(?=[([{\d])|(?<=[\d%])(?=[a-z]{4})/gi, ' ')
+      .replace(/(?<=[a-z]{3})(?=[([{]|(?<!\bins)\d)|(?<=[\d%])(?=[a-z]{4})/gi, ' ')
       .replace(/,$/, '.')
   );
+}
+
+/** In an E or INS number, o and l can only be digits. In a vitamin's name, 8 can only be a B. */
+function repairCodes(text: string): string {
+  return text
+    .replace(/(?<=\b(?:e|ins ?))\d[\dol]{2}(?![a-z]{2})/gi, (code) =>
+      code.replace(/o/gi, '0').replace(/l/gi, '1'),
+    )
+    .replace(/(?<=\bvitamin )8(?=\d)/gi, 'B');
 }
 
 /** Letters such as o, s and c look alike in both cases. */
@@ -30,5 +43,5 @@ function repairCase(text: string): string {
 /** Turns the recognized lines of an ingredient section into one corrected paragraph. */
 export function cleanIngredientsText(section: string): string {
   const paragraph = repairPunctuation(joinWordFragments(joinLines(section)));
-  return restoreCommas(correctSpelling(repairCase(paragraph)));
+  return restoreCommas(removeFalseCommas(correctSpelling(repairCase(repairCodes(paragraph)))));
 }

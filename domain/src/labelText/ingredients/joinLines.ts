@@ -21,7 +21,9 @@ function appendLine(text: string, line: string): string {
   if (/[a-z]-$/i.test(text)) return joinHyphenated(text, line, lastWord, nextWord);
 
   if (isWordPair(lastWord, nextWord)) {
-    const isOneName = !isIngredientName(lastItem) && isIngredientName(`${lastItem} ${nextItem}`);
+    // A speck reads as a period more often than as a comma.
+    const isSeparated = text.endsWith(',') && isIngredientName(lastItem);
+    const isOneName = !isSeparated && isIngredientName(`${lastItem} ${nextItem}`);
     return `${isOneName || !canEndName(lastWord) ? unpunctuated : text} ${line}`;
   }
   const isCommaLost = /[)\]]$/.test(text) && isIngredientName(nextItem);

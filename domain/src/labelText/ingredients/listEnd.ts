@@ -1,6 +1,7 @@
 import { DEFAULT_FLAGGED_ADDITIVES } from '../../flaggedAdditives';
 import { analyzeIngredients } from '../../ingredients';
-import { countWords } from '../words/vocabulary';
+import { countWords, isMostlyFood } from '../words/vocabulary';
+import { getTextAfterHeading } from './heading';
 import { startsWithStatement, truncateAtStatement } from './statements';
 
 /** Splits after each line and each sentence, and keeps every character. */
@@ -28,7 +29,14 @@ function continuesAfterPeriod(remainder: string): boolean {
   return food >= 2 * packaging + unknown && (food > 0 || /^\w?\d{3}\b|\d[,)]/.test(sentence));
 }
 
+/** French shares the heading with English, and so may a further part of the product. */
+function startsTranslation(segment: string): boolean {
+  const listStart = getTextAfterHeading(segment);
+  return listStart !== null && /\w/.test(listStart) && !isMostlyFood(listStart);
+}
+
 function continuesList(list: string, segment: string, remainder: string): boolean {
+  if (startsTranslation(segment)) return false;
   if (SENTENCE_END.test(list)) return continuesAfterPeriod(remainder);
   const isInsideBrackets = OPEN_BRACKET.test(list) && !/^contains ?:/i.test(segment);
   if (!isInsideBrackets && startsWithStatement(remainder)) return false;

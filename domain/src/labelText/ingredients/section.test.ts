@@ -12,6 +12,10 @@ test.each([
   `Other ingredients: ${LIST}`,
   `MADE FROM: ${LIST}`,
   `Toasted oat bar. Ingredients: ${LIST}`,
+  `Toasted oat bar. INGREDIENTS.\n${LIST}`,
+  `Ingredients\nContains gluten and milk\nas shown in bold type.\n${LIST}`,
+  `Ingredients: (allergens in bold) ${LIST}`,
+  `Made with simple\ningredients.\nOats and honey\nIngredients: ${LIST}`,
   `For allergens, see\ningredients in bold.\nIngredients: ${LIST}`,
 ])('the list is found after the heading in %j', (text) => {
   expect(extractIngredientSection(text)).toBe(LIST);
@@ -26,6 +30,7 @@ test.each([
   '\nWe hope that you enjoy it.',
   '\n*Organic',
   '\nIngrédients : Avoine, miel, sel de mer.',
+  '\nRamuan: Oat, madu, garam laut.',
   '\n\nRaisin Crunch',
 ])('the list ends before %j', (otherText) => {
   expect(extractIngredientSection(`Ingredients: ${LIST}${otherText}`)).toBe(LIST);
@@ -45,6 +50,17 @@ test.each([
   expect(extractIngredientSection(`Ingredients: ${list}\nKeep frozen.`)).toBe(list);
 });
 
+test.each(['INGREDIENTS: Avoine (65%), miel', 'C2031 Harbor Mill', 'Zutaten: Hafer, Honig'])(
+  'a list without a final period ends before %j',
+  (otherText) => {
+    expect(extractIngredientSection(`Ingredients: Oats, honey\n${otherText}`)).toBe('Oats, honey');
+  },
+);
+
+test('a heading whose colon reads as a period is found', () => {
+  expect(extractHeadedSection('Ingredients.\nOats').section).toBe('Oats');
+});
+
 test('a list without a heading is found by its food words', () => {
   expect(
     extractIngredientSection(`Our family has made these since 1952.\n${LIST}\nKeep dry.`),
@@ -62,12 +78,19 @@ test.each([
   'Best before 12 May\nLot 4471',
   'Nutrition Facts\nTotal Fat 7g\nProtein 1g',
   'Contains: milk, soy, wheat, eggs.',
+  'Vitamin D 0mcg, Calcium 0mg, Iron 0mg, Potassium 7mg',
 ])('no section is found in %j', (text) => {
   expect(extractIngredientSection(text)).toBeNull();
 });
 
 test('reading goes on while the text after the list could still continue it', () => {
   expect(extractHeadedSection('Ingredients: Flour, water. Contains\n').isComplete).toBe(false);
+});
+
+test('reading goes on while the text after the heading could be a note on allergens', () => {
+  expect(
+    extractHeadedSection('Ingredients\nContains wheat and milk ingredients as shown\n').isComplete,
+  ).toBe(false);
 });
 
 test('reading can stop once a statement follows the list', () => {

@@ -13,6 +13,8 @@ const UNAMBIGUOUS_STATEMENTS = [
   String.raw`net\s(?:wt|weight|qty|quantity|contents?)`,
   String.raw`serving\s(?:size|suggestion)`,
   String.raw`(?:not a )?significant source|phenylketonurics|shake\swell|refrigerate\b|www\.`,
+  // The heading of a translation.
+  String.raw`(?:ramuan|zutaten|ingredientes|ingredienti|ingredienten|komposisi|skladniki)\b`,
 ];
 
 /** Phrases that end the list only at the start of a line or a sentence. */
@@ -21,6 +23,8 @@ const AMBIGUOUS_STATEMENTS = [
   String.raw`may\sbe\spresent`,
   String.raw`(?:made|processed|packed|prepared)\s(?:in|on|by)\b`,
   String.raw`produc[te]\sof\b`,
+  // A copyright sign reads as a letter, or not at all.
+  String.raw`[co]?\s?20\d\d\s[a-z]`,
   String.raw`no\s(?:arti|added|preserv)`,
   String.raw`(?:storage|directions|instructions|warning|caution|nutrition|certified organic by)\b`,
   String.raw`[^,.\n]*,? ?\b(?:company|inc|llc|ltd|corp(?:oration)?)\b`,
@@ -40,4 +44,9 @@ export function truncateAtStatement(text: string): string {
 
 export function startsWithStatement(text: string): boolean {
   return AMBIGUOUS_STATEMENT.test(text);
+}
+
+/** Whether `line` is a statement from its first word on. */
+export function isOtherText(line: string): boolean {
+  return startsWithStatement(line) || (line !== '' && !/\w/.test(truncateAtStatement(line)));
 }

@@ -42,6 +42,10 @@ Fat, total\t6.0g\t15.0g\nCarbohydrate\t25.0g\t62.5g\nDietary fibre\t2.0g\t5.0g`,
   'EU with decimal commas': `Per 100 g\tPer portion (40 g)\nEnergy 1778 kJ / 425 kcal\t711 kJ / 170 kcal
 Fat\t15,0 g\t6,0 g\nCarbohydrate\t62,5 g\t25,0 g\nFibre\t5,0 g\t2,0 g\nProtein\t10,0 g\t4,0 g`,
   'EU with paired energy': UK_PANEL.replace(/Energy.*\n.*/, 'Energy (kJ/kcal)\t1778/425\t711/170'),
+  'Canadian with a wrapped serving': `Per 2 shells and\n1 pouch (40 g)\nCalories 170\nFat 6 g
+Carbohydrate 25 g\nFibre 2 g\nProtein 4 g`,
+  'unit column read as 9': `Serve size 40 g\nPer 100g\nEnergy\tkcal\t425\nProtein\t9\t10
+Carbohydrate\t9\t62.5\nFibre\t9\t5\nFat\t9\t15`,
   'per 100 g with a percent column': `Per 100g\t%RDA per serve\nEnergy (kcal)\t425\t8.5\nProtein (g)\t10
 Carbohydrate (g)\t62.5\nDietary fibre (g)\t5\nTotal fat (g)\t15\t9.0\nServe size = 40 g`,
 };
@@ -54,6 +58,11 @@ test.each(Object.entries(PANELS))('a %s panel gives the values of one serving', 
 
 test('the serving keeps its printed description', () => {
   expect(parseNutritionPanel(US_PANEL).servingSize).toBe('1 bar (40g)');
+});
+
+test('the serving is read from the second row of a column heading', () => {
+  const panel = UK_PANEL.replace('Per bar (40g)\t%RI', 'Per serve\t%RI\n(40g)');
+  expect(parseNutritionPanel(panel).servingSize).toBe('40g');
 });
 
 test('a panel without a serving is read for 100 g', () => {

@@ -45,6 +45,14 @@ export function parseNutritionPanel(text: string): NutritionFacts | null {
   );
 }
 
+/** Counts the values that `text` gives, and its serving. */
+export function countNutritionFacts(text: string): number {
+  const facts = parseNutritionPanel(text);
+  if (!facts) return 0;
+  const valueCount = MACRO_KEYS.filter((key) => facts.macrosPerServing[key] !== null).length;
+  return valueCount + Number(facts.servingSize !== '');
+}
+
 /** Whether `text` gives the serving and every value that a panel must have. Fiber is optional. */
 export function hasEssentialFacts(text: string): boolean {
   const facts = parseNutritionPanel(text);

@@ -31,6 +31,9 @@ const AMOUNT =
 /** The line break of a linear panel that falls between a name and its amount. */
 const WRAPPED_AMOUNT = /(?<=[,:] ?[a-z. ]+)\n(?=\d)/g;
 
+/** A column of units between the names and the amounts. An amount of 9 g has its unit or a name. */
+const UNIT_CELL_READ_AS_NINE = /(?<=[a-z])\t9(?=\t[\d.]+$)/gm;
+
 export interface Amount {
   /** null for a bound such as "<1 g". */
   value: number | null;
@@ -59,7 +62,8 @@ export function normalizePanelText(text: string): string {
     .replace(/(?<=\d ?)k[il]?\b/g, 'kj')
     .replace(/(?<=\b[1-9]),(?=\d{3}(?!\d))/g, '')
     .replace(/(?<=\d)(?:,| ?\. ?)(?=\d)/g, '.')
-    .replace(/[ .,]+(?=\t)/g, '');
+    .replace(/[ .,]+(?=\t)/g, '')
+    .replace(UNIT_CELL_READ_AS_NINE, ' (g)');
 }
 
 /** Parses the amounts at the start of `text`, up to the next word or the end of the row. */
@@ -94,24 +98,4 @@ export function findNutrientAmounts(panelText: string, nutrient: Macronutrient):
   const amounts = findAmounts(panelText, NUTRIENT_NAMES[nutrient] + NAME_SUFFIX, ['g', '']);
   const areUnitsInNames = /[([]g|[a-z],?\sg[)\]\t]/.test(panelText);
   return areUnitsInNames ? amounts : amounts.map(restoreUnit);
-}
-
-export function startsWithNutrient(text: string): boolean {
-  return /^\W*(?:total ?)?(?:calories|energy|fat|carb|protein|sodium)/.test(
-    normalizePanelText(text),
-  );
-}
-
-/** Whether `text` names a row whose amounts the app does not use. */
-export function startsWithOtherNutrient(text: string): boolean {
-  return /^\W*(?:of which|(?:total|added) sugar|sugars|saturate|trans|cholesterol|sodium|potassium)/i.test(
-    text,
-  );
-}
-
-/** Whether a line that starts with `text` may be part of a nutrition panel. */
-export function isNutritionText(text: string): boolean {
-  return /\d|\b(?:nutri|suppl|serv|per|amount|av[eg]|typical|cal|energy|total|fat|carb|diet|fib|prot|sugars|sodium|chol|sat|trans|incl)/.test(
-    normalizePanelText(text),
-  );
 }

@@ -8,10 +8,12 @@ const WEIGHT = String.raw`(\d+(?:\.\d+)?) ?(?:g|gm|grams?|ml)\b`;
 /** Each captures a serving's description. The most explicit comes first. */
 const SERVING_PATTERNS = [
   /\b(?:ser[a-z]*|portion)[.,]? ?size[ \t:=.-]*([^\t\n]*\d[^\t\n]*(?:[\t\n]\(\d[^\t\n]*)?)/,
-  /\bper (?!100 ?(?:g|ml))(\d[^\t\n(]*\(\d[^)\n]*\))/,
+  /\bper (?!100 ?(?:g|ml))(\d[^\t\n(]*(?:\n[^\t\n(]*)?\(\d[^)\n]*\))/,
   new RegExp(String.raw`\b(?:serving|serve|portion)(?: of)?[ :=(]*(?!100)(${WEIGHT})`),
   new RegExp(String.raw`\b(?:per|each) (?:[a-z/\d]+ ){0,2}\(?(?!100)(${WEIGHT})`),
   new RegExp(String.raw`(?<![\d.])(?!100)(${WEIGHT})\)? (?:serving|portion)`),
+  // The second row of a column heading such as "Per serve (20 g)".
+  new RegExp(String.raw`(?:^|\t)\((?!100)(${WEIGHT})\)`, 'm'),
 ];
 
 function trimDescription(description: string): string {

@@ -1,7 +1,8 @@
 import { ADDITIVES } from '../../additives';
 import { DEFAULT_FLAGGED_ADDITIVES } from '../../flaggedAdditives';
 import { normalizeSearchText } from '../../text';
-import { COMPOUND_INGREDIENTS, OTHER_INGREDIENTS } from './commonIngredients';
+import { COMPOUND_INGREDIENTS, MODIFIERS, OTHER_INGREDIENTS } from './commonIngredients';
+import { splitWords } from './splitWords';
 import { FOOD_WORDS } from './vocabulary';
 
 function expandCompounds(line: string): string[] {
@@ -22,6 +23,7 @@ const lastWords = new Set(wordLists.map((words) => words.at(-1)));
 const wordPairs = new Set(
   wordLists.flatMap((words) => words.slice(1).map((word, index) => `${words[index]} ${word}`)),
 );
+const modifiers = new Set(splitWords(MODIFIERS));
 
 /** The words of common ingredients and of additives. */
 export const NAME_WORDS = [...new Set(wordLists.flat())].filter((word) => FOOD_WORDS.has(word));
@@ -32,6 +34,10 @@ export function isIngredientName(text: string): boolean {
 
 export function canEndName(word: string): boolean {
   return lastWords.has(word);
+}
+
+export function isModifier(word: string): boolean {
+  return modifiers.has(word);
 }
 
 /** Whether `second` follows `first` in the name of some ingredient. Both are lowercase. */

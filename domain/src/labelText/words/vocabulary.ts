@@ -4,6 +4,7 @@ import { PACKAGE_WORDS } from './packageWords';
 import { splitWords } from './splitWords';
 
 const MIN_INFLECTED_LENGTH = 3;
+const MIN_FOOD_SHARE = 0.65;
 
 function addInflections(words: string[]): Set<string> {
   return new Set(
@@ -39,4 +40,9 @@ export function countWords(text: string): { food: number; packaging: number; unk
   const packaging = words.filter((word) => packageWords.has(word)).length;
   const unknown = words.filter((word) => !isKnownWord(word)).length;
   return { food: words.length - packaging - unknown, packaging, unknown };
+}
+
+export function isMostlyFood(text: string): boolean {
+  const { food, packaging, unknown } = countWords(text);
+  return food > MIN_FOOD_SHARE * (food + packaging + unknown / 2);
 }

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../../text';
-import { isIngredientName, isWordPair } from '../words/ingredientNames';
+import { isIngredientName, isModifier, isWordPair } from '../words/ingredientNames';
 
 /** Endings that never describe a following ingredient, as "honey" does in "honey mustard". */
 const FINAL_WORD =
@@ -29,4 +29,14 @@ export function restoreCommas(text: string): string {
       ? item
       : `${words.slice(0, index).join(' ')}, ${restoreCommas(words.slice(index).join(' '))}`;
   });
+}
+
+/**
+ * A wide space in justified print, or a speck at the end of a line, reads as a comma. Only an
+ * ingredient's first word is checked, since a modifier may end one: "food starch modified".
+ */
+export function removeFalseCommas(text: string): string {
+  return text.replace(/(?<=^|[,:([{] ?)([a-z]+),(?= [a-z])/gi, (match, word: string) =>
+    isModifier(word.toLowerCase()) ? word : match,
+  );
 }

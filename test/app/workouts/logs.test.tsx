@@ -1,8 +1,11 @@
 import {
   expectFieldValue,
+  expectLabel,
+  expectNoText,
   expectStored,
   expectText,
   fillField,
+  findControl,
   launchApp,
   pressControl,
 } from '../../support/app';
@@ -62,6 +65,32 @@ test('a logged custom exercise gets its summary from the trigger', async () => {
   await expectStored(user, 'exerciseSummaries', [
     { name: 'Yoke walk', lastSets: Array(3).fill({ reps: 8, load: { value: 62.5, unit: 'lb' } }) },
   ]);
+});
+
+describe('a selected custom exercise', () => {
+  beforeEach(async () => {
+    await openTrain();
+    await pressControl('Log workout');
+    await pressControl('Add exercises');
+    await fillField('Search exercises', 'Yoke wlak');
+    await pressControl('New exercise');
+    await pressControl('Save exercise');
+    await findControl('Add 1 exercise');
+    await pressControl('Edit Yoke wlak');
+  });
+
+  test('is added as it was last edited', async () => {
+    await fillField('Exercise name', 'Yoke walk');
+    await pressControl('Save exercise');
+    await expectNoText('Save exercise');
+    await pressControl('Add 1 exercise');
+    await expectLabel('Yoke walk set 1 reps');
+  });
+
+  test('leaves the selection when it is deleted', async () => {
+    await pressControl('Delete exercise');
+    await expectNoText('Add 1 exercise');
+  });
 });
 
 test('an edit shows on the log at once', async () => {

@@ -36,10 +36,12 @@ export function ExercisePicker(props: ExercisePickerProps): ReactElement {
 function PickerContent({ onSelect, onClose, isSingle = false }: ExercisePickerProps): ReactElement {
   const { t } = useTranslation('workouts');
   const [filter, setFilter] = useState(NO_FILTER);
-  const [selection, setSelection] = useState<ExerciseReference[]>([]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [inspected, setInspected] = useState<LibraryExercise | null>(null);
   const [isCreating, setIsCreating] = useState(false);
-  const { exercises, recentIds } = useExerciseSearch(filter);
+  const { exercises, recentIds, findExercise } = useExerciseSearch(filter);
+  // A custom exercise can be edited or deleted after it is selected.
+  const selection = selectedIds.flatMap((id) => findExercise(id) ?? []).map(toExerciseReference);
 
   function submitSelection(references: ExerciseReference[]): void {
     Keyboard.dismiss();
@@ -49,8 +51,9 @@ function PickerContent({ onSelect, onClose, isSingle = false }: ExercisePickerPr
 
   function toggleExercise(reference: ExerciseReference): void {
     if (isSingle) return submitSelection([reference]);
-    const others = selection.filter(({ exerciseId }) => exerciseId !== reference.exerciseId);
-    setSelection(others.length < selection.length ? others : [...selection, reference]);
+    const { exerciseId } = reference;
+    const otherIds = selectedIds.filter((id) => id !== exerciseId);
+    setSelectedIds(selectedIds.includes(exerciseId) ? otherIds : [...selectedIds, exerciseId]);
   }
 
   const createAction = {
@@ -94,7 +97,7 @@ function PickerContent({ onSelect, onClose, isSingle = false }: ExercisePickerPr
           <ExerciseOption
             exercise={exercise}
             isRecent={recentIds.includes(exercise.id)}
-            isSelected={selection.some(({ exerciseId }) => exerciseId === exercise.id)}
+            isSelected={selectedIds.includes(exercise.id)}
             onToggle={() => toggleExercise(toExerciseReference(exercise))}
             onInspect={() => setInspected(exercise)}
           />

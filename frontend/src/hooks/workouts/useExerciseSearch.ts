@@ -1,3 +1,4 @@
+import { findExerciseById } from '@fuelmark/domain/exercises';
 import {
   createExerciseSearch,
   type ExerciseFilter,
@@ -13,6 +14,8 @@ const RECENT_COUNT = 12;
 export function useExerciseSearch(filter: ExerciseFilter): {
   exercises: LibraryExercise[];
   recentIds: string[];
+  /** Ignores `filter`. */
+  findExercise: (exerciseId: string) => LibraryExercise | undefined;
 } {
   const { data: customExercises } = useCustomExercises();
   const summaries = useExerciseSummaries();
@@ -28,5 +31,10 @@ export function useExerciseSearch(filter: ExerciseFilter): {
     [customExercises, recentIds],
   );
   const exercises = useMemo(() => searchExercises(filter), [searchExercises, filter]);
-  return { exercises, recentIds };
+  return {
+    exercises,
+    recentIds,
+    findExercise: (exerciseId) =>
+      findExerciseById(exerciseId) ?? customExercises?.find(({ id }) => id === exerciseId),
+  };
 }

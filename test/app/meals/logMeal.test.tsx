@@ -162,16 +162,16 @@ test('Undo removes what the plus logged', async () => {
   await expectText('Nothing logged yet');
 });
 
-describe('the portion sheet', () => {
-  test('hides the toast that would cover its button', async () => {
-    await launchAsNewUser();
-    await pressControl('Log meal');
-    await pressControl('Add Banana');
-    await findControl('Undo');
-    await pressControl('Apple');
-    expect(screen.queryByText('Undo')).toBeNull();
-  });
+test('opening a portion sheet hides the toast that would cover its button', async () => {
+  await launchAsNewUser();
+  await pressControl('Log meal');
+  await pressControl('Add Banana');
+  await findControl('Undo');
+  await pressControl('Apple');
+  expect(screen.queryByText('Undo')).toBeNull();
+});
 
+describe('the portion sheet', () => {
   let user;
   let device;
   beforeEach(async () => {

@@ -1,9 +1,8 @@
 import { getPortionMacros, type Portion } from '@fuelmark/domain/meals';
 import { type MealSlot, UNKNOWN_MACROS } from '@fuelmark/domain/nutrition';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { MacroStrip } from '../../../components/MacroStrip';
 import { Button, Inset } from '../../../components/ui';
-import { hideToast } from '../../../store/toast';
 import { AmountField } from './AmountField';
 import { SlotControl } from './SlotControl';
 import { usePortionDraft } from './usePortionDraft';
@@ -28,8 +27,6 @@ export function PortionForm({
   const [slot, setSlot] = useState(initialSlot);
   const draft = usePortionDraft(initialPortion);
   const { portion } = draft;
-  // The previous food's toast would cover the controls, with its Undo over Delete.
-  useEffect(() => hideToast(), []);
   return (
     <>
       <SlotControl value={slot} onChange={setSlot} />

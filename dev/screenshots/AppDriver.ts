@@ -6,10 +6,16 @@ import { getTestEmail, TEST_PASSWORD } from '../testLogins';
 type Role = Parameters<Page['getByRole']>[0];
 
 const ANIMATION_DURATION_MS = 700;
+/** The app's focusable elements that lack a role, or a label. Links and tabs use their text. */
+const UNLABELED_CONTROL_SELECTOR = `
+  #root [tabindex="0"]:not([role], input, textarea),
+  #root :is([tabindex="0"], input, textarea):not([aria-label], [role="link"], [role="tab"])`;
 
 /** Operates the browser preview as a user does: by role and label. */
 export class AppDriver {
   arePageErrorsAllowed = false;
+  /** The HTML of each control that was in a screenshot without a role or a label. */
+  readonly unlabeledControls = new Set<string>();
 
   constructor(
     readonly page: Page,
@@ -78,6 +84,11 @@ export class AppDriver {
   async saveScreenshot(name: string): Promise<void> {
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     await this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
+    const controls = await this.page
+      .locator(UNLABELED_CONTROL_SELECTOR)
+      .filter({ visible: true })
+      .evaluateAll((elements) => elements.map(({ outerHTML }) => outerHTML));
+    for (const control of controls) this.unlabeledControls.add(control);
   }
 }
 

@@ -75,7 +75,10 @@ async function runScenario(
   try {
     await page.goto(getPreviewUrl());
     await runSteps(app);
-    return pageErrorCount === 0;
+    for (const control of app.unlabeledControls) {
+      console.error(`  no role or label: ${control.slice(0, 400)}`);
+    }
+    return pageErrorCount === 0 && app.unlabeledControls.size === 0;
   } catch (error) {
     console.error(`  failed: ${String(error).slice(0, 600)}`);
     await app.saveScreenshot(`failed-${name}`);

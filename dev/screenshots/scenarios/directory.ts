@@ -71,7 +71,14 @@ export const scenarios: Scenarios = {
     await app.saveScreenshot('requests-inbox');
     await app.pressControl('Reply to grace_h');
     await app.saveScreenshot('requests-reply');
+    await app.fillField('Your reply', 'Yes, on Tuesdays.');
+    // A tap on the backdrop leaves the edited sheet open.
+    await app.page.mouse.click(10, 10);
+    await app.saveScreenshot('requests-reply-edited');
     await app.pressControl('Dismiss');
+    await app.saveScreenshot('requests-reply-discard');
+    await app.pressControl('Discard');
+    await app.findControl('Send reply').waitFor({ state: 'hidden' });
     await app.pressControl('Decline the request from grace_h');
     await app.saveScreenshot('requests-decline');
     await app.pressControl('Dismiss');

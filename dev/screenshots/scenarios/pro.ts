@@ -56,6 +56,17 @@ export const scenarios: Scenarios = {
     await app.saveScreenshot('workout-loading');
   },
 
+  async dumbbells(app) {
+    const { username } = await seedProUser('pro_home', {
+      goals: ['strength'],
+      equipment: ['dumbbells'],
+    });
+    await pressGenerateCard(app, username);
+    await app.pressControl('Generate workout');
+    await app.findControl('Regenerate').waitFor();
+    await app.saveScreenshot('workout-dumbbells');
+  },
+
   async save(app) {
     const { username } = await seedProUser('pro_gym', {
       goals: ['strength'],

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@fuelmark/domain/dates';
 import { convertProduct, getLoggedDatesPath } from '@fuelmark/domain/meals';
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   expectLabel,
   expectNoText,
@@ -236,4 +236,15 @@ describe('a logged product', () => {
     await pressControl('Back');
     await expectText('180 of 2,000 kcal');
   });
+});
+
+test('on an empty day, "Log meal" stays between the totals and the meals', async () => {
+  await launchAsNewUser();
+  await expectText('Nothing logged yet');
+  const texts = screen.getAllByText(/^(Additives|Log meal|Nothing logged yet)$/);
+  expect(texts.map(({ children }) => children[0])).toEqual([
+    'Additives',
+    'Log meal',
+    'Nothing logged yet',
+  ]);
 });

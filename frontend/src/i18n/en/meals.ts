@@ -22,7 +22,7 @@ export const meals = {
     kcalEaten: '{{value}} of {{target}} kcal',
     macroEaten: '{{name}}: {{value}} of {{target}} g',
     emptyTitle: 'Nothing logged yet',
-    emptyMessage: 'Search, scan a barcode or take a photo to add a meal.',
+    emptyMessage: 'Search, scan a barcode or take a photo.',
     emptyWithRepeat: 'Add a food, or repeat a meal with one tap.',
     repeatYesterday: 'Copy yesterday’s {{slot}}',
     repeatWeekday: 'Copy {{weekday}}’s {{slot}}',

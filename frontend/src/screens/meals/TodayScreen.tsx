@@ -12,6 +12,7 @@ import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useStepImport } from '../../hooks/health/useStepImport';
 import { useDayLog } from '../../hooks/meals/useDayLog';
 import { useTargets } from '../../hooks/meals/useTargets';
+import { ConnectHealthCard } from './today/ConnectHealthCard';
 import { DayActions, DayLinks } from './today/DayActions';
 import { DayHeader } from './today/DayHeader';
 import { DayMeals } from './today/DayMeals';
@@ -60,6 +61,8 @@ export function TodayScreen(): ReactElement {
       />
       {isShortScreen && <DayActions date={date} />}
       <DayStats date={date} entries={entries} />
+      {/* Nothing above the actions changes height when the day loads, so a tap cannot miss. */}
+      {!isShortScreen && <DayActions date={date} />}
       {hasNoMeals && (
         <EmptyState
           icon="restaurant-outline"
@@ -67,7 +70,7 @@ export function TodayScreen(): ReactElement {
           message={t('today.emptyMessage')}
         />
       )}
-      {!isShortScreen && <DayActions date={date} />}
+      <ConnectHealthCard date={date} />
       {entries && isOnline && (
         <ErrorNotice error={entriesQuery.error} onRetry={entriesQuery.refetch} />
       )}

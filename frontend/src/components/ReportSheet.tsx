@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { INLINE_ERROR } from '../hooks/data/createQueryClient';
 import { useCallableMutation } from '../hooks/data/useCallable';
 import { showToast } from '../store/toast';
-import { Button, ErrorNotice, RadioGroup, Sheet, Text } from './ui';
+import { Button, ErrorNotice, RadioGroup, Sheet } from './ui';
 
 interface ReportSheetProps extends ReportTarget {
   onClose: () => void;
@@ -27,8 +27,7 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
     },
   });
   return (
-    <Sheet title={t(`report.title.${targetType}`)} onClose={onClose}>
-      <Text color="secondaryText">{t('report.message')}</Text>
+    <Sheet title={t(`report.title.${targetType}`)} message={t('report.message')} onClose={onClose}>
       <RadioGroup
         options={REASONS_BY_TARGET_TYPE[targetType]}
         getLabel={(reason) => t(`reasons.${reason}`)}

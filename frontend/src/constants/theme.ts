@@ -58,6 +58,7 @@ export const typography = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.5 },
   heading: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.2 },
   figure: { fontSize: 20, lineHeight: 25, fontWeight: '800', ...TABULAR },
+  compactFigure: { fontSize: 17, lineHeight: 22, fontWeight: '800', ...TABULAR },
   cardTitle: { fontSize: 17, lineHeight: 22, fontWeight: '700' },
   row: { fontSize: 16, lineHeight: 21, fontWeight: '500' },
   body: { fontSize: 15, lineHeight: 22 },
@@ -89,6 +90,7 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   heading: 1.6,
   figure: 1.6,
+  compactFigure: 1.9,
 };
 
 /** For headers and docked bars, whose content can neither wrap nor scroll. */

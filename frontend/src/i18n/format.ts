@@ -65,9 +65,18 @@ export function formatRelativeTime(time: number, now: number): string {
   return formatDate(time, 'fullDate');
 }
 
-/** Joins the non-empty `parts` with a middle dot. */
+const NO_BREAK_SPACE = '\u00a0';
+/** A longer detail might not fit on one line with large text. */
+const MAX_UNBROKEN_LENGTH = 12;
+
+/** Joins the non-empty `parts` with a middle dot. A short one, like "rest 30 s", does not wrap. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts
+    .flatMap((part) => part || [])
+    .map((part) =>
+      part.length > MAX_UNBROKEN_LENGTH ? part : part.replaceAll(' ', NO_BREAK_SPACE),
+    )
+    .join(' · ');
 }
 
 /** "1 bar (40 g)". Empty when neither the serving nor its weight is known. */

@@ -69,7 +69,7 @@ test('the answers of Onboarding can be changed', async () => {
 
 test('AI consent can be withdrawn', async () => {
   const { user } = await openProfile({ hasAiConsent: true });
-  fireEvent(await screen.findByLabelText('Outside AI model'), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Third-party AI model'), 'valueChange', false);
   await waitFor(async () =>
     expect(await readDocument(`users/${user.id}`)).toMatchObject({ hasAiConsent: false }),
   );

@@ -2,6 +2,8 @@ import type { NutritionFacts, NutritionForm } from '@fuelmark/domain/nutrition';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { Button, Columns, FormTextField, SegmentedControl, Stack } from '../ui';
 import { MacronutrientFields } from './MacronutrientFields';
 
@@ -52,6 +54,7 @@ export function NutritionFields({
             label={t(`units.${energyUnit.value}`)}
             accessibilityLabel={t('nutrition.switchUnit', { unit: t(`units.${otherEnergyUnit}`) })}
             onPress={() => energyUnit.onChange(otherEnergyUnit)}
+            style={styles.unitButton}
           />
         }
       />
@@ -59,3 +62,5 @@ export function NutritionFields({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ unitButton: { marginRight: spacing.sm } });

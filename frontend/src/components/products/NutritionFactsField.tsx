@@ -11,7 +11,7 @@ import { MacroStrip } from '../MacroStrip';
 import { NutritionFields } from '../forms/NutritionFields';
 import {
   Button,
-  Columns,
+  ButtonRow,
   Icon,
   IconTile,
   ListCard,
@@ -84,12 +84,12 @@ function NutritionSheet({
         onRead={(facts) => reset(toNutritionForm(facts), { keepDefaultValues: true })}
       />
       <NutritionFields control={control} />
-      <Columns>
+      <ButtonRow>
         {value && (
           <Button variant="secondary" label={t('common:remove')} onPress={() => onChange(null)} />
         )}
         <Button label={t('common:done')} onPress={handleSubmit((facts) => onChange(facts))} />
-      </Columns>
+      </ButtonRow>
     </Sheet>
   );
 }

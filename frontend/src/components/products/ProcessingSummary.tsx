@@ -9,9 +9,9 @@ export function ProcessingSummary({ product }: { product: Product }): ReactEleme
   const { t } = useTranslation('scan');
   const { processingLevel, additiveCount } = product;
   return (
-    <Columns weights={[3, 2]}>
+    <Columns weights={[5, 3]}>
       <Card accessible gap="sm" style={styles.tile}>
-        <Row justify="space-between" gap="sm">
+        <Row justify="space-between" gap="xs" isWrapping>
           <Text variant="caption">{t('detail.processing')}</Text>
           <Text variant="captionStrong">
             {t('detail.processingLevel', { level: processingLevel })}
@@ -24,7 +24,7 @@ export function ProcessingSummary({ product }: { product: Product }): ReactEleme
         </Row>
       </Card>
       <Card accessible style={styles.tile}>
-        <Row gap="sm">
+        <Row gap="sm" isWrapping style={styles.count}>
           <Text variant="figure">{additiveCount}</Text>
           <Text variant="caption">{t('detail.additiveUnit', { count: additiveCount })}</Text>
         </Row>
@@ -35,6 +35,7 @@ export function ProcessingSummary({ product }: { product: Product }): ReactEleme
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
+  count: { rowGap: spacing.none },
   segment: { flex: 1, height: 6, borderRadius: radii.full, backgroundColor: colors.track },
   filled: { backgroundColor: colors.info },
 });

@@ -25,6 +25,9 @@ import { IngredientsCard } from './IngredientsCard';
 import { ProcessingSummary } from './ProcessingSummary';
 import { TierCard } from './TierCard';
 
+/** A longer name is set in smaller type, so that the tier stays in view. */
+const MAX_TITLE_LENGTH = 40;
+
 export function ProductDetailsSkeleton(): ReactElement {
   return <SkeletonCards heights={[52, 86, 58, 120, 160]} />;
 }
@@ -43,7 +46,7 @@ export function ProductDetails({
     <Stack>
       <Stack gap="none">
         <Text variant="caption">{joinDetails(product.brand, t(`kinds.${product.kind}`))}</Text>
-        <Text variant="title" role="heading">
+        <Text variant={product.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
           {product.name}
         </Text>
       </Stack>

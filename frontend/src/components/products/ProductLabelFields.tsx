@@ -28,7 +28,7 @@ export function ProductLabelFields({ control }: { control: LabelControl }): Reac
         autoCorrect={false}
       />
       <SpellingQuestions control={control} />
-      <Columns weights={[3, 2]} gap="md">
+      <Columns isWide weights={[3, 2]} gap="md">
         <FormTextField control={control} name="name" label={t('fields.name')} />
         <FormTextField
           control={control}

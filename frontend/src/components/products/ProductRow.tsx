@@ -17,6 +17,7 @@ export function ProductRow({ product, subtitle, onPress }: ProductRowProps): Rea
       title={product.name}
       subtitle={subtitle ?? product.brand}
       leading={<ProductIcon kind={product.kind} />}
+      isDetailWide
       detail={<TierBadge tier={product.tier} />}
       onPress={onPress}
     />

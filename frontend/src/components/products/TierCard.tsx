@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { colors, durations, getTint, radii, spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/app/useHasLargeText';
 import { formatDate } from '../../i18n/format';
 import { Icon, IconTile, ListRow, Sheet, Stack, Text, Touchable } from '../ui';
 import { TIER_ICONS } from './TierBadge';
@@ -26,6 +27,7 @@ function describeTierReason(
 export function TierCard({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const [isExplaining, setIsExplaining] = useState(false);
+  const hasLargeText = useHasLargeText();
   const { tier } = product;
   const tierName = t(`common:tiers.${tier}`);
   const reason = describeTierReason(product, t);
@@ -55,7 +57,9 @@ export function TierCard({ product }: { product: Product }): ReactElement {
             </Text>
             <Text>{reason}</Text>
           </Stack>
-          <Icon name="information-circle-outline" size={22} color="secondaryText" />
+          {!hasLargeText && (
+            <Icon name="information-circle-outline" size={22} color="secondaryText" />
+          )}
         </LinearGradient>
       </Touchable>
       {isExplaining && (

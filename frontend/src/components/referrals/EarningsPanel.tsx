@@ -56,7 +56,7 @@ function ReferralLinkCard(): ReactElement {
         title={t('earnings.link')}
         subtitle={t('earnings.linkHint', { code, percent: REFERRAL_PERCENT })}
         leading={<IconTile icon="link" />}
-        trailing={
+        action={
           <Button
             variant="secondary"
             size="small"

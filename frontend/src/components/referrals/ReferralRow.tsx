@@ -2,9 +2,10 @@ import type { Referral, ReferralState } from '@fuelmark/domain/referrals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ColorName } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/app/useHasLargeText';
 import { formatDate, joinDetails } from '../../i18n/format';
 import { formatMoney } from '../../i18n/formatMoney';
-import { Badge, ListRow, Text } from '../ui';
+import { ListRow, Stack, Text } from '../ui';
 
 export const REFERRAL_STATE_COLORS: Record<ReferralState, ColorName> = {
   pending: 'warning',
@@ -14,6 +15,7 @@ export const REFERRAL_STATE_COLORS: Record<ReferralState, ColorName> = {
 
 export function ReferralRow({ referral }: { referral: Referral }): ReactElement {
   const { t } = useTranslation('market');
+  const hasLargeText = useHasLargeText();
   const { amount, share, currency, state, orderedAt } = referral;
   return (
     <ListRow
@@ -23,10 +25,12 @@ export function ReferralRow({ referral }: { referral: Referral }): ReactElement 
         state === 'void' && t('earnings.refunded'),
       )}
       detail={
-        <>
-          <Badge label={t(`earnings.states.${state}`)} color={REFERRAL_STATE_COLORS[state]} />
+        <Stack gap="none" align={hasLargeText ? 'flex-start' : 'flex-end'}>
           <Text variant="bodyStrong">{formatMoney(share, currency)}</Text>
-        </>
+          <Text variant="captionStrong" color={REFERRAL_STATE_COLORS[state]}>
+            {t(`earnings.states.${state}`)}
+          </Text>
+        </Stack>
       }
     />
   );

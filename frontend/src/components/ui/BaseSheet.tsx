@@ -16,9 +16,14 @@ import { Text } from './Text';
 import { useSheetModal } from './useSheetModal';
 import { IsInSheetContext } from './useSurfaceColor';
 
+/** A longer title, such as a product's name, is set in smaller type. */
+const MAX_HEADING_LENGTH = 40;
+
 export interface BaseSheetProps {
   /** Also adds a close button. */
   title?: string;
+  /** Shown under the title. */
+  message?: string;
   onClose: () => void;
   /** A swipe leaves the sheet open, and a tap on the backdrop only hides the keyboard. */
   isLocked?: boolean;
@@ -28,6 +33,7 @@ export interface BaseSheetProps {
 /** The modal, title and scrolling content of a Sheet. */
 export function BaseSheet({
   title,
+  message,
   onClose,
   isLocked = false,
   children,
@@ -75,8 +81,13 @@ export function BaseSheet({
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           {title ? (
-            <Row gap="sm">
-              <Text variant="heading" role="heading" isFlexible>
+            <Row gap="sm" align="flex-start">
+              <Text
+                variant={title.length > MAX_HEADING_LENGTH ? 'cardTitle' : 'heading'}
+                role="heading"
+                isFlexible
+                style={styles.title}
+              >
                 {title}
               </Text>
               <IconButton
@@ -87,6 +98,11 @@ export function BaseSheet({
                 style={styles.closeButton}
               />
             </Row>
+          ) : null}
+          {message ? (
+            <Text color="secondaryText" style={styles.message}>
+              {message}
+            </Text>
           ) : null}
           <IsInSheetContext value>{children}</IsInSheetContext>
         </Stack>
@@ -103,5 +119,8 @@ const styles = StyleSheet.create({
   },
   handle: { width: 40, backgroundColor: colors.inputBorder },
   content: { paddingHorizontal: spacing.lg },
+  // Centers the first line on the close button.
+  title: { paddingVertical: spacing.sm },
+  message: { marginTop: -spacing.md, marginBottom: spacing.xs },
   closeButton: { marginRight: -spacing.sm },
 });

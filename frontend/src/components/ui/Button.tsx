@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { type ColorName, colors, getTint, heights, radii, spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/app/useIsCompact';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,6 +20,8 @@ export interface ButtonProps {
   /** A link is always small. */
   size?: 'large' | 'small';
   icon?: IconName;
+  /** Default: the label's color. */
+  iconColor?: ColorName;
   isLoading?: boolean;
   isDisabled?: boolean;
   /** For a label that is ambiguous out of context, such as "Assign" in a list. */
@@ -32,13 +35,17 @@ export function Button({
   variant = 'primary',
   size = 'large',
   icon,
+  iconColor,
   isLoading = false,
   isDisabled,
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
-  const { backgroundColor, color } = VARIANTS[variant];
+  // A dimmed accent fill would still look like the screen's main action.
+  const { backgroundColor, color } =
+    VARIANTS[isDisabled && !isLoading && variant === 'primary' ? 'secondary' : variant];
   const isSmall = size === 'small' || variant === 'link';
+  const hasSmallLabel = useIsCompact() || isSmall;
   return (
     <Touchable
       label={accessibilityLabel ?? label}
@@ -54,8 +61,10 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
-      {!isLoading && icon && <Icon name={icon} color={color} size={isSmall ? 18 : 20} />}
-      <Text variant={isSmall ? 'bodyStrong' : 'cardTitle'} color={color} align="center">
+      {!isLoading && icon && (
+        <Icon name={icon} color={iconColor ?? color} size={hasSmallLabel ? 18 : 20} />
+      )}
+      <Text variant={hasSmallLabel ? 'bodyStrong' : 'cardTitle'} color={color} align="center">
         {label}
       </Text>
     </Touchable>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BaseSheet } from './BaseSheet';
 import { Button } from './Button';
-import { Text } from './Text';
 
 interface ConfirmSheetProps {
   title: string;
@@ -28,8 +27,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <BaseSheet title={title} onClose={onClose}>
-      <Text color="secondaryText">{message}</Text>
+    <BaseSheet title={title} message={message} onClose={onClose}>
       <Button variant={variant} label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
       <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={onClose} />
     </BaseSheet>

@@ -1,6 +1,7 @@
 import { Children, type ReactElement } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, spacing, type SpacingName } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/app/useHasLargeText';
 import { useIsCompact } from '../../hooks/app/useIsCompact';
 
 export interface LayoutProps extends ViewProps {
@@ -42,20 +43,28 @@ export function Row({
   );
 }
 
-/** Columns in proportion to `weights`, equal by default. They stack on a compact screen. */
+interface ColumnsProps extends LayoutProps {
+  weights?: number[];
+  /** Also stacks the columns on a narrow screen. */
+  isWide?: boolean;
+}
+
+/** Columns in proportion to `weights`, equal by default. They stack with large text. */
 export function Columns({
   weights,
+  isWide = false,
   gap = 'sm',
   children,
   ...props
-}: LayoutProps & { weights?: number[] }): ReactElement {
+}: ColumnsProps): ReactElement {
   const isCompact = useIsCompact();
+  const isStacked = useHasLargeText() || (isCompact && isWide);
   return (
-    <Stack gap={gap} {...props} style={[!isCompact && styles.row, props.style]}>
+    <Stack gap={gap} {...props} style={[!isStacked && styles.row, props.style]}>
       {Children.map(
         children,
         (child, index) =>
-          child && <View style={!isCompact && { flex: weights?.[index] ?? 1 }}>{child}</View>,
+          child && <View style={!isStacked && { flex: weights?.[index] ?? 1 }}>{child}</View>,
       )}
     </Stack>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { type ColorName, spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/app/useHasLargeText';
 import { useIsCompact } from '../../hooks/app/useIsCompact';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
@@ -15,10 +16,14 @@ export interface ListRowProps extends Pick<
   titleColor?: ColorName;
   subtitle?: string;
   leading?: ReactNode;
-  /** Badges and figures. On a compact screen they move under the text. */
+  /** Badges and figures. With large text they move under the text. */
   detail?: ReactNode;
+  /** Also moves `detail` under the text on a narrow screen. */
+  isDetailWide?: boolean;
   /** A control of its own, outside the row's touch target. */
   trailing?: ReactNode;
+  /** A trailing control with text. With large text it moves under the row. */
+  action?: ReactNode;
   onPress?: () => unknown;
   hasChevron?: boolean;
 }
@@ -29,12 +34,18 @@ export function ListRow({
   subtitle,
   leading,
   detail,
+  isDetailWide = false,
   trailing,
+  action,
   onPress,
   hasChevron,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
+  const isDetailStacked = hasLargeText || (isCompact && isDetailWide);
+  const isActionStacked = hasLargeText && Boolean(action);
+  const contentStyle = [styles.content, isActionStacked && styles.fullWidth];
   const content = (
     <>
       {leading}
@@ -43,38 +54,41 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        {isCompact && detail ? (
+        {isDetailStacked && detail ? (
           <Row gap="sm" isWrapping style={styles.stackedDetail}>
             {detail}
           </Row>
         ) : null}
       </Stack>
-      {!isCompact && detail}
+      {!isDetailStacked && detail}
       {hasChevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
     </>
   );
   return (
-    <Row gap="sm">
+    <Row gap="sm" isWrapping={isActionStacked}>
       {onPress ? (
         <Touchable
           label={title}
           accessibilityHint={subtitle}
           onPress={onPress}
-          style={styles.content}
+          style={contentStyle}
           {...accessibilityProps}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing}
+      {isActionStacked ? <Row style={styles.stackedAction}>{action}</Row> : action}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   stackedDetail: { marginTop: spacing.xs },
+  stackedAction: { marginTop: -spacing.sm, marginBottom: spacing.md },
+  fullWidth: { minWidth: '100%' },
   content: {
     flex: 1,
     minHeight: 56,

@@ -8,17 +8,19 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { colors, radii, spacing } from '../../constants/theme';
-import { ListCard } from './Card';
+import { Card, ListCard } from './Card';
 import { Row, Stack } from './Layout';
 
 const PULSE_DURATION_MS = 800;
+const MIN_CAPTIONED_CARD_HEIGHT = 64;
+const MIN_PANELED_CARD_HEIGHT = 104;
 
 /** Pulses its SkeletonBlock children, and announces them as one loading indicator. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(
-    () => opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true)),
+    () => opacity.set(withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true)),
     [opacity],
   );
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -63,12 +65,22 @@ export function SkeletonRows({ count = 5 }: { count?: number }): ReactElement {
   );
 }
 
+function SkeletonCard({ height }: { height: number }): ReactElement {
+  return (
+    <Card gap="sm" justify="center" style={{ height }}>
+      <SkeletonBlock height={14} width="55%" />
+      {height >= MIN_CAPTIONED_CARD_HEIGHT && <SkeletonBlock height={10} width="35%" />}
+      {height >= MIN_PANELED_CARD_HEIGHT && <View style={styles.panel} />}
+    </Card>
+  );
+}
+
 /** The shape of a stack of cards with the given `heights`. */
 export function SkeletonCards({ heights }: { heights: number[] }): ReactElement {
   return (
     <Skeleton>
       {heights.map((height, index) => (
-        <SkeletonBlock key={index} height={height} />
+        <SkeletonCard key={index} height={height} />
       ))}
     </Skeleton>
   );
@@ -76,6 +88,12 @@ export function SkeletonCards({ heights }: { heights: number[] }): ReactElement 
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
-  block: { borderRadius: radii.button, backgroundColor: colors.raised },
+  block: { borderRadius: radii.button, backgroundColor: colors.track },
+  panel: {
+    flex: 1,
+    marginTop: spacing.xs,
+    borderRadius: radii.input,
+    backgroundColor: colors.raised,
+  },
   row: { paddingVertical: spacing.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type ColorName, spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/app/useIsCompact';
 import { Card, TouchableCard } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
@@ -11,6 +12,14 @@ export interface Stat {
   value: string;
   label: string;
   color?: ColorName;
+}
+
+function Figure({ value, color }: Pick<Stat, 'value' | 'color'>): ReactElement {
+  return (
+    <Text variant={useIsCompact() ? 'compactFigure' : 'figure'} color={color}>
+      {value}
+    </Text>
+  );
 }
 
 /** Heavy figures over small captions, side by side. Each has the label "value label". */
@@ -27,9 +36,7 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
           align="center"
           style={[styles.stat, evenWrapStyle]}
         >
-          <Text variant="figure" color={color}>
-            {value}
-          </Text>
+          <Figure value={value} color={color} />
           <Text variant="caption">{label}</Text>
         </Stack>
       ))}
@@ -44,21 +51,23 @@ interface StatTileProps extends Stat {
 
 /** A small card with one figure. Put several in a wrapping Row. */
 export function StatTile({ icon, value, label, color, onPress }: StatTileProps): ReactElement {
+  const isCompact = useIsCompact();
+  const style = [styles.tile, !isCompact && styles.evenTile];
   const content = (
     <>
-      <Row gap="sm">
+      <Row gap={isCompact ? 'xs' : 'sm'}>
         <Icon name={icon} color={color} size={18} />
-        <Text variant="figure">{value}</Text>
+        <Figure value={value} />
       </Row>
       <Text variant="caption">{label}</Text>
     </>
   );
   return onPress ? (
-    <TouchableCard label={`${value} ${label}`} onPress={onPress} style={styles.tile}>
+    <TouchableCard label={`${value} ${label}`} onPress={onPress} style={style}>
       {content}
     </TouchableCard>
   ) : (
-    <Card accessible aria-label={`${value} ${label}`} style={styles.tile}>
+    <Card accessible aria-label={`${value} ${label}`} style={style}>
       {content}
     </Card>
   );
@@ -66,5 +75,6 @@ export function StatTile({ icon, value, label, color, onPress }: StatTileProps):
 
 const styles = StyleSheet.create({
   stat: { flexGrow: 1 },
-  tile: { flexGrow: 1, minWidth: '30%', gap: spacing.none, padding: spacing.md },
+  tile: { flexGrow: 1, gap: spacing.none, padding: spacing.md },
+  evenTile: { minWidth: '30%' },
 });

@@ -27,6 +27,7 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactElement {
   const playHaptic = useHaptics();
+  const isDimmed = isDisabled && !props['aria-busy'];
 
   function handlePress(): void {
     if (haptic) playHaptic(haptic);
@@ -39,7 +40,7 @@ export function Touchable({
       aria-label={label}
       disabled={isDisabled}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...props}
     />
   );

@@ -2,6 +2,7 @@ export * from './ActionSheet';
 export * from './Avatar';
 export * from './Badge';
 export * from './Button';
+export * from './ButtonRow';
 export * from './Card';
 export * from './Chip';
 export * from './ConfirmSheet';

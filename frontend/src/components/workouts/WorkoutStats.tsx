@@ -6,8 +6,14 @@ import { formatNumber } from '../../i18n/format';
 import { formatVolume } from '../../i18n/formatWorkout';
 import { Inset, type Stat, StatStrip } from '../ui';
 
-/** A log's minutes, sets and volume on a dark panel. Sets and volume are omitted at 0. */
-export function WorkoutStats({ totals }: { totals: LogTotals }): ReactElement {
+interface WorkoutStatsProps {
+  totals: LogTotals;
+  /** Draws the figures on a dark panel. Default: true. */
+  isInset?: boolean;
+}
+
+/** A log's minutes, sets and volume. Sets and volume are omitted at 0. */
+export function WorkoutStats({ totals, isInset = true }: WorkoutStatsProps): ReactElement {
   const { t } = useTranslation('workouts');
   const unit = useWeightUnit();
   const { minutes, setCount, volumeKilograms } = totals;
@@ -22,9 +28,6 @@ export function WorkoutStats({ totals }: { totals: LogTotals }): ReactElement {
     const label = t('stats.volume', { unit: t(`units.${unit}`) });
     stats.push({ value: formatVolume(volumeKilograms, unit), label });
   }
-  return (
-    <Inset>
-      <StatStrip stats={stats} />
-    </Inset>
-  );
+  const strip = <StatStrip stats={stats} />;
+  return isInset ? <Inset>{strip}</Inset> : strip;
 }

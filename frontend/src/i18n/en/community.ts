@@ -12,7 +12,7 @@ export const community = {
     lockedMessage: 'Everyone here worked out first',
     logWorkout: 'Log workout',
     openTitle: 'Share today’s workout',
-    openMessage: 'You trained today. How did it go?',
+    openMessage: 'How did it go?',
   },
   compose: {
     title: 'New post',

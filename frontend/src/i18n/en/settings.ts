@@ -32,7 +32,7 @@ export const settings = {
     unavailable: 'This phone has no health store',
   },
   aiConsent: {
-    title: 'Outside AI model',
+    title: 'Third-party AI model',
     summary: 'Let Pro features send it your requests and plate photos',
   },
   links: {

@@ -17,6 +17,7 @@ import {
 import { spacing } from '../../constants/theme';
 import { useUpdateProfileMutation, useUser } from '../../hooks/accounts/useUser';
 import { useBackButton } from '../../hooks/app/useBackButton';
+import { useIsCompact } from '../../hooks/app/useIsCompact';
 import { useZodForm } from '../../hooks/app/useZodForm';
 
 const STEP_ICONS = {
@@ -35,6 +36,7 @@ export function OnboardingScreen(): ReactElement {
     toProfileForm(useUser()),
   );
   const updateProfile = useUpdateProfileMutation();
+  const isCompact = useIsCompact();
   const [stepIndex, setStepIndex] = useState(0);
   const fieldName = PROFILE_FIELD_NAMES[stepIndex] ?? 'birthYear';
   const progressLabel = t('onboarding.progress', { step: stepIndex + 1, stepCount: STEP_COUNT });
@@ -100,7 +102,7 @@ export function OnboardingScreen(): ReactElement {
       }
     >
       <Stack style={styles.question}>
-        <IconTile icon={STEP_ICONS[fieldName]} size={64} isRound />
+        {!isCompact && <IconTile icon={STEP_ICONS[fieldName]} size={64} isRound />}
         <Text variant="title" role="heading">
           {t(`profileFields.${fieldName}.question`)}
         </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Screen, SegmentedControl, Stack, Text } from '../../components/ui';
 import { getTint, spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/app/useIsCompact';
 import { Logo } from './Logo';
 import { SignInForm } from './SignInForm';
 import { SignUpForm } from './SignUpForm';
@@ -12,6 +13,7 @@ const MODES = ['signIn', 'signUp'] as const;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
+  const isCompact = useIsCompact();
   const [mode, setMode] = useState<(typeof MODES)[number]>('signUp');
   return (
     <Screen
@@ -22,11 +24,13 @@ export function WelcomeScreen(): ReactElement {
         />
       }
     >
-      <Stack gap="sm" align="center" style={styles.brand}>
-        <Logo size={84} />
-        <Text variant="display" role="heading">
-          {t('common:appName')}
-        </Text>
+      <Stack gap="sm" align="center" style={!isCompact && styles.brand}>
+        <Stack gap="sm" align="center" style={isCompact && styles.compactName}>
+          <Logo size={isCompact ? 40 : 84} />
+          <Text variant={isCompact ? 'title' : 'display'} role="heading">
+            {t('common:appName')}
+          </Text>
+        </Stack>
         <Text color="secondaryText" align="center">
           {t('tagline')}
         </Text>
@@ -51,5 +55,6 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 360 },
   brand: { paddingVertical: spacing.lg },
+  compactName: { flexDirection: 'row' },
   hidden: { display: 'none' },
 });

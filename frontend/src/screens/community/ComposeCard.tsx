@@ -30,6 +30,7 @@ export function ComposeCard(): ReactElement {
           title={t('lockedTitle')}
           subtitle={t('lockedMessage')}
           leading={<IconTile icon="lock-closed" color="secondaryText" />}
+          isDetailWide
           detail={
             <Button
               variant="secondary"

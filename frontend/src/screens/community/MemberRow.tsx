@@ -13,6 +13,7 @@ export function MemberRow({ username, subtitle, action }: MemberRowProps): React
       title={username}
       subtitle={subtitle}
       leading={<Avatar username={username} />}
+      isDetailWide
       detail={<Button variant="secondary" size="small" {...action} />}
     />
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StoredPhoto } from '../../components/StoredPhoto';
 import { SuspendableMemberRow } from '../../components/SuspendableMemberRow';
-import { Badge, Button, Card, Columns, Icon, Inset, Row, Stack, Text } from '../../components/ui';
+import { Badge, Button, ButtonRow, Card, Icon, Inset, Row, Stack, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { formatRelativeTime } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
@@ -72,7 +72,7 @@ export function ReportCard({
           </Row>
         ))}
       </Stack>
-      <Columns>
+      <ButtonRow>
         <Button
           variant="secondary"
           size="small"
@@ -89,7 +89,7 @@ export function ReportCard({
           isDisabled={isBusy}
           onPress={onRemove}
         />
-      </Columns>
+      </ButtonRow>
     </Card>
   );
 }

@@ -23,7 +23,7 @@ export function InviterCard({ code }: { code: string }): ReactElement {
           leading={
             inviter ? <Avatar username={inviter.username} /> : <IconTile icon="link" isRound />
           }
-          trailing={
+          action={
             <Button
               variant="link"
               label={t('common:remove')}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TierBadge } from '../../components/products/TierBadge';
 import {
   Badge,
+  Card,
   Row,
   Skeleton,
   SkeletonBlock,
@@ -16,8 +17,6 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { joinDetails } from '../../i18n/format';
 import { formatMoney } from '../../i18n/formatMoney';
 import { ListingImage } from './ListingImage';
-
-const SKELETON_CARD_HEIGHT = 224;
 
 interface ListingCardProps {
   listing: Listing;
@@ -68,7 +67,12 @@ export function ListingGridSkeleton(): ReactElement {
   const column = (
     <Stack isFlexible>
       {[0, 1, 2].map((rowIndex) => (
-        <SkeletonBlock key={rowIndex} height={SKELETON_CARD_HEIGHT} />
+        <Card key={rowIndex} gap="sm" style={styles.skeletonCard}>
+          <SkeletonBlock height={120} />
+          <SkeletonBlock height={10} width="45%" />
+          <SkeletonBlock height={14} width="80%" />
+          <SkeletonBlock height={14} width="35%" />
+        </Card>
       ))}
     </Stack>
   );
@@ -85,6 +89,7 @@ export function ListingGridSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.none, padding: spacing.none, overflow: 'hidden' },
   details: { flexGrow: 1, padding: spacing.md },
+  skeletonCard: { height: 224, padding: spacing.md },
   soldOutBadge: {
     position: 'absolute',
     top: spacing.sm,

@@ -19,6 +19,7 @@ export function ListingRow({ listing, onPress }: ListingRowProps): ReactElement 
       title={name}
       subtitle={joinDetails(formatMoney(price, currency), formatStock(stock))}
       leading={<ListingImage listing={listing} variant="thumbnail" />}
+      isDetailWide
       detail={<TierBadge tier={tier} />}
       onPress={onPress}
     />

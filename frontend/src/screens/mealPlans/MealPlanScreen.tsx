@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Columns,
+  ButtonRow,
   EmptyState,
   Header,
   QueryView,
@@ -29,14 +29,14 @@ export function MealPlanScreen({ navigation }: ScreenProps<'MealPlan'>): ReactEl
   }, [shouldOfferUpgrade]);
 
   const footer = plan ? (
-    <Columns>
+    <ButtonRow>
       <Button variant="secondary" icon="refresh" label={t('newPlan')} onPress={openNewPlan} />
       <Button
         icon="cart-outline"
         label={t('shoppingList.title')}
         onPress={() => navigation.navigate('ShoppingList')}
       />
-    </Columns>
+    </ButtonRow>
   ) : (
     <Button icon="sparkles" label={t('empty.action')} onPress={openNewPlan} />
   );

@@ -87,7 +87,7 @@ export function PlateEstimateForm({
       {fields.map(({ id, estimate: { name } }, index) => (
         <Stack key={id} gap="xs">
           <Row gap="none" align="flex-start">
-            <Columns weights={[7, 3]} isFlexible>
+            <Columns isWide weights={[7, 3]} isFlexible>
               <FormTextField
                 control={control}
                 name={`items.${index}.name`}

@@ -27,8 +27,11 @@ export function AiConsentSheet({ feature, onAnswer }: ConsentRequest): ReactElem
   }
 
   return (
-    <Sheet title={t('consent.title')} onClose={() => closeSheet(false)}>
-      <Text color="secondaryText">{t('consent.message')}</Text>
+    <Sheet
+      title={t('consent.title')}
+      message={t('consent.message')}
+      onClose={() => closeSheet(false)}
+    >
       <FeatureList descriptions={t('consent.sharedData', { returnObjects: true })} />
       <Button
         label={t('consent.allow')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Badge,
   Button,
-  Columns,
+  ButtonRow,
   Header,
   IconButton,
   Screen,
@@ -77,7 +77,7 @@ export function GeneratedWorkoutScreen({ route }: ScreenProps<'GeneratedWorkout'
       footer={
         <>
           <GenerationNotice error={generation.error} onUseMinutes={regenerateWorkout} />
-          <Columns>
+          <ButtonRow>
             <Button
               variant="secondary"
               icon="refresh"
@@ -92,7 +92,7 @@ export function GeneratedWorkoutScreen({ route }: ScreenProps<'GeneratedWorkout'
               isDisabled={generation.isPending || swap.isPending}
               onPress={() => startWorkout(draft, savedWorkoutId)}
             />
-          </Columns>
+          </ButtonRow>
         </>
       }
     >

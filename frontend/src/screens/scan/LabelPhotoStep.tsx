@@ -2,8 +2,9 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Columns, ErrorNotice, Header, Screen, Stack, Text } from '../../components/ui';
+import { Button, ButtonRow, ErrorNotice, Header, Screen, Stack, Text } from '../../components/ui';
 import { colors, getTint, radii, spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/app/useHasLargeText';
 import { useIsCompact } from '../../hooks/app/useIsCompact';
 import type { Photo, PhotoSource } from '../../hooks/media/usePhotos';
 import { Viewfinder } from './Viewfinder';
@@ -31,6 +32,7 @@ export function LabelPhotoStep({
   onType,
 }: LabelPhotoStepProps): ReactElement {
   const { t } = useTranslation('scan');
+  const hasLargeText = useHasLargeText();
   const isCompact = useIsCompact();
   const { title, message } = t(isKnownToBeNew ? 'labelPhoto.newProduct' : 'labelPhoto.draft', {
     returnObjects: true,
@@ -45,7 +47,7 @@ export function LabelPhotoStep({
       }
       footer={
         <>
-          <Columns>
+          <ButtonRow>
             <Button
               variant="secondary"
               icon="images-outline"
@@ -59,7 +61,7 @@ export function LabelPhotoStep({
               label={t('typeInstead')}
               onPress={onType}
             />
-          </Columns>
+          </ButtonRow>
           <Button
             icon="camera"
             label={t(isReading ? 'labelPhoto.reading' : 'labelPhoto.photograph')}
@@ -70,8 +72,8 @@ export function LabelPhotoStep({
       }
     >
       <ErrorNotice error={error} />
-      <Stack gap="xl" align="center" style={styles.content}>
-        {!isCompact && (
+      <Stack gap={isCompact ? 'md' : 'xl'} align="center" style={!isCompact && styles.content}>
+        {!hasLargeText && (
           <Viewfinder>
             {photo ? (
               <Image

@@ -6,7 +6,7 @@ import { Share } from 'react-native';
 import { ProductDetails, ProductDetailsSkeleton } from '../../components/products/ProductDetails';
 import {
   Button,
-  Columns,
+  ButtonRow,
   EmptyState,
   Header,
   IconButton,
@@ -63,7 +63,7 @@ function SharedProduct({ productId }: { productId: string }): ReactElement {
       }
       footer={
         product && (
-          <Columns weights={[4, 5]}>
+          <ButtonRow weights={[4, 5]}>
             <Button
               variant="secondary"
               label={t('report.title')}
@@ -73,7 +73,7 @@ function SharedProduct({ productId }: { productId: string }): ReactElement {
               label={t('detail.addToLog')}
               onPress={() => navigation.navigate('LogMeal', { productId })}
             />
-          </Columns>
+          </ButtonRow>
         )
       }
     >

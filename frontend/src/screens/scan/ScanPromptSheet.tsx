@@ -1,7 +1,7 @@
 import type { BarcodeKeys } from '@fuelmark/domain/barcodes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, Sheet, Text } from '../../components/ui';
+import { Button, ConfirmSheet, Sheet } from '../../components/ui';
 import { useDraftActions } from '../../hooks/scan/useProductDrafts';
 import type { MealTarget } from '../../navigation/params/meals';
 import { useAppNavigation } from '../../navigation/routes';
@@ -49,8 +49,11 @@ export function ScanPromptSheet({
       );
     case 'lookupFailed':
       return (
-        <Sheet title={t('lookupFailed.title')} onClose={closePrompt}>
-          <Text color="secondaryText">{t('lookupFailed.message')}</Text>
+        <Sheet
+          title={t('lookupFailed.title')}
+          message={t('lookupFailed.message')}
+          onClose={closePrompt}
+        >
           <Button
             label={t('lookupFailed.saveDraft')}
             onPress={() => openDraft(prompt.barcodeKeys)}

@@ -40,6 +40,7 @@ export function ScanEventRow({
           : formatRelativeTime(scanEvent.at, now),
       )}
       leading={<ProductIcon kind={kind} />}
+      isDetailWide
       detail={
         <>
           <SyncMark collectionName="scanEvents" recordId={scanEvent.id} />

@@ -85,7 +85,9 @@ export function Scanner({ renderHeader, mealTarget, children }: ScannerProps): R
       )}
       <Stack gap="lg" align="center" justify="center" isFlexible style={styles.target}>
         <Viewfinder>
-          {flow.isLookingUp && <ActivityIndicator size="large" color={colors.accent} />}
+          {flow.isLookingUp && (
+            <ActivityIndicator size="large" color={colors.accent} style={styles.spinner} />
+          )}
         </Viewfinder>
         <Text aria-live="polite" style={styles.hint}>
           {t(flow.isLookingUp ? 'camera.lookingUp' : 'camera.hint')}
@@ -108,6 +110,7 @@ export function Scanner({ renderHeader, mealTarget, children }: ScannerProps): R
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
   target: { paddingVertical: spacing.md },
+  spinner: { padding: spacing.lg, borderRadius: radii.full, backgroundColor: colors.background },
   hint: { flexShrink: 0 },
   typeButton: { borderRadius: radii.full, backgroundColor: getTint('background', 0.85) },
   panel: {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Button,
+  ButtonRow,
   Card,
-  Columns,
   EmptyState,
   FixedScreen,
   Header,
@@ -84,7 +84,7 @@ function TicketCard({ ticket, now }: { ticket: SupportTicket; now: number }): Re
         )}
       </Text>
       {ticket.status === 'open' && (
-        <Columns>
+        <ButtonRow>
           <Button
             variant="secondary"
             size="small"
@@ -100,7 +100,7 @@ function TicketCard({ ticket, now }: { ticket: SupportTicket; now: number }): Re
             isLoading={closeTicket.isPending}
             onPress={() => closeTicket.mutate({ ticketId: ticket.id })}
           />
-        </Columns>
+        </ButtonRow>
       )}
     </Card>
   );

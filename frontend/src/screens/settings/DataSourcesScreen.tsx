@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, IconTile, ListCard, ListRow, Screen } from '../../components/ui';
+import { Card, Header, Row, RowIcon, Screen, Text } from '../../components/ui';
 
 const SOURCES = [
   { name: 'regulators', icon: 'flag', color: 'danger' },
@@ -15,16 +15,17 @@ export function DataSourcesScreen(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'sources' });
   return (
     <Screen header={<Header title={t('title')} />}>
-      <ListCard>
-        {SOURCES.map(({ name, icon, color }) => (
-          <ListRow
-            key={name}
-            title={t(`${name}.title`)}
-            subtitle={t(`${name}.credit`)}
-            leading={<IconTile icon={icon} color={color} />}
-          />
-        ))}
-      </ListCard>
+      {SOURCES.map(({ name, icon, color }) => (
+        <Card key={name} gap="sm">
+          <Row>
+            <RowIcon icon={icon} color={color} />
+            <Text variant="cardTitle" role="heading">
+              {t(`${name}.title`)}
+            </Text>
+          </Row>
+          <Text color="secondaryText">{t(`${name}.credit`)}</Text>
+        </Card>
+      ))}
     </Screen>
   );
 }

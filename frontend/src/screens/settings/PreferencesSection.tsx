@@ -40,7 +40,7 @@ export function PreferencesSection(): ReactElement {
         <ListRow
           title={t('weightUnit')}
           leading={<RowIcon icon="barbell" color="warning" />}
-          trailing={
+          action={
             <View style={styles.unitControl}>
               <WeightUnitControl />
             </View>

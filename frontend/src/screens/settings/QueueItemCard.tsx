@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  ButtonRow,
   Card,
-  Columns,
   ConfirmSheet,
   Row,
   RowIcon,
@@ -52,7 +52,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
           <Text color="secondaryText">
             {t(item.refusal === 'photoMissing' ? 'sync.photoMissing' : 'sync.refusedByServer')}
           </Text>
-          <Columns>
+          <ButtonRow>
             <Button
               variant="danger"
               size="small"
@@ -65,7 +65,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
               label={t('common:retry')}
               onPress={() => queueAction.mutate({ type: 'retry', item })}
             />
-          </Columns>
+          </ButtonRow>
         </>
       )}
       {isDiscarding && (

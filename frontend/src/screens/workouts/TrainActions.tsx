@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Columns, LinkRow, ListCard } from '../../components/ui';
+import { Button, ButtonRow, LinkRow, ListCard } from '../../components/ui';
 import { useAccountStore } from '../../hooks/app/useAccountStore';
 import { useStartPlan } from '../../hooks/workouts/useStartWorkout';
 import { useAppNavigation } from '../../navigation/routes';
@@ -25,20 +25,22 @@ export function TrainActions(): ReactElement {
 
   return (
     <>
-      <Columns>
+      <ButtonRow>
         <Button
           variant="secondary"
           icon="play"
+          iconColor="accentText"
           label={t('train.start')}
           onPress={startOrResumeWorkout}
         />
         <Button
           variant="secondary"
           icon="create-outline"
+          iconColor="accentText"
           label={t('form.createTitle')}
           onPress={() => navigation.navigate('LogWorkout')}
         />
-      </Columns>
+      </ButtonRow>
       <ListCard>
         <LinkRow
           icon="bookmark"

@@ -29,7 +29,7 @@ export function AdditiveFields({ control }: FieldsProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'additives' });
   return (
     <>
-      <Columns weights={[3, 2]} gap="md">
+      <Columns isWide weights={[3, 2]} gap="md">
         <FormTextField control={control} name="name" label={t('name')} autoCorrect={false} />
         <FormTextField
           control={control}

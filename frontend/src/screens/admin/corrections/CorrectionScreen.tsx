@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import {
   Badge,
   Button,
+  ButtonRow,
   Card,
-  Columns,
   Header,
   Notice,
   QueryScreen,
@@ -57,7 +57,7 @@ function CorrectionDetails({ correction, product }: CorrectionReview): ReactElem
         />
       }
       footer={
-        <Columns>
+        <ButtonRow>
           <Button
             variant="secondary"
             label={t('reject')}
@@ -73,7 +73,7 @@ function CorrectionDetails({ correction, product }: CorrectionReview): ReactElem
               onPress={changes ? () => actions.approveCorrection(null) : openEditor}
             />
           )}
-        </Columns>
+        </ButtonRow>
       }
     >
       {product ? (

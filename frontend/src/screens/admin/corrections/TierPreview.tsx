@@ -26,6 +26,7 @@ export function TierPreview({ product, changes }: TierPreviewProps): ReactNode {
         <ListRow
           title={t('tierAfter')}
           subtitle={flagNames.join(', ')}
+          isDetailWide
           detail={<TierBadge tier={corrected.tier} />}
         />
       </ListCard>

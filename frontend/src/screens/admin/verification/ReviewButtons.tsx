@@ -6,7 +6,7 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextPromptSheet } from '../../../components/forms/TextPromptSheet';
-import { Button, Columns, ErrorNotice } from '../../../components/ui';
+import { Button, ButtonRow, ErrorNotice } from '../../../components/ui';
 import { useReviewMutation } from '../../../hooks/admin/useVerificationReviews';
 import { useHaptics } from '../../../hooks/app/useHaptics';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -41,7 +41,7 @@ export function ReviewButtons({ request }: { request: VerificationRequest }): Re
     <>
       {!isEnteringReason && <ErrorNotice error={submission.error} />}
       {state === 'pending' ? (
-        <Columns>
+        <ButtonRow>
           <Button
             variant="secondary"
             label={t('reject')}
@@ -53,7 +53,7 @@ export function ReviewButtons({ request }: { request: VerificationRequest }): Re
             isLoading={submission.isPending}
             onPress={() => submitReview({ userId, submittedAt, decision: 'approve' })}
           />
-        </Columns>
+        </ButtonRow>
       ) : (
         <Button
           variant="danger"

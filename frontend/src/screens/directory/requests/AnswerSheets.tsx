@@ -61,8 +61,7 @@ export function DeclineSheet({ request, onClose }: AnswerSheetProps): ReactEleme
   }
 
   return (
-    <Sheet title={t('declineTitle')} onClose={onClose}>
-      <Text color="secondaryText">{t('declineMessage', { username })}</Text>
+    <Sheet title={t('declineTitle')} message={t('declineMessage', { username })} onClose={onClose}>
       <SwitchRow
         title={t('block', { username })}
         subtitle={t('blockHint')}

@@ -2,7 +2,7 @@ import type { ContactRequest } from '@fuelmark/domain/directory';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, Button, Card, Columns, ListRow, Stack } from '../../../components/ui';
+import { Avatar, Button, ButtonRow, Card, ListRow, Stack } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { useUser } from '../../../hooks/accounts/useUser';
 import { formatRelativeTime } from '../../../i18n/format';
@@ -23,6 +23,7 @@ export function SentRequestCard({ request, now }: RequestCardProps): ReactElemen
         title={request.recipientName}
         subtitle={formatRelativeTime(request.createdAt, now)}
         leading={<Avatar username={request.recipientName} />}
+        isDetailWide
         detail={<RequestStatusBadge status={request.status} />}
         onPress={() => navigation.navigate('DirectoryProfile', { userId: request.recipientId })}
       />
@@ -48,12 +49,13 @@ export function ReceivedRequestCard({
         title={username}
         subtitle={formatRelativeTime(request.createdAt, now)}
         leading={<Avatar username={username} />}
+        isDetailWide
         detail={status !== 'open' && <RequestStatusBadge status={status} />}
       />
       <Stack>
         <RequestThread request={request} />
         {status === 'open' && (
-          <Columns>
+          <ButtonRow>
             <Button
               variant="secondary"
               size="small"
@@ -69,7 +71,7 @@ export function ReceivedRequestCard({
               accessibilityLabel={t('replyTo', { username })}
               onPress={onReply}
             />
-          </Columns>
+          </ButtonRow>
         )}
         {canInvite && <ClientInvitation request={request} />}
       </Stack>

@@ -33,8 +33,7 @@ export function PayoutSheet({ referrals, onPaid, onClose }: PayoutSheetProps): R
   }
 
   return (
-    <Sheet title={t('confirmTitle')} onClose={onClose}>
-      <Text color="secondaryText">{t('confirmMessage')}</Text>
+    <Sheet title={t('confirmTitle')} message={t('confirmMessage')} onClose={onClose}>
       <Inset gap="sm">
         {sumPayouts(referrals).map(({ id, trainerUsername, share, currency }) => (
           <Row key={id} accessible justify="space-between">

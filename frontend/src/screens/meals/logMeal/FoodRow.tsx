@@ -36,6 +36,7 @@ export function FoodRow({ result, today, addedCount, onOpen, onAdd }: FoodRowPro
       title={portion.name}
       titleColor={addedLabel && isCompact ? 'success' : 'text'}
       subtitle={addedLabel && isCompact ? addedLabel : description}
+      isDetailWide
       detail={
         addedLabel && !isCompact ? (
           <Badge icon="checkmark" color="success" label={addedLabel} />

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NutritionFields } from '../../../components/forms/NutritionFields';
 import { NutritionPanelReader } from '../../../components/products/NutritionPanelReader';
-import { Button, Sheet, Text } from '../../../components/ui';
+import { Button, Sheet } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks/app/useIsOnline';
 import { useZodForm } from '../../../hooks/app/useZodForm';
 import { useAddProductNutritionMutation } from '../../../hooks/products/useProducts';
@@ -40,8 +40,12 @@ export function MissingNutritionSheet({
   }
 
   return (
-    <Sheet title={portion.name} hasUnsavedInput={formState.isDirty} onClose={onClose}>
-      <Text color="secondaryText">{t('missingNutrition.message')}</Text>
+    <Sheet
+      title={portion.name}
+      hasUnsavedInput={formState.isDirty}
+      message={t('missingNutrition.message')}
+      onClose={onClose}
+    >
       {isOnline && (
         <NutritionPanelReader
           onRead={(facts) => reset(toNutritionForm(facts), { keepDefaultValues: true })}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { TierBadge } from '../../../components/products/TierBadge';
 import { Button, Row, Text } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/app/useHasLargeText';
 import { joinDetails } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
 
@@ -12,15 +13,18 @@ import { useAppNavigation } from '../../../navigation/routes';
 export function FoodByline({ food, onLeave }: { food: Food; onLeave: () => void }): ReactNode {
   const { t } = useTranslation('meals');
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const { productId, tier, brand, flaggedIngredientIds } = food;
   if (productId === null || tier === null) return null;
   const flagCount = flaggedIngredientIds.length;
   return (
-    <Row gap="sm" isWrapping style={styles.byline}>
-      <TierBadge tier={tier} />
-      <Text variant="caption" style={styles.brand}>
-        {joinDetails(flagCount > 0 && t('entry.flagged', { count: flagCount }), brand)}
-      </Text>
+    <Row gap="sm" isWrapping={hasLargeText} style={styles.byline}>
+      <Row gap="sm" isWrapping isFlexible={!hasLargeText} style={styles.details}>
+        <TierBadge tier={tier} />
+        <Text variant="caption">
+          {joinDetails(flagCount > 0 && t('entry.flagged', { count: flagCount }), brand)}
+        </Text>
+      </Row>
       <Button
         variant="link"
         label={t('portion.viewProduct')}
@@ -35,5 +39,5 @@ export function FoodByline({ food, onLeave }: { food: Food; onLeave: () => void 
 
 const styles = StyleSheet.create({
   byline: { marginTop: -spacing.md, marginBottom: -spacing.xs },
-  brand: { flexGrow: 1 },
+  details: { maxWidth: '100%', rowGap: spacing.xs, paddingVertical: spacing.xs },
 });

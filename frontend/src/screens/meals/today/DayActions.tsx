@@ -1,14 +1,14 @@
 import type { LocalDate } from '@fuelmark/domain/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Columns, LinkRow, ListCard } from '../../../components/ui';
+import { Button, ButtonRow, LinkRow, ListCard } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/routes';
 
 export function DayActions({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation('meals');
   const navigation = useAppNavigation();
   return (
-    <Columns weights={[3, 2]}>
+    <ButtonRow weights={[3, 2]}>
       <Button
         icon="add"
         label={t('logMeal')}
@@ -20,7 +20,7 @@ export function DayActions({ date }: { date: LocalDate }): ReactElement {
         label={t('mealPlan')}
         onPress={() => navigation.navigate('MealPlan')}
       />
-    </Columns>
+    </ButtonRow>
   );
 }
 

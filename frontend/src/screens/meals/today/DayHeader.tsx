@@ -4,8 +4,17 @@ import { StyleSheet } from 'react-native';
 import type { CalendarProps } from '../../../components/calendar/DayCell';
 import { MonthCalendar } from '../../../components/calendar/MonthCalendar';
 import { ProfileButton } from '../../../components/ProfileButton';
-import { Badge, Button, Icon, Row, Sheet, Text, Touchable } from '../../../components/ui';
-import { spacing } from '../../../constants/theme';
+import {
+  Badge,
+  Button,
+  Icon,
+  MaxFontScaleContext,
+  Row,
+  Sheet,
+  Text,
+  Touchable,
+} from '../../../components/ui';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../../constants/theme';
 import { useIsCompact } from '../../../hooks/app/useIsCompact';
 import { formatDate, formatRelativeDate } from '../../../i18n/format';
 
@@ -36,25 +45,29 @@ export function DayHeader({
           <Icon name="chevron-down" size={18} color="secondaryText" />
         </Row>
       </Touchable>
-      <Row gap="sm">
-        {selectedDate === today ? (
-          streakDayCount > 0 && (
-            <Badge
-              icon="flame"
-              color="accentText"
-              label={t(isCompact ? 'today.shortStreak' : 'today.streak', { count: streakDayCount })}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <Row gap="sm">
+          {selectedDate === today ? (
+            streakDayCount > 0 && (
+              <Badge
+                icon="flame"
+                color="accentText"
+                label={t(isCompact ? 'today.shortStreak' : 'today.streak', {
+                  count: streakDayCount,
+                })}
+              />
+            )
+          ) : (
+            <Button
+              variant="link"
+              label={t('common:time.today')}
+              accessibilityLabel={t('today.backToToday')}
+              onPress={() => onSelect(today)}
             />
-          )
-        ) : (
-          <Button
-            variant="link"
-            label={t('common:time.today')}
-            accessibilityLabel={t('today.backToToday')}
-            onPress={() => onSelect(today)}
-          />
-        )}
-        <ProfileButton />
-      </Row>
+          )}
+          <ProfileButton />
+        </Row>
+      </MaxFontScaleContext>
       {isCalendarOpen && (
         <Sheet title={t('today.chooseDay')} onClose={() => setIsCalendarOpen(false)}>
           <MonthCalendar

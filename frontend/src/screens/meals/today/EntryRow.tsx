@@ -50,6 +50,7 @@ export function EntryRow({ entry, onPress, onDelete }: EntryRowProps): ReactElem
                 />
               )
             }
+            isDetailWide
             detail={
               <>
                 <SyncMark collectionName={mealEntriesCollection.name} recordId={entry.id} />

@@ -14,6 +14,8 @@ import {
 } from '../../../i18n/formatProgram';
 import { useAppNavigation } from '../../../navigation/routes';
 
+const MAX_NARROW_METER_LENGTH = 3;
+
 interface ClientRowProps {
   client: ClientSummary;
   programs: readonly ProgramSummary[];
@@ -45,8 +47,9 @@ export function ClientRow({ client, programs, today }: ClientRowProps): ReactEle
         hasPlannedWorkouts && formatWeekProgress(weekWorkouts),
       )}
       leading={<Avatar username={username} />}
+      isDetailWide={weekWorkouts.length > MAX_NARROW_METER_LENGTH}
       detail={hasPlannedWorkouts && <WeekMeter workouts={weekWorkouts} />}
-      trailing={
+      action={
         !program && (
           <Button
             variant="secondary"

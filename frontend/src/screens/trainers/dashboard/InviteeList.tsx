@@ -23,7 +23,7 @@ export function InviteeList({ invitees }: { invitees: readonly Invitee[] }): Rea
               title={username}
               subtitle={t('clients.invitedAt', { time: formatRelativeTime(invitedAt, now) })}
               leading={<Avatar username={username} />}
-              trailing={
+              action={
                 <Button
                   variant="link"
                   label={t('clients.withdraw')}

@@ -57,6 +57,7 @@ export function TrainerDetails({ link, program }: TrainerDetailsProps): ReactEle
           icon="card"
           title={t('myTrainer.subscription')}
           subtitle={t('myTrainer.subscriptionHint')}
+          isDetailWide
           detail={
             isSubscribed && <Badge color="success" label={t('myTrainer.subscriptionActive')} />
           }

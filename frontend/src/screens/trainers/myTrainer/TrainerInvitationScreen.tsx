@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Button,
-  Columns,
+  ButtonRow,
   Header,
   Notice,
   Screen,
@@ -47,7 +47,7 @@ export function TrainerInvitationScreen({ route }: ScreenProps<'TrainerInvitatio
     <Screen
       header={<Header title={t('invitation.title')} />}
       footer={
-        <Columns>
+        <ButtonRow>
           <Button
             variant="secondary"
             label={t('invitation.decline')}
@@ -61,7 +61,7 @@ export function TrainerInvitationScreen({ route }: ScreenProps<'TrainerInvitatio
             isDisabled={leaveTrainer.isPending || hasOtherTrainer}
             onPress={acceptInvitation}
           />
-        </Columns>
+        </ButtonRow>
       }
     >
       <Stack align="center">

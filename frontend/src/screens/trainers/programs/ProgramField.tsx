@@ -21,7 +21,7 @@ export function ProgramField({ programs, value, onChange }: ProgramFieldProps): 
           title={value.name}
           subtitle={formatProgramSize(value.weeks)}
           leading={<IconTile icon="calendar" />}
-          trailing={
+          action={
             programs.length > 1 && (
               <Button
                 variant="link"

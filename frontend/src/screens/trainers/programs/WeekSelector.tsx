@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, Text, Touchable } from '../../../components/ui';
 import { colors, getTint, heights, radii } from '../../../constants/theme';
+import { useIsCompact } from '../../../hooks/app/useIsCompact';
 
 interface WeekSelectorProps {
   weeks: readonly ProgramWeek[];
@@ -21,8 +22,9 @@ export function WeekSelector({
   children,
 }: WeekSelectorProps): ReactElement {
   const { t } = useTranslation('trainers');
+  const isCompact = useIsCompact();
   return (
-    <Row role="radiogroup" gap="sm" isWrapping>
+    <Row role="radiogroup" gap={isCompact ? 'xs' : 'sm'} isWrapping>
       {weeks.map((_, index) => (
         <Touchable
           key={index}

@@ -6,7 +6,7 @@ import {
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Columns, ConfirmSheet, EmptyState, Screen, Stack } from '../../../components/ui';
+import { Button, ButtonRow, ConfirmSheet, EmptyState, Screen, Stack } from '../../../components/ui';
 import { useActiveWorkout, useUpdateActiveWorkout } from '../../../hooks/workouts/useActiveWorkout';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ExerciseList } from '../editor/ExerciseList';
@@ -74,7 +74,7 @@ function WorkoutView({
           />
         )}
         <ExerciseList exercises={exercises} actions={editorActions} />
-        <Columns>
+        <ButtonRow>
           <Button
             variant="secondary"
             size="small"
@@ -87,7 +87,7 @@ function WorkoutView({
             label={t('active.discard')}
             onPress={() => setSheet('discard')}
           />
-        </Columns>
+        </ButtonRow>
         <Stack style={{ height: TIMER_BAR_HEIGHT }} />
       </Screen>
       {timer && <TimerBar timer={timer} />}

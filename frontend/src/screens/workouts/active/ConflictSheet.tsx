@@ -1,7 +1,7 @@
 import { type ActiveWorkout, countSets } from '@fuelmark/domain/workoutDrafts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, Text } from '../../../components/ui';
+import { Button, Sheet } from '../../../components/ui';
 import { useSaveWorkoutLog } from './useSaveWorkoutLog';
 
 interface ConflictSheetProps {
@@ -27,10 +27,11 @@ export function ConflictSheet({
   }
 
   return (
-    <Sheet title={t('active.conflictTitle')} onClose={onClose}>
-      <Text color="secondaryText">
-        {t('active.conflictMessage', { current: workout.title, next: nextTitle })}
-      </Text>
+    <Sheet
+      title={t('active.conflictTitle')}
+      message={t('active.conflictMessage', { current: workout.title, next: nextTitle })}
+      onClose={onClose}
+    >
       <Button label={t('active.conflictResume')} onPress={onClose} />
       {countSets(workout.exercises).completedCount > 0 && (
         <Button

@@ -1,7 +1,7 @@
 import { type ActiveWorkout, countSets } from '@fuelmark/domain/workoutDrafts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, Text } from '../../../components/ui';
+import { Button, Sheet } from '../../../components/ui';
 
 interface FinishSheetProps {
   workout: ActiveWorkout;
@@ -20,12 +20,15 @@ export function FinishSheet({
   const { t } = useTranslation('workouts');
   const { completedCount, totalCount } = countSets(workout.exercises);
   return (
-    <Sheet title={t('active.finishTitle')} onClose={onClose}>
-      <Text color="secondaryText">
-        {completedCount === 0
+    <Sheet
+      title={t('active.finishTitle')}
+      message={
+        completedCount === 0
           ? t('active.noSets')
-          : t('active.openSets', { count: totalCount - completedCount })}
-      </Text>
+          : t('active.openSets', { count: totalCount - completedCount })
+      }
+      onClose={onClose}
+    >
       <Button label={t('active.finishConfirm')} onPress={onFinish} />
       <Button variant="secondary" label={t('active.keepGoing')} onPress={onClose} />
       {completedCount === 0 && (

@@ -17,7 +17,7 @@ export function LogDetails({ log }: { log: WorkoutLog }): ReactElement {
   return (
     <>
       <Card>
-        <WorkoutStats totals={getLogTotals(log)} />
+        <WorkoutStats totals={getLogTotals(log)} isInset={Boolean(log.notes)} />
         {log.notes ? <Text>{log.notes}</Text> : null}
       </Card>
       {records.length > 0 && (

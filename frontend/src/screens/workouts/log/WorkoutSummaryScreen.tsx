@@ -2,7 +2,7 @@ import { workoutLogsCollection } from '@fuelmark/domain/workouts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { Button, Columns, Header, IconTile, Screen, Stack, Text } from '../../../components/ui';
+import { Button, ButtonRow, Header, IconTile, Screen, Stack, Text } from '../../../components/ui';
 import { durations } from '../../../constants/theme';
 import { useToday } from '../../../hooks/app/useClock';
 import { useSyncedRecord } from '../../../hooks/sync/useSyncedRecords';
@@ -35,7 +35,7 @@ export function WorkoutSummaryScreen({
         />
       }
       footer={
-        <Columns>
+        <ButtonRow>
           {query.data?.date === today && (
             <Button
               variant="secondary"
@@ -45,7 +45,7 @@ export function WorkoutSummaryScreen({
             />
           )}
           <Button label={t('common:done')} onPress={returnToTabs} />
-        </Columns>
+        </ButtonRow>
       }
     >
       <WorkoutQueryView query={query}>

@@ -15,8 +15,8 @@ export function createProgramDraft(id: string): ProgramDraft {
   return { program: { id, name: '', workouts: [], weeks: [REST_WEEK] }, step: 'name' };
 }
 
-/** Returns the validation message that blocks the draft's current step. */
+/** Returns the validation message that blocks the draft's step. `review` checks every field. */
 export function findStepError({ program, step }: ProgramDraft): string | null {
   const issues = programContentSchema.safeParse(program).error?.issues ?? [];
-  return issues.find(({ path }) => path[0] === step)?.message ?? null;
+  return issues.find(({ path }) => step === 'review' || path[0] === step)?.message ?? null;
 }

@@ -76,6 +76,18 @@ test('editing one day leaves the other days of that workout', async () => {
   await expectText('Day 1 · Squat day');
 });
 
+test('Save reports a workout that was emptied after its step', async () => {
+  await openWeeksStep();
+  await pressControl('Options for Week 1, day 1');
+  await pressControl('Edit for this day only');
+  await pressControl('Options for Barbell back squat');
+  await pressControl('Remove exercise');
+  await pressControl('Back');
+  await pressControl('Next');
+  await pressControl('Save program');
+  await expectText('Every workout needs at least one exercise.');
+});
+
 test('a draft survives a restart, on the step where it was left', async () => {
   const { trainer, device } = await openWeeksStep();
   await pressControl('Day 3 · Rest');

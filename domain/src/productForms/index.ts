@@ -4,6 +4,7 @@ import { hasKnownMacros, MACRO_KEYS, type NutritionFacts } from '../nutrition';
 import {
   type Product,
   type ProductChanges,
+  type ProductCorrection,
   type ProductLabel,
   productLabelSchema,
   reportProductErrorContract,
@@ -55,4 +56,12 @@ export function findProductChanges(product: Product, label: ProductLabel): Produ
       label.nutrition && !isSameNutrition(label.nutrition, product) ? label.nutrition : null,
   };
   return Object.values(changes).some((value) => value !== null) ? changes : null;
+}
+
+/** Only `inappropriate` is a reason that an admin can act on without further content. */
+export function isErrorReportEmpty(
+  { reason, details, changes }: Pick<ProductCorrection, 'reason' | 'details' | 'changes'>,
+  hasPhoto: boolean,
+): boolean {
+  return reason !== 'inappropriate' && details === '' && changes === null && !hasPhoto;
 }

@@ -2,6 +2,7 @@ import {
   errorReportFormSchema,
   findProductChanges,
   getProductLabel,
+  isErrorReportEmpty,
 } from '@fuelmark/domain/productForms';
 import { type Product, PRODUCT_ERROR_REASONS } from '@fuelmark/domain/products';
 import { type ReactElement, useState } from 'react';
@@ -60,10 +61,11 @@ function ErrorReportForm(props: { product: Product }): ReactElement {
 
   const submitForm = handleSubmit((values) => {
     const changes = findProductChanges(product, values);
-    const isEmpty = !changes && !photo && !values.details && values.reason !== 'inappropriate';
-    if (isEmpty) return setError('details', { message: t('report.empty') });
+    const report = { reason: values.reason, details: values.details, changes };
+    if (isErrorReportEmpty(report, photo !== null))
+      return setError('details', { message: t('report.empty') });
     reportError.mutate(
-      { productId: product.id, reason: values.reason, details: values.details, changes, photo },
+      { ...report, productId: product.id, photo },
       { onSuccess: () => closeForm(t('report.sent')) },
     );
   });

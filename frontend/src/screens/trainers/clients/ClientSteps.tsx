@@ -1,5 +1,4 @@
-import { sumBy } from '@fuelmark/domain/numbers';
-import type { StepDay } from '@fuelmark/domain/trainers';
+import { getAverageSteps, type StepDay } from '@fuelmark/domain/trainers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarChart } from '../../../components/charts/BarChart';
@@ -8,13 +7,12 @@ import { formatDate, formatNumber, joinDetails } from '../../../i18n/format';
 
 export function ClientSteps({ days }: { days: readonly StepDay[] }): ReactElement {
   const { t } = useTranslation('trainers');
-  const recordedDayCount = days.filter(({ steps }) => steps !== null).length;
-  if (recordedDayCount === 0) {
+  const average = getAverageSteps(days);
+  if (average === null) {
     return (
       <EmptyState icon="footsteps-outline" title={t('client.noSteps', { count: days.length })} />
     );
   }
-  const average = sumBy(days, ({ steps }) => steps ?? 0) / recordedDayCount;
   const formatSteps = (steps: number | null): string =>
     t('client.steps', { value: formatNumber(steps) });
   return (

@@ -12,7 +12,7 @@ import {
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { createDevice, createServices } from './device';
-import { ADMIN, createUser, PASSWORD, readCollection } from './server';
+import { ADMIN, createUser, PASSWORD, readCollection, readDocument } from './server';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -83,6 +83,32 @@ export async function fillField(label, text) {
   );
 }
 
+/** Sets a switch or a slider. */
+export async function setControlValue(label, value) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+}
+
+/** Fills the photo field `label` from the library. */
+export async function attachPhoto(label = 'Add a photo') {
+  await pressControl(label);
+  await pressControl('Choose from library');
+  await findControl('Remove photo');
+}
+
+export async function submitSignUp({ username, email, password = PASSWORD }) {
+  await fillField('Username', username);
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressControl('Create account');
+}
+
+/** Starts the app as `user`, and opens the tab `tabName`. Returns the device. */
+export async function openTab(user, tabName) {
+  const device = await launchApp(createDevice(), user);
+  await pressControl(tabName, 'tab');
+  return device;
+}
+
 /** Starts the app as `user`, and presses the Profile row `rowTitle`. Returns the device. */
 export async function openFromProfile(user, rowTitle, device = createDevice()) {
   await launchApp(device, user);
@@ -107,13 +133,21 @@ export function expectFieldValue(label, expected) {
   return waitFor(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(expected));
 }
 
+function expectOnServer(readData, expected) {
+  return waitFor(async () => expect(await readData()).toMatchObject(expected), {
+    timeout: 60_000,
+    interval: 250,
+  });
+}
+
+/** Waits until the server's document at `path` matches `expected`. */
+export function expectDocument(path, expected) {
+  return expectOnServer(() => readDocument(path), expected);
+}
+
 /** Waits until the user's `collectionName` on the server matches `expected`. */
 export function expectStored(user, collectionName, expected) {
-  return waitFor(
-    async () =>
-      expect(await readCollection(`users/${user.id}/${collectionName}`)).toMatchObject(expected),
-    { timeout: 60_000, interval: 250 },
-  );
+  return expectOnServer(() => readCollection(`users/${user.id}/${collectionName}`), expected);
 }
 
 export async function expectText(text) {

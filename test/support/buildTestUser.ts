@@ -13,6 +13,7 @@ export const TRAINER: Partial<User> = {
   plan: 'trainer',
   entitlements: { pro: null, trainer: entitlement },
 };
+export const MINOR: Partial<User> = { birthYear: new Date().getFullYear() - 15 };
 export const ADMIN: Partial<User> = { role: 'admin' };
 
 /** Returns an onboarded member whose id, username, email and referral code are unique. */

@@ -5,7 +5,7 @@ import { connectAdminSdk } from '../../dev/connectAdminSdk';
 import { checkIndexes } from './checkIndexes';
 import { clearFirestore } from './clearFirestore';
 
-export { ADMIN, PRO, TRAINER } from './buildTestUser';
+export { ADMIN, MINOR, PRO, TRAINER } from './buildTestUser';
 export { createInvoker, createUser, createUsers } from './invokeCallable';
 
 const projectId = `demo-functions-${process.env.JEST_WORKER_ID}`;

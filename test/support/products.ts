@@ -25,6 +25,11 @@ export const LAB_REPORT: TierEvidence = {
   date: '2025-03-01',
 };
 
+/** Letters only, so that it is one word of a name or an ingredient list. */
+export function buildUniqueWord(): string {
+  return Array.from({ length: 10 }, () => 'bcdfghjklm'[randomInt(10)]).join('');
+}
+
 /** Returns a valid GTIN-14 that is unique to `serialNumber`. */
 export function buildBarcodeKey(serialNumber = randomInt(1e10)): string {
   const body = `050${String(serialNumber).padStart(10, '0')}`;

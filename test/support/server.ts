@@ -23,7 +23,7 @@ import { getPort, PROJECT_ID } from '../../dev/emulatorSettings';
 import { buildTestUser } from './buildTestUser';
 import { checkIndexes } from './checkIndexes';
 
-export { ADMIN, PRO, TRAINER } from './buildTestUser';
+export { ADMIN, MINOR, PRO, TRAINER } from './buildTestUser';
 
 export const PASSWORD = 'correct-password';
 export const SETTINGS = getEmulatorAppSettings('127.0.0.1');

@@ -1,16 +1,16 @@
-import { expectText, fillField, findControl, launchApp, pressControl } from '../../support/app';
+import {
+  expectText,
+  fillField,
+  findControl,
+  launchApp,
+  pressControl,
+  submitSignUp,
+} from '../../support/app';
 import { buildTestUser } from '../../support/buildTestUser';
 import { createDevice } from '../../support/device';
-import { createAuthUser, createUser, PASSWORD, readDocument } from '../../support/server';
+import { createAuthUser, createUser, readDocument } from '../../support/server';
 
 const FIRST_QUESTION = 'What year were you born?';
-
-async function submitSignUp({ username, email, password = PASSWORD }) {
-  await fillField('Username', username);
-  await fillField('Email', email);
-  await fillField('Password', password);
-  await pressControl('Create account');
-}
 
 async function launchOnboarding() {
   const user = await createUser({ isOnboarded: false });

@@ -9,7 +9,7 @@ import {
   pressControl,
 } from '../../support/app';
 import { createUser, readDocument, updateDocument, writeDocument } from '../../support/server';
-import { createGoldProduct, readProduct } from './adminSupport';
+import { createGoldProduct } from './adminSupport';
 
 const FLAGGED_INGREDIENTS = 'Oats, dates, Red 40';
 
@@ -82,7 +82,7 @@ test('an admin removes a product after confirming', async () => {
   await expectText('Remove this product?');
   await pressControl('Remove product');
   await expectText('Product removed');
-  expect(await readProduct(product)).toBeUndefined();
+  expect(await readDocument(`products/${product.id}`)).toBeUndefined();
 });
 
 test('a correction that another admin closed cannot be approved', async () => {

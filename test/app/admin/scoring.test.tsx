@@ -1,11 +1,16 @@
 import { formatBarcode } from '@fuelmark/domain/barcodes';
-import { waitFor } from '@testing-library/react-native';
-import { expectText, fillField, openAdminTool, pressControl } from '../../support/app';
+import {
+  expectDocument,
+  expectText,
+  fillField,
+  openAdminTool,
+  pressControl,
+} from '../../support/app';
+import { buildUniqueWord } from '../../support/products';
 import { createProduct } from '../../support/serverProducts';
-import { buildUniqueWord, createGoldProduct, readProduct } from './adminSupport';
+import { createGoldProduct } from './adminSupport';
 
-const waitForTier = (product, tier) =>
-  waitFor(async () => expect((await readProduct(product)).tier).toBe(tier));
+const expectTier = ({ id }, tier) => expectDocument(`products/${id}`, { tier });
 
 describe('the flagged list', () => {
   async function addAdditive(name, aliases = '') {
@@ -24,17 +29,17 @@ describe('the flagged list', () => {
     const product = await createGoldProduct({ ingredientsText: `Oats, dates, ${alias}` });
     await addAdditive(name, alias);
     await expectText('Scores are up to date');
-    await waitForTier(product, 'unverified');
+    await expectTier(product, 'unverified');
     await fillField('Name, alias or E number', alias);
     await pressControl(name);
     return product;
   }
 
-  test('an alias turns a Gold product Unverified, and removing it restores Gold', async () => {
+  test('removing the alias that flagged a Gold product restores Gold', async () => {
     const product = await flagGoldProduct();
     await fillField('Other names on labels', '');
     await pressControl('Save and re-score');
-    await waitForTier(product, 'gold');
+    await expectTier(product, 'gold');
   });
 
   test('removing an additive restores Gold', async () => {
@@ -42,7 +47,7 @@ describe('the flagged list', () => {
     await pressControl('Remove from the list');
     await expectText(/^Its names and sources are deleted/);
     await pressControl('Remove from the list');
-    await waitForTier(product, 'gold');
+    await expectTier(product, 'gold');
   });
 
   test('a new entry cannot replace a listed one', async () => {

@@ -1,6 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { expectText, fillField, findControl, pressControl } from '../../support/app';
-import { createUser, readCollection } from '../../support/server';
+import { screen } from '@testing-library/react-native';
+import {
+  attachPhoto,
+  expectStored,
+  expectText,
+  fillField,
+  findControl,
+  pressControl,
+} from '../../support/app';
+import { createUser } from '../../support/server';
 import { createAuthor, openFeed } from './feedSupport';
 
 const COMPOSE_LABEL = 'Share today’s workout';
@@ -11,12 +18,6 @@ async function startPost(text) {
   await pressControl(COMPOSE_LABEL);
   await fillField('Your post', text);
   return { user, device };
-}
-
-async function addPhoto() {
-  await pressControl('Add a photo');
-  await pressControl('Choose from library');
-  await findControl('Remove photo');
 }
 
 test('acceptance check 7: compose is disabled until a workout is logged, then a post succeeds', async () => {
@@ -38,7 +39,7 @@ test('acceptance check 7: compose is disabled until a workout is logged, then a 
 
 test('a post shows its photo and its workout', async () => {
   const { user } = await startPost('');
-  await addPhoto();
+  await attachPhoto();
   await pressControl('Post');
   expect(await findControl(`Photo by ${user.username}`, 'img')).toBeOnTheScreen();
   await expectText(`Walk ${user.username}`);
@@ -53,15 +54,15 @@ test('a refused post shows the reason and keeps its text', async () => {
 
 test('a refused post leaves no photo on the server', async () => {
   const { user } = await startPost('example.com');
-  await addPhoto();
+  await attachPhoto();
   await pressControl('Post');
   await expectText(/^Links aren’t allowed/);
-  await waitFor(async () => expect(await readCollection(`users/${user.id}/media`)).toEqual([]));
+  await expectStored(user, 'media', []);
 });
 
 test('a corrected post is sent with its photo', async () => {
   const { user } = await startPost('example.com');
-  await addPhoto();
+  await attachPhoto();
   await pressControl('Post');
   await expectText(/^Links aren’t allowed/);
   await fillField('Your post', 'Done.Next week is a deload');

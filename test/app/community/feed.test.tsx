@@ -3,6 +3,7 @@ import { FEED_PAGE_SIZE, FEED_WINDOW_MS } from '@fuelmark/domain/feed';
 import { watchFeedPage } from '@fuelmark/frontend/src/services/community/feedQueries';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
+  expectDocument,
   expectNoText,
   expectText,
   fillField,
@@ -25,9 +26,7 @@ const openMenu = ({ authorUsername }) => pressControl(`Options for ${authorUsern
 const openComments = ({ authorUsername }) =>
   pressControl(`Comment on ${authorUsername}’s post, 0 comments`);
 
-function waitForStoredPost({ id }, fields) {
-  return waitFor(async () => expect(await readDocument(`posts/${id}`)).toMatchObject(fields));
-}
+const expectLikeCount = ({ id }, likeCount) => expectDocument(`posts/${id}`, { likeCount });
 
 async function sendComment(post, text) {
   await openComments(post);
@@ -121,7 +120,7 @@ describe('likes', () => {
   test('a like is still shown after a restart', async () => {
     const { user, post } = await openFeedWithPost();
     await pressControl(getLikeLabel(post, '0 likes'), 'checkbox');
-    await waitForStoredPost(post, { likeCount: 1 });
+    await expectLikeCount(post, 1);
     await openFeed(user);
     expect(await findControl(getLikeLabel(post, '1 like'), 'checkbox')).toBeChecked();
   });
@@ -129,9 +128,9 @@ describe('likes', () => {
   test('a second tap removes the like', async () => {
     const { post } = await openFeedWithPost();
     await pressControl(getLikeLabel(post, '0 likes'), 'checkbox');
-    await waitForStoredPost(post, { likeCount: 1 });
+    await expectLikeCount(post, 1);
     await pressControl(getLikeLabel(post, '1 like'), 'checkbox');
-    await waitForStoredPost(post, { likeCount: 0 });
+    await expectLikeCount(post, 0);
   });
 
   test('a failed like is rolled back', async () => {

@@ -1,4 +1,4 @@
-import { launchApp, pressControl } from '../../support/app';
+import { openTab } from '../../support/app';
 import { buildTestPost } from '../../support/feed';
 import { createUser, writeDocument } from '../../support/server';
 import { buildTestLog } from '../../support/workouts';
@@ -17,12 +17,7 @@ export async function createAuthor() {
   return user;
 }
 
-/** Starts the app as `user` and returns the device. */
-export async function openFeed(user) {
-  const device = await launchApp(undefined, user);
-  await pressControl('Feed', 'tab');
-  return device;
-}
+export const openFeed = (user) => openTab(user, 'Feed');
 
 /** Opens the feed as a new member, after another new member has posted. */
 export async function openFeedWithPost(overrides = {}) {

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   expectNoText,
   expectText,
   fillField,
   openFromProfile,
   pressControl,
+  setControlValue,
 } from '../../support/app';
 import { buildTestContactRequest } from '../../support/directory';
 import { createUser, readDocument, TRAINER, writeDocument } from '../../support/server';
@@ -26,12 +27,16 @@ async function openInbox(profileOverrides = {}, userOverrides = {}) {
   return { sender, recipient };
 }
 
-test('the sender sees the trainer’s reply', async () => {
-  const { sender } = await openInbox();
-  await pressControl(`Reply to ${sender.username}`);
-  await fillField('Your reply', 'Yes, on Tuesdays.');
+async function replyTo({ username }, text) {
+  await pressControl(`Reply to ${username}`);
+  await fillField('Your reply', text);
   await pressControl('Send reply');
   await expectText('No new requests');
+}
+
+test('the sender sees the trainer’s reply', async () => {
+  const { sender } = await openInbox();
+  await replyTo(sender, 'Yes, on Tuesdays.');
   await openFromProfile(sender, 'Contact requests');
   await expectText('Yes, on Tuesdays.');
 });
@@ -39,7 +44,7 @@ test('the sender sees the trainer’s reply', async () => {
 test('a trainer blocks the sender while declining', async () => {
   const { sender, recipient } = await openInbox();
   await pressControl(`Decline the request from ${sender.username}`);
-  fireEvent(await screen.findByLabelText(`Also block ${sender.username}`), 'valueChange', true);
+  await setControlValue(`Also block ${sender.username}`, true);
   await pressControl('Decline request');
   await expectText('No new requests');
   expect(await readDocument(`blocks/${recipient.id}:${sender.id}`)).toBeDefined();
@@ -72,6 +77,10 @@ test.each([
 });
 
 test('a studio’s inbox offers no client invitation', async () => {
-  await openInbox({ type: 'studio' });
+  const { sender } = await openInbox({ type: 'studio' });
+  // A trainer's offer appears only after a query, which ends during this round trip.
+  await replyTo(sender, 'Yes, on Tuesdays.');
+  await pressControl('Answered', 'radio');
+  await expectText('Yes, on Tuesdays.');
   await expectNoText('Invite as client');
 });

@@ -1,8 +1,9 @@
 import { setSuspensionContract } from '@fuelmark/domain/reports';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { randomInt } from 'node:crypto';
 import { createFakeLocationProvider } from '../../../dev/fakes/locationProvider';
 import {
+  expectDocument,
   expectNoText,
   expectText,
   fillField,
@@ -10,13 +11,7 @@ import {
   launchAsNewUser,
   pressControl,
 } from '../../support/app';
-import {
-  ADMIN,
-  connectClient,
-  createUser,
-  readDocument,
-  updateDocument,
-} from '../../support/server';
+import { ADMIN, connectClient, createUser, updateDocument } from '../../support/server';
 import { buildUniqueCity, createProfileOwner } from './directorySupport';
 
 async function openDirectory(serviceOverrides = {}) {
@@ -92,9 +87,7 @@ test('the profile of a trainer who was suspended after the search is no longer l
   await searchCity(profile);
   const admin = await connectClient(await createUser(ADMIN));
   await admin.callFunction(setSuspensionContract, { userId: profile.id, isSuspended: true });
-  await waitFor(async () =>
-    expect((await readDocument(`directoryProfiles/${profile.id}`)).verified).toBe(false),
-  );
+  await expectDocument(`directoryProfiles/${profile.id}`, { verified: false });
   await pressControl(profile.name);
   await expectText('This profile is no longer listed');
 });

@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
+  attachPhoto,
   expectNoText,
   expectText,
   fillField,
   openFromProfile,
   pressControl,
+  setControlValue,
 } from '../../support/app';
 import { ADMIN, createUser, readDocument, updateDocument } from '../../support/server';
 import { createProfileOwner, PENDING } from './directorySupport';
@@ -31,13 +33,11 @@ test('a member applies with credentials and a photo', async () => {
   await pressControl('I run a studio', 'radio');
   await fillField('Studio name', 'Harbor Gym');
   await fillField('City', 'Tacoma');
-  fireEvent(screen.getByLabelText('Appear in nearby results'), 'valueChange', true);
+  await setControlValue('Appear in nearby results', true);
   await fillField('Bio', 'Small classes.');
   await pressControl('Yoga', 'checkbox');
   await fillField('Credentials', 'Registration 123');
-  await pressControl('Add a photo of your document');
-  await pressControl('Choose from library');
-  await screen.findByLabelText('Remove photo');
+  await attachPhoto('Add a photo of your document');
   await pressControl('Send application');
   await expectText('In review');
   expect(await readDocument(`directoryProfiles/${user.id}`)).toMatchObject({
@@ -68,17 +68,23 @@ test('an approved applicant has the badge', async () => {
   expect(await screen.findByLabelText('Verified trainer')).toBeOnTheScreen();
 });
 
-test('a rejected applicant reads the reason and reapplies', async () => {
-  const user = await openPendingReview();
-  await pressControl('Reject');
-  await fillField('Reason', 'The certificate has expired.');
-  await pressControl('Reject application');
-  await expectText('Application rejected');
-  await openFromProfile(user, 'Get verified');
-  await expectText('The certificate has expired.');
-  await pressControl('Apply again');
-  await pressControl('Send application');
-  await expectText('In review');
+describe('a rejected applicant', () => {
+  beforeEach(async () => {
+    const user = await openPendingReview();
+    await pressControl('Reject');
+    await fillField('Reason', 'The certificate has expired.');
+    await pressControl('Reject application');
+    await expectText('Application rejected');
+    await openFromProfile(user, 'Get verified');
+  });
+
+  test('reads the reason', () => expectText('The certificate has expired.'));
+
+  test('reapplies without filling in the form again', async () => {
+    await pressControl('Apply again');
+    await pressControl('Send application');
+    await expectText('In review');
+  });
 });
 
 test('a revoked trainer leaves the approved list', async () => {

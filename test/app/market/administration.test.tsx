@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { sendEvent } from '../../../dev/website/sendEvent';
 import {
+  attachPhoto,
   expectNoText,
   expectText,
   fillField,
@@ -8,9 +8,10 @@ import {
   pressControl,
 } from '../../support/app';
 import { buildPayment } from '../../support/market';
+import { buildUniqueWord } from '../../support/products';
 import { createUser, readDocument, TRAINER, updateDocument } from '../../support/server';
 import { createProduct } from '../../support/serverProducts';
-import { buildUniqueName, createListing } from './marketSupport';
+import { createListing } from './marketSupport';
 
 async function openEditor() {
   const listing = await createListing();
@@ -28,14 +29,12 @@ async function publishListing() {
 }
 
 test('an admin lists an existing product with a photo', async () => {
-  const product = await createProduct({ name: buildUniqueName() });
+  const product = await createProduct({ name: buildUniqueWord() });
   await openAdminTool('Listings');
   await pressControl('New listing');
   await fillField('Search products', product.name);
   await pressControl(product.name);
-  await pressControl('Add a photo');
-  await pressControl('Choose from library');
-  await screen.findByLabelText('Remove photo');
+  await attachPhoto();
   await publishListing();
   expect(await readDocument(`listings/${product.id}`)).toMatchObject({
     price: 1999,
@@ -45,7 +44,7 @@ test('an admin lists an existing product with a photo', async () => {
 });
 
 test('an admin creates a product without a barcode and lists it', async () => {
-  const name = buildUniqueName();
+  const name = buildUniqueWord();
   await openAdminTool('Listings');
   await pressControl('New listing');
   await pressControl('Create a product');

@@ -1,9 +1,17 @@
 import { readPendingCode } from '@fuelmark/frontend/src/services/invites/pendingCode';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
-import { expectText, fillField, launchApp, launchAsNewUser, pressControl } from '../../support/app';
+import {
+  expectDocument,
+  expectText,
+  fillField,
+  launchApp,
+  launchAsNewUser,
+  pressControl,
+  submitSignUp,
+} from '../../support/app';
 import { buildTestUser } from '../../support/buildTestUser';
-import { createUser, readDocument, SETTINGS } from '../../support/server';
+import { createUser, SETTINGS } from '../../support/server';
 
 const linkListeners = new Set();
 
@@ -20,11 +28,8 @@ const openLink = (inviter) =>
   linkListeners.forEach((listener) => listener({ url: getLink(inviter) }));
 const expectAppliedToast = ({ username }) => expectText(`You’re using ${username}’s invite code`);
 
-function expectStoredCode(user, expectedCode) {
-  return waitFor(async () =>
-    expect((await readDocument(`users/${user.id}`)).referredByCode).toBe(expectedCode),
-  );
-}
+const expectStoredCode = ({ id }, referredByCode) =>
+  expectDocument(`users/${id}`, { referredByCode });
 
 async function launchSignedOutFromLink(inviter) {
   Linking.getInitialURL.mockResolvedValue(getLink(inviter));
@@ -32,14 +37,6 @@ async function launchSignedOutFromLink(inviter) {
   await expectText(`Invited by ${inviter.username}`);
   Linking.getInitialURL.mockResolvedValue(null);
   return device;
-}
-
-async function submitSignUp() {
-  const { username, email } = buildTestUser();
-  await fillField('Username', username);
-  await fillField('Email', email);
-  await fillField('Password', 'long-enough');
-  await pressControl('Create account');
 }
 
 async function openInviteScreen(userOverrides = {}) {
@@ -54,7 +51,7 @@ describe('signed out', () => {
     const inviter = await createUser();
     await launchApp(await launchSignedOutFromLink(inviter));
     await screen.findByDisplayValue(inviter.referralCode);
-    await submitSignUp();
+    await submitSignUp(buildTestUser());
     await expectAppliedToast(inviter);
   });
 
@@ -62,7 +59,7 @@ describe('signed out', () => {
     const otherInviter = await createUser();
     await launchSignedOutFromLink(await createUser());
     await fillField('Invite code (optional)', otherInviter.referralCode.toLowerCase());
-    await submitSignUp();
+    await submitSignUp(buildTestUser());
     await expectAppliedToast(otherInviter);
   });
 

@@ -2,6 +2,7 @@ import { TIERS } from '@fuelmark/domain/products';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
+  expectDocument,
   expectNoText,
   expectText,
   findControl,
@@ -13,14 +14,12 @@ import { buildTestProduct } from '../../support/products';
 import {
   createUser,
   deleteDocument,
-  readDocument,
+  MINOR,
   TRAINER,
   updateDocument,
   writeDocument,
 } from '../../support/server';
 import { createListing } from './marketSupport';
-
-const MINOR = { birthYear: new Date().getFullYear() - 15 };
 
 async function openMarket(userOverrides = {}) {
   const launch = await launchAsNewUser(userOverrides);
@@ -85,7 +84,7 @@ describe('a Market of two pages', () => {
 test("a listing's tier follows its product's re-scoring", async () => {
   const { id } = await createListing();
   await updateDocument(`products/${id}`, { tier: 'unverified' });
-  await waitFor(async () => expect((await readDocument(`listings/${id}`)).tier).toBe('unverified'));
+  await expectDocument(`listings/${id}`, { tier: 'unverified' });
 });
 
 test('Buy opens the checkout address with the referral code', async () => {
@@ -153,7 +152,5 @@ test('a member reports a listing to the admins', async () => {
   await pressControl('Report this listing');
   await pressControl(/misleading/i, 'radio');
   await pressControl('Send report');
-  await waitFor(async () =>
-    expect(await readDocument(`reports/listing:${listing.id}`)).toMatchObject({ status: 'open' }),
-  );
+  await expectDocument(`reports/listing:${listing.id}`, { status: 'open' });
 });

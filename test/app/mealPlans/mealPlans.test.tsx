@@ -1,8 +1,9 @@
 import { toLocalDate } from '@fuelmark/domain/dates';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import {
   expectNoText,
+  expectStored,
   expectText,
   fillField,
   launchApp,
@@ -11,8 +12,6 @@ import {
 } from '../../support/app';
 import { buildTestMealPlan } from '../../support/buildTestMealPlan';
 import { PRO, readCollection, writeDocument } from '../../support/server';
-
-const readEntries = (user) => readCollection(`users/${user.id}/mealEntries`);
 
 async function openStoredPlan(userOverrides = PRO) {
   const { user, device } = await launchAsNewUser(userOverrides);
@@ -58,11 +57,9 @@ test('a swapped meal leaves the day', async () => {
 test('a planned meal is logged with its macros', async () => {
   const { user, dinner } = await openStoredPlan();
   await pressControl(`Add ${dinner.name} to today’s log`);
-  await waitFor(async () =>
-    expect(await readEntries(user)).toMatchObject([
-      { slot: 'dinner', source: 'plan', macros: dinner.macros },
-    ]),
-  );
+  await expectStored(user, 'mealEntries', [
+    { slot: 'dinner', source: 'plan', macros: dinner.macros },
+  ]);
 });
 
 test('the last plan reopens offline after Pro has ended', async () => {
@@ -89,11 +86,9 @@ test('a plate estimate is logged as edited', async () => {
   await pressControl('Remove Sample: white rice');
   await pressControl('Remove Sample: broccoli');
   await pressControl(/^Add to /);
-  await waitFor(async () =>
-    expect(await readEntries(user)).toMatchObject([
-      { source: 'photo', grams: 75, servings: 0.5, photoKey: expect.any(String) },
-    ]),
-  );
+  await expectStored(user, 'mealEntries', [
+    { source: 'photo', grams: 75, servings: 0.5, photoKey: expect.any(String) },
+  ]);
 });
 
 test('a plate photo without an estimate stays on a manual entry', async () => {

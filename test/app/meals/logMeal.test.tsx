@@ -1,7 +1,9 @@
 import { SyncEngine } from '@fuelmark/frontend/src/services/sync/SyncEngine';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  expectDocument,
   expectLabel,
+  expectStored,
   expectText,
   fillField,
   findControl,
@@ -10,8 +12,7 @@ import {
   scanBarcode,
 } from '../../support/app';
 import { getPastDate } from '../../support/getPastDate';
-import { TEST_NUTRITION } from '../../support/products';
-import { readCollection, readDocument } from '../../support/server';
+import { buildUniqueWord, TEST_NUTRITION } from '../../support/products';
 import { createProduct, publishFlaggedList } from '../../support/serverProducts';
 import { expectServerEntries, launchWithEntries, selectDay } from './mealSupport';
 
@@ -129,7 +130,7 @@ describe('recent foods', () => {
 });
 
 test('search finds a shared product', async () => {
-  const brand = `b${Math.random().toString(36).slice(2, 10)}`;
+  const brand = buildUniqueWord();
   const product = await createProduct({ brand, nutrition: TEST_NUTRITION });
   const { user } = await launchAsNewUser();
   await pressControl('Log meal');
@@ -146,11 +147,9 @@ test('nutrition typed for a product reaches the entry and the shared product', a
   await pressControl('Continue');
   await pressControl(/^Add to /);
   await expectServerEntries(user, [{ macros: { kcal: 120 } }]);
-  await waitFor(async () =>
-    expect(await readDocument(`products/${product.id}`)).toMatchObject({
-      macrosPerServing: { kcal: 120 },
-    }),
-  );
+  await expectDocument(`products/${product.id}`, {
+    macrosPerServing: { kcal: 120 },
+  });
 });
 
 test('Undo removes what the plus logged', async () => {
@@ -236,9 +235,7 @@ describe('quick add', () => {
     await expectServerEntries(user, [
       { source: 'photo', photoKey: expect.stringContaining(user.id), macros: { kcal: 650 } },
     ]);
-    await waitFor(async () =>
-      expect(await readCollection(`users/${user.id}/media`)).toHaveLength(1),
-    );
+    await expectStored(user, 'media', [{ audience: 'owner' }]);
   });
 
   test('the upgrade is offered beside a free user’s photo', async () => {

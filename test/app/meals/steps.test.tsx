@@ -1,9 +1,15 @@
 import { useToastStore } from '@fuelmark/frontend/src/store/toast';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeHealthStore } from '../../../dev/fakes/healthStore';
-import { expectLabel, expectText, launchAsNewUser, pressControl } from '../../support/app';
+import {
+  expectLabel,
+  expectStored,
+  expectText,
+  launchAsNewUser,
+  pressControl,
+} from '../../support/app';
 import { getPastDate } from '../../support/getPastDate';
-import { readCollection, writeDocument } from '../../support/server';
+import { writeDocument } from '../../support/server';
 import { resumeApp } from './mealSupport';
 
 /** Has `stepCount` steps today and none before. */
@@ -17,8 +23,6 @@ function createHealthStore(stepCount) {
     },
   };
 }
-
-const readSteps = (user) => readCollection(`users/${user.id}/dailySteps`);
 
 async function connectHealth(health) {
   const { user } = await launchAsNewUser({}, { health });
@@ -43,7 +47,7 @@ test.each([
 test('seven days without samples store no zero', async () => {
   const user = await connectHealth(createHealthStore(0));
   await expectText('Share steps in your health settings');
-  expect(await readSteps(user)).toEqual([]);
+  await expectStored(user, 'dailySteps', []);
 });
 
 test('after a denial, Connect health opens the health settings', async () => {
@@ -57,9 +61,7 @@ test('after a denial, Connect health opens the health settings', async () => {
 test('granted steps are shown and stored', async () => {
   const user = await connectHealth(createHealthStore(4300));
   await expectLabel('4,300 Steps');
-  await waitFor(async () =>
-    expect(await readSteps(user)).toMatchObject([{ date: getPastDate(0), steps: 4300 }]),
-  );
+  await expectStored(user, 'dailySteps', [{ date: getPastDate(0), steps: 4300 }]);
 });
 
 test('access granted in the health settings takes effect on return to the app', async () => {

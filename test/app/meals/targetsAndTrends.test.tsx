@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { expectText, fillField, launchAsNewUser, pressControl } from '../../support/app';
 import { getPastDate } from '../../support/getPastDate';
+import { MINOR } from '../../support/server';
 import { launchWithEntries, selectDay } from './mealSupport';
-
-const MINOR = { birthYear: new Date().getFullYear() - 15 };
 
 test('a changed target applies from today and leaves past days unchanged', async () => {
   await launchAsNewUser();

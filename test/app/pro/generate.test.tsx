@@ -1,6 +1,12 @@
 import { findExerciseByName } from '@fuelmark/domain/exercises';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { expectText, findControl, launchAsNewUser, pressControl } from '../../support/app';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  expectText,
+  findControl,
+  launchAsNewUser,
+  pressControl,
+  setControlValue,
+} from '../../support/app';
 import { PRO, readCollection, writeDocument } from '../../support/server';
 import { pressGenerateCard } from './proSupport';
 
@@ -87,7 +93,7 @@ test('a generated workout starts without a connection', async () => {
 
 test('a request that cannot fill its time offers a duration that works', async () => {
   await openGenerate({ injuries: ['shoulders', 'hips', 'knees'] });
-  fireEvent(await screen.findByLabelText('Minutes'), 'valueChange', 120);
+  await setControlValue('Minutes', 120);
   await pressControl('Generate workout');
   await pressControl(/^Use \d+ min$/);
   await pressControl('Generate workout');

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeBilling } from '../../../dev/fakes/fakeBilling';
 import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
 import {
+  expectDocument,
   expectNoText,
   expectText,
   findControl,
@@ -12,12 +13,12 @@ import {
   pressControl,
 } from '../../support/app';
 import { createDevice } from '../../support/device';
-import { createUser, readDocument, writeDocument } from '../../support/server';
+import { createUser, writeDocument } from '../../support/server';
 import { pressGenerateCard } from './proSupport';
 
 const PURCHASE_LABEL = 'Upgrade for $7.99 a month';
 
-const readPlan = async ({ id }) => (await readDocument(`users/${id}`)).plan;
+const expectPlan = ({ id }, plan) => expectDocument(`users/${id}`, { plan });
 
 function createBilling(outcome = 'success') {
   const billing = createFakeBilling(createMemoryStorage(), async () => outcome);
@@ -48,7 +49,7 @@ test('a purchase grants Pro and continues to Generate', async () => {
   const { user } = await openUpgradeSheet();
   await pressControl(PURCHASE_LABEL);
   await expectText('Generate workout');
-  expect(await readPlan(user)).toBe('pro');
+  await expectPlan(user, 'pro');
 });
 
 test('a cancelled purchase leaves the sheet open without an error', async () => {
@@ -62,7 +63,7 @@ test('a failed purchase says so and grants nothing', async () => {
   const { user } = await openUpgradeSheet(createBilling('failure'));
   await pressControl(PURCHASE_LABEL);
   await expectText(/The store couldn’t complete the purchase/);
-  expect(await readPlan(user)).toBe('free');
+  await expectPlan(user, 'free');
 });
 
 test('a build without store billing says that the store is unavailable', async () => {
@@ -84,7 +85,7 @@ test('a purchase that was interrupted before its verification completes at the n
   const device = createDevice();
   await device.billing.purchasePlan('pro', user.id);
   await launchApp(device, user);
-  await waitFor(async () => expect(await readPlan(user)).toBe('pro'));
+  await expectPlan(user, 'pro');
 });
 
 test('a purchase whose verification fails is not reported as a failed purchase', async () => {
@@ -107,9 +108,9 @@ test('the subscription of a deleted account is granted by Restore purchases, not
   const billing = createBilling();
   await billing.purchasePlan('pro', randomUUID());
   const { user } = await openUpgradeSheet(billing);
-  expect(await readPlan(user)).toBe('free');
+  await expectPlan(user, 'free');
   await pressControl('Restore purchases');
-  await waitFor(async () => expect(await readPlan(user)).toBe('pro'));
+  await expectPlan(user, 'pro');
 });
 
 test('Restore purchases says when the store has no subscription', async () => {

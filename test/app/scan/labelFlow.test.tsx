@@ -1,9 +1,17 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { expectText, fillField, findControl, pressControl, scanBarcode } from '../../support/app';
+import { screen } from '@testing-library/react-native';
+import {
+  expectDocument,
+  expectStored,
+  expectText,
+  fillField,
+  findControl,
+  pressControl,
+  scanBarcode,
+} from '../../support/app';
 import { buildBarcodeKey } from '../../support/products';
 import { readDocument } from '../../support/server';
 import { createProduct } from '../../support/serverProducts';
-import { openScanTab, prepareLabelPhoto, readScanEvents } from './scanSupport';
+import { openScanTab, prepareLabelPhoto } from './scanSupport';
 
 const BRONZE = 'Bronze. Ingredients read, none flagged';
 
@@ -38,7 +46,7 @@ test('acceptance check 1: a photographed label without flags creates a Bronze pr
   await confirmPhotographedLabel(device);
   expect(await findControl(BRONZE)).toBeOnTheScreen();
   expect(await readDocument(`products/${barcode}`)).toMatchObject({ tier: 'bronze' });
-  expect(await readScanEvents(user)).toMatchObject([{ productId: barcode, createdProduct: true }]);
+  await expectStored(user, 'scanEvents', [{ productId: barcode, createdProduct: true }]);
 });
 
 test('acceptance check 3: a second user who scans the barcode is not asked for a label', async () => {
@@ -55,11 +63,7 @@ test('acceptance check 3: a second user who scans the barcode is not asked for a
 test('the photo of a confirmed label is stored', async () => {
   const { user, device } = await scanUnknownBarcode();
   const photo = await confirmPhotographedLabel(device);
-  await waitFor(async () =>
-    expect((await readDocument(`users/${user.id}/media/${photo.id}`))?.jpegBase64).toBe(
-      photo.base64,
-    ),
-  );
+  await expectDocument(`users/${user.id}/media/${photo.id}`, { jpegBase64: photo.base64 });
 });
 
 test.each([

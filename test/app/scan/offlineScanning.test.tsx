@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   expectNoText,
+  expectStored,
   expectText,
   fillField,
   findControl,
@@ -11,7 +12,7 @@ import {
 import { buildBarcodeKey } from '../../support/products';
 import { readDocument } from '../../support/server';
 import { createProduct } from '../../support/serverProducts';
-import { openScanTab, prepareLabelPhoto, readScanEvents } from './scanSupport';
+import { openScanTab, prepareLabelPhoto } from './scanSupport';
 
 let requestSpies = [];
 afterEach(() => requestSpies.forEach((spy) => spy.mockRestore()));
@@ -80,11 +81,7 @@ test('a draft resolves to the existing product on reconnection', async () => {
   const { user, device } = await saveOfflineDraft(product.id);
   await pressControl('Back');
   device.network.setOnline(true);
-  await waitFor(async () =>
-    expect(await readScanEvents(user)).toMatchObject([
-      { productId: product.id, createdProduct: false },
-    ]),
-  );
+  await expectStored(user, 'scanEvents', [{ productId: product.id, createdProduct: false }]);
 });
 
 test('on a stalled connection, a label photo is saved without waiting for its reading', async () => {

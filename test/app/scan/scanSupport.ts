@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { launchAsNewUser, pressControl } from '../../support/app';
 import { buildPhoto } from '../../support/device';
-import { readCollection } from '../../support/server';
 import { publishFlaggedList } from '../../support/serverProducts';
 
 export async function openScanTab(userOverrides = {}) {
@@ -19,8 +18,4 @@ export function prepareLabelPhoto(device, text) {
   );
   device.photoPicker.pickPhoto.mockResolvedValueOnce(photo);
   return photo;
-}
-
-export function readScanEvents(user) {
-  return readCollection(`users/${user.id}/scanEvents`);
 }

@@ -1,9 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { expectText, fillField, findControl, pressControl, scanBarcode } from '../../support/app';
+import {
+  expectStored,
+  expectText,
+  fillField,
+  findControl,
+  pressControl,
+  scanBarcode,
+} from '../../support/app';
 import { fakeCamera } from '../../support/fakeCamera';
 import { readCollection } from '../../support/server';
 import { createProduct } from '../../support/serverProducts';
-import { openScanTab, readScanEvents } from './scanSupport';
+import { openScanTab } from './scanSupport';
 
 afterEach(() => {
   fakeCamera.isGranted = true;
@@ -62,7 +69,7 @@ test('20 camera callbacks and one without data record one scan', async () => {
   await pressControl('Back');
   await pressControl('See all');
   expect(await screen.findAllByText(product.name)).toHaveLength(1);
-  await waitFor(async () => expect(await readScanEvents(user)).toHaveLength(1));
+  await expectStored(user, 'scanEvents', [{ productId: product.id }]);
 });
 
 test('an in-store code offers the food search', async () => {

@@ -1,14 +1,15 @@
 import { addLocalDays } from '@fuelmark/domain/dates';
-import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  expectLabel,
   expectStored,
   expectText,
   findControl,
   launchApp,
   openFromProfile,
+  openTab,
   pressControl,
+  setControlValue,
 } from '../../support/app';
-import { createDevice } from '../../support/device';
 import { createUser, TRAINER } from '../../support/server';
 import {
   addClient,
@@ -18,11 +19,7 @@ import {
   TODAY,
 } from './trainerSupport';
 
-async function openTrain(user) {
-  const device = await launchApp(createDevice(), user);
-  await pressControl('Train', 'tab');
-  return device;
-}
+const openTrain = (user) => openTab(user, 'Train');
 
 async function openInvitation() {
   const trainer = await createUser(TRAINER);
@@ -32,13 +29,9 @@ async function openInvitation() {
   return { trainer, client };
 }
 
-async function setSwitch(label, value) {
-  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
-}
-
 test('a member accepts an invitation in Train and chooses what is shared', async () => {
   const { trainer, client } = await openInvitation();
-  await setSwitch('Steps', true);
+  await setControlValue('Steps', true);
   await pressControl('Accept');
   await expectText(`${trainer.username} is now your trainer`);
   await expectLink(trainer, client, {
@@ -60,7 +53,7 @@ test('a client stops sharing meals', async () => {
     sharing: { includesMeals: true, includesSteps: true },
   });
   await openFromProfile(client, 'My trainer');
-  await setSwitch('Meals', false);
+  await setControlValue('Meals', false);
   await expectLink(trainer, client, { sharing: { includesMeals: false, includesSteps: true } });
 });
 
@@ -80,24 +73,33 @@ test('on a day without a workout, Train names the next one', async () => {
   await expectText('Next: Squat day');
 });
 
-test('a free client does today’s workout after an offline start, and the trainer sees it done', async () => {
-  const { trainer, assignment } = await createTrainerWithProgram();
-  const client = await addClient(trainer, { assignment });
-  const device = await openTrain(client);
-  await findControl('Start Squat day');
+describe('today’s workout', () => {
+  async function finishSquatDay() {
+    await pressControl('Start Squat day');
+    await pressControl('Finish');
+    await pressControl('Finish workout');
+    await pressControl('Done');
+  }
 
-  device.network.setOnline(false);
-  await launchApp(device);
-  await pressControl('Train', 'tab');
-  await pressControl('Start Squat day');
-  await pressControl('Finish');
-  await pressControl('Finish workout');
-  await pressControl('Done');
-  await expectText('Squat day is done');
-  device.network.setOnline(true);
-  await expectStored(client, 'workoutLogs', [{ workoutId: 'a' }]);
+  test('is done by a free client after an offline start', async () => {
+    const { trainer, assignment } = await createTrainerWithProgram();
+    const device = await openTrain(await addClient(trainer, { assignment }));
+    await findControl('Start Squat day');
+    device.network.setOnline(false);
+    await launchApp(device);
+    await pressControl('Train', 'tab');
+    await finishSquatDay();
+    await expectText('Squat day is done');
+  });
 
-  await openDashboard(trainer);
-  await expectText(/Trained today/);
-  expect(screen.getByLabelText('100% On plan')).toBeOnTheScreen();
+  test('shows as done on the trainer’s dashboard', async () => {
+    const { trainer, assignment } = await createTrainerWithProgram();
+    const client = await addClient(trainer, { assignment });
+    await openTrain(client);
+    await finishSquatDay();
+    await expectStored(client, 'workoutLogs', [{ workoutId: 'a' }]);
+    await openDashboard(trainer);
+    await expectText(/Trained today/);
+    await expectLabel('100% On plan');
+  });
 });

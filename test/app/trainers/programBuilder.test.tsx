@@ -50,18 +50,23 @@ test('an incomplete step says what it lacks', async () => {
   await expectText('Give the program a name.');
 });
 
-test('days and weeks are copied and reordered', async () => {
+test.each([
+  ['a week is duplicated', ['Duplicate week'], ['a------', 'a------']],
+  ['a day is moved', ['Options for Week 1, day 1', 'Move later'], ['-a-----']],
+  ['a week is moved', ['Add a week', 'Options for Week 2', 'Move earlier'], ['-------', 'a------']],
+])('%s', async (_title, buttonLabels, expectedWeeks) => {
   const { program } = await openWeeksStep();
-  await pressControl('Duplicate week');
-  await pressControl('Options for Week 2, day 1');
+  for (const label of buttonLabels) await pressControl(label);
+  expect((await saveProgram(program)).weeks).toEqual(expectedWeeks.map(buildWeek));
+});
+
+test('a day is copied to another day', async () => {
+  const { program } = await openWeeksStep();
+  await pressControl('Options for Week 1, day 1');
   await pressControl('Copy to other days');
   await pressControl('Day 5', 'checkbox');
   await pressControl('Copy to 1 day');
-  await pressControl('Options for Week 2, day 1');
-  await pressControl('Move later');
-  await pressControl('Options for Week 2');
-  await pressControl('Move earlier');
-  expect((await saveProgram(program)).weeks).toEqual([buildWeek('-a--a--'), buildWeek('a------')]);
+  expect((await saveProgram(program)).weeks).toEqual([buildWeek('a---a--')]);
 });
 
 test('editing one day leaves the other days of that workout', async () => {

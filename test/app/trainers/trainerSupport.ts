@@ -1,7 +1,6 @@
 import { toLocalDate } from '@fuelmark/domain/dates';
-import { waitFor } from '@testing-library/react-native';
-import { openFromProfile } from '../../support/app';
-import { createUser, readDocument, TRAINER, writeDocument } from '../../support/server';
+import { expectDocument, openFromProfile } from '../../support/app';
+import { createUser, TRAINER, writeDocument } from '../../support/server';
 import { buildActiveLink, buildTestProgram, buildWeek } from '../../support/trainers';
 
 export const TODAY = toLocalDate(Date.now());
@@ -25,9 +24,5 @@ export const openDashboard = (user, device = undefined) =>
   openFromProfile(user, 'Trainer dashboard', device);
 
 export function expectLink(trainer, client, expected) {
-  return waitFor(
-    async () =>
-      expect(await readDocument(`clientLinks/${trainer.id}:${client.id}`)).toMatchObject(expected),
-    { interval: 250 },
-  );
+  return expectDocument(`clientLinks/${trainer.id}:${client.id}`, expected);
 }

@@ -29,7 +29,7 @@ const FIRST_SET = 'Barbell back squat set 1';
 let clock;
 afterEach(() => clock?.mockRestore());
 
-function setClock(time) {
+function freezeClock(time) {
   clock = jest.spyOn(Date, 'now').mockReturnValue(time);
 }
 
@@ -104,13 +104,13 @@ test('checking a set re-renders only that row and the next', async () => {
 
 test('a rest of 90 s shows 30 s after the phone was locked for 60 s', async () => {
   const { restStartedAt } = await startRest();
-  setClock(restStartedAt + 60 * SECOND_MS);
+  freezeClock(restStartedAt + 60 * SECOND_MS);
   await expectText('0:30');
 });
 
 test('a rest that ends while the phone is locked gives one notification', async () => {
   const { device, restStartedAt } = await startRest();
-  setClock(restStartedAt + 120 * SECOND_MS);
+  freezeClock(restStartedAt + 120 * SECOND_MS);
   await expectNoText('Skip');
   expect(device.notifications.listNotifications()).toMatchObject([
     { title: 'Rest is over', body: 'Next: Barbell back squat' },

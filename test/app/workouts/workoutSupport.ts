@@ -1,5 +1,4 @@
-import { launchApp, pressControl } from '../../support/app';
-import { createDevice } from '../../support/device';
+import { openTab } from '../../support/app';
 import { createUser, writeDocument } from '../../support/server';
 
 /** Opens Train as a new user. `records` maps a subcollection's name to its documents. */
@@ -12,7 +11,5 @@ export async function openTrain(records = {}) {
       ),
     ),
   );
-  const device = await launchApp(createDevice(), user);
-  await pressControl('Train', 'tab');
-  return { user, device };
+  return { user, device: await openTab(user, 'Train') };
 }

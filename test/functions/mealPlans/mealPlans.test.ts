@@ -9,6 +9,7 @@ import {
   createInvoker,
   createUser,
   expectRefusal,
+  MINOR,
   PRO,
   readDocument,
 } from '../../support/functions';
@@ -55,7 +56,7 @@ test('typed dislikes do not reach the prompt', async () => {
 
 test("a minor's plan has no calorie deficit", async () => {
   const { plan } = await generatePlan({
-    userOverrides: { birthYear: new Date().getFullYear() - 15 },
+    userOverrides: MINOR,
     targets: buildTargets(1300, 70),
   });
   expect(plan.request.targets.kcal).toBe(2000);

@@ -86,7 +86,9 @@ export type Profile = z.infer<typeof profileSchema>;
 /** The questions of Onboarding, as typed. */
 export const profileFormSchema = profileSchema
   .pick({ goals: true, restrictions: true, equipment: true, injuries: true })
-  .extend({ birthYear: createDecimalTextSchema(profileSchema.shape.birthYear) });
+  .extend({
+    birthYear: createDecimalTextSchema(profileSchema.shape.birthYear, 'birthYearInvalid'),
+  });
 export type ProfileForm = z.input<typeof profileFormSchema>;
 export type ProfileAnswers = z.output<typeof profileFormSchema>;
 

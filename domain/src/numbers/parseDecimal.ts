@@ -28,10 +28,11 @@ export function parseDecimal(text: string): number | null {
  */
 export function createDecimalTextSchema<Value extends number | null>(
   numberSchema: z.ZodType<Value>,
+  notNumberMessage = 'numberInvalid',
 ): z.ZodType<Value, string> {
   return z
     .string()
-    .refine((text) => text.trim() === '' || parseDecimal(text) !== null, 'numberInvalid')
+    .refine((text) => text.trim() === '' || parseDecimal(text) !== null, notNumberMessage)
     .transform((text): unknown => parseDecimal(text))
     .pipe(numberSchema);
 }

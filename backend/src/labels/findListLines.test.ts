@@ -16,9 +16,12 @@ test('running text is searched before the table rows above it', () => {
   ]);
 });
 
-test('lines far from those that start with food are left out', async () => {
-  const paragraph = ['Oats, honey', 'sea salt', 'Keep cool', 'Made by', 'Call us'].map((text) =>
-    buildLine(text),
-  );
-  expect(await findFoodLines(reader, paragraph)).toEqual(paragraph.slice(0, 3));
+test('the lines above a list are left out, apart from the nearest', async () => {
+  const texts = ['Call us', 'Made by', 'Oats, honey', 'xqzt', 'wvrbl', 'qqq', 'Red 40'];
+  const paragraph = texts.map((text) => buildLine(text));
+  expect(await findFoodLines(reader, paragraph)).toEqual(paragraph.slice(1));
+});
+
+test('food words without a separator are no list', async () => {
+  expect(await findFoodLines(reader, [buildLine('Honey oat bar')])).toEqual([]);
 });

@@ -8,11 +8,9 @@ import { getAspectRatio, type TextLine } from './ocr/textLine';
 const MIN_HEADING_ASPECT_RATIO = 2.5;
 /** Of a paragraph's longest line. The rows of a nutrition panel above a list are shorter. */
 const MIN_RUNNING_TEXT_SHARE = 0.65;
-/** A list's first and last lines may start with other words than food. */
-const FOOD_LINE_MARGIN = 2;
 
 /** A line that may contain a heading. */
-export interface HeadingCandidate {
+interface HeadingCandidate {
   line: TextLine;
   nextLine: TextLine | undefined;
   /** Whether `line` or `nextLine` is about as long as any in its paragraph. */
@@ -60,14 +58,17 @@ export async function* findHeadingLines(
   }
 }
 
-/** Returns the part of `paragraph` in which lines start like a list: with food and a separator. */
+/**
+ * Returns the lines of `paragraph` that may be a list: none unless one starts with food and a
+ * separator, and otherwise all from the line above the first that starts with food.
+ */
 export async function findFoodLines(reader: PageReader, paragraph: Paragraph): Promise<Paragraph> {
-  const indices: number[] = [];
+  const foodLines: { line: TextLine; start: string }[] = [];
   for (const { line, isRunningText } of listParagraphCandidates(paragraph)) {
     const start = isRunningText ? await reader.readLineStart(line) : '';
-    if (/[,(]/.test(start) && isMostlyFood(start)) indices.push(paragraph.indexOf(line));
+    if (isMostlyFood(start)) foodLines.push({ line, start });
   }
-  if (indices.length === 0) return [];
-  const startIndex = Math.max(0, Math.min(...indices) - FOOD_LINE_MARGIN);
-  return paragraph.slice(startIndex, Math.max(...indices) + 1 + FOOD_LINE_MARGIN);
+  const [first] = foodLines;
+  if (!first || !foodLines.some(({ start }) => /[,(]/.test(start))) return [];
+  return paragraph.slice(Math.max(0, paragraph.indexOf(first.line) - 1));
 }

@@ -5,51 +5,25 @@ import {
   extractHeadedSection,
   extractIngredientSection,
   isMostlyFood,
-  isOtherText,
+  isStatementLine,
 } from '@fuelmark/domain/labelText';
-import { sumBy } from '@fuelmark/domain/numbers';
 import { findFoodLines, findHeadingLines, listHeadingCandidates } from './findListLines';
-import {
-  detectCloseUp,
-  detectEnlargedPage,
-  detectPerpendicularPage,
-  needsCloseUp,
-  type Page,
-} from './ocr/detectPage';
+import { listLinesFrom } from './ocr/closeUp';
+import { detectEnlargedPage, detectPerpendicularPage, type Page } from './ocr/detectPage';
 import { createPageReader, type PageReader } from './ocr/pageReader';
-import { findSameLine, followRows, groupParagraphs, type Paragraph } from './ocr/paragraphs';
-import { getWidth, haveSameStart, mergeLines, type TextLine } from './ocr/textLine';
+import { groupParagraphs, type Paragraph } from './ocr/paragraphs';
+import { haveSameStart, type TextLine } from './ocr/textLine';
 
-/** In line heights, for each detection: twice the longest lists, and within the function's timeout. */
-const MAX_RECOGNIZED_LENGTH = 1200;
-const MAX_LIST_LINE_COUNT = 80;
-/** Of the length of the lines that it replaces. The detector sometimes misses enlarged print. */
-const MIN_CLOSE_UP_COVERAGE = 0.8;
-
-function followLines(firstLine: TextLine, pageLines: TextLine[]): TextLine[] {
-  return followRows(firstLine, pageLines).slice(0, MAX_LIST_LINE_COUNT).map(mergeLines);
-}
-
-/** Returns the lines from `headingLine` down. Small ones come from a close-up if it shows more. */
-async function listLinesFrom(page: Page, headingLine: TextLine): Promise<TextLine[]> {
-  const lines = followLines(headingLine, groupParagraphs(page.lines).flat());
-  if (!needsCloseUp(page, headingLine)) return lines;
-
-  const closeUp = await detectCloseUp(page, headingLine, lines);
-  const closeUpPageLines = groupParagraphs(closeUp.lines).flat();
-  const closeUpHeading = findSameLine(headingLine, closeUpPageLines);
-  const closeUpLines = closeUpHeading ? followLines(closeUpHeading, closeUpPageLines) : [];
-  const isComplete =
-    sumBy(closeUpLines, getWidth) >= MIN_CLOSE_UP_COVERAGE * sumBy(lines, getWidth);
-  return isComplete ? closeUpLines : lines;
-}
+// In line heights. The first covers the longest lists, and all stay within the function's timeout.
+const MAX_RECOGNIZED_LENGTH = 3000;
+const MAX_REDETECTED_LENGTH = 1000;
 
 /** Reads `lines`, which start with a heading, only as far as the end of their list. */
 async function readHeadedSection(reader: PageReader, lines: TextLine[]): Promise<string | null> {
   let text = '';
   for (const line of lines) {
     const draft = await reader.readLine(line);
-    const lineText = isOtherText(draft) ? draft : await reader.readLineThoroughly(line);
+    const lineText = isStatementLine(draft) ? draft : await reader.readLineThoroughly(line);
     if (lineText) text += `${lineText}\n`;
     if (extractHeadedSection(text).isComplete) break;
   }
@@ -75,7 +49,7 @@ async function findHeadedSection(
 /** Looks for a list that is much smaller than the other print of `page`, or runs across it. */
 async function findUndetectedSection(page: Page): Promise<string | null> {
   const searchPage = (otherPage: Page, searchedLines?: TextLine[]): Promise<string | null> =>
-    findHeadedSection(otherPage, createPageReader(otherPage, MAX_RECOGNIZED_LENGTH), searchedLines);
+    findHeadedSection(otherPage, createPageReader(otherPage, MAX_REDETECTED_LENGTH), searchedLines);
   return (
     (await searchPage(await detectEnlargedPage(page), page.lines)) ??
     searchPage(await detectPerpendicularPage(page))

@@ -22,7 +22,7 @@ const MAX_CELL_ASPECT_RATIO = 8;
 // In heights of a nutrient's name.
 const MAX_INDENT = 4;
 const MAX_HEADER_HEIGHT = 16;
-const MAX_TABLE_HEIGHT = 22;
+const MAX_BODY_HEIGHT = 22;
 
 /** `previousCells` are the texts to the left of `line` in its row. */
 type CellReader = (reader: PageReader, line: TextLine, previousCells: string[]) => Promise<string>;
@@ -46,7 +46,7 @@ function isInTable(line: TextLine, nutrientLine: TextLine): boolean {
   const indent = (line.left - nutrientLine.left) / nutrientLine.height;
   const distanceAbove = (getMeanY(nutrientLine) - getMeanY(line)) / nutrientLine.height;
   const isCell = indent > 0 && getAspectRatio(line) < MAX_CELL_ASPECT_RATIO;
-  const isInRows = distanceAbove < MAX_HEADER_HEIGHT && -distanceAbove < MAX_TABLE_HEIGHT;
+  const isInRows = distanceAbove < MAX_HEADER_HEIGHT && -distanceAbove < MAX_BODY_HEIGHT;
   return isInRows && (Math.abs(indent) < MAX_INDENT || isCell);
 }
 
@@ -86,24 +86,19 @@ async function readRows(
   return text;
 }
 
-/** Reads only the first cell of a row whose nutrient the app does not use. */
-function readTableRows(
-  reader: PageReader,
-  rows: TextLine[][],
-  readRowCell: CellReader,
-): Promise<string> {
-  return readRows(reader, rows, async (_, line, previousCells) =>
-    startsWithOtherNutrient(previousCells[0] ?? '') ? '' : readRowCell(reader, line, previousCells),
-  );
+/** Wraps `readRowCell` to skip the amounts of a row whose nutrient the app does not use. */
+function skipOtherNutrients(readRowCell: CellReader): CellReader {
+  return async (reader, line, previousCells) =>
+    startsWithOtherNutrient(previousCells[0] ?? '') ? '' : readRowCell(reader, line, previousCells);
 }
 
 /** Yields readings of the panel, the cheapest first. */
-async function* listReadings(reader: PageReader, rows: TextLine[][]): AsyncGenerator<string> {
+async function* generateReadings(reader: PageReader, rows: TextLine[][]): AsyncGenerator<string> {
   const nutrientLine = await findNutrientLine(reader, rows);
   if (nutrientLine) {
     const tableRows = rows.map((row) => row.filter((line) => isInTable(line, nutrientLine)));
-    yield readTableRows(reader, tableRows, readCell);
-    yield readTableRows(reader, tableRows, readCellThoroughly);
+    yield readRows(reader, tableRows, skipOtherNutrients(readCell));
+    yield readRows(reader, tableRows, skipOtherNutrients(readCellThoroughly));
   }
   yield readRows(reader, rows, readCellThoroughly);
 }
@@ -112,7 +107,7 @@ async function* listReadings(reader: PageReader, rows: TextLine[][]): AsyncGener
 export async function readNutritionText(page: Page): Promise<string> {
   const reader = createPageReader(page, MAX_RECOGNIZED_LENGTH);
   let bestText = '';
-  for await (const text of listReadings(reader, groupTableRows(page.lines))) {
+  for await (const text of generateReadings(reader, groupTableRows(page.lines))) {
     if (hasEssentialFacts(text)) return text;
     if (countNutritionFacts(text) >= countNutritionFacts(bestText)) bestText = text;
   }

@@ -1,7 +1,7 @@
 export { cleanIngredientsText } from './ingredients/cleanIngredientsText';
 export { hasIngredientsHeading } from './ingredients/heading';
 export { extractHeadedSection, extractIngredientSection } from './ingredients/section';
-export { isOtherText } from './ingredients/statements';
+export { isStatementLine } from './ingredients/statements';
 export {
   countNutritionFacts,
   hasEssentialFacts,

@@ -3,6 +3,7 @@ import { createLabelFunctions } from '@fuelmark/backend/src/labels';
 import { readLabelImage } from '@fuelmark/backend/src/labels/readLabelImage';
 import { LABEL_IMAGE_LIMITS, readLabelContract } from '@fuelmark/domain/labels';
 import sharp from 'sharp';
+import { addHalftone, curveImage } from '../../support/distortImage';
 import { createInvoker, createUser, expectRefusal } from '../../support/functions';
 import { renderLabelImage } from '../../support/renderLabelImage';
 
@@ -67,6 +68,16 @@ test('a list that is much smaller than the other print is read', async () => {
     sharp(list).resize(330).toBuffer(),
   ]);
   expect((await readLabel(await joinImages(parts, 1))).ingredientsText).toBe(INGREDIENTS);
+});
+
+test('a list that curves around a bottle is read', async () => {
+  const photo = await curveImage(await renderLabelImage(PACKAGE_TEXT), 280);
+  expect((await readLabel(photo)).ingredientsText).toBe(INGREDIENTS);
+});
+
+test('a close photo of halftone print is read', async () => {
+  const photo = await addHalftone(await renderLabelImage(PACKAGE_TEXT), 2100);
+  expect((await readLabel(photo)).ingredientsText).toBe(INGREDIENTS);
 });
 
 test('a list without a heading is read', async () => {

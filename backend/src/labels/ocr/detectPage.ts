@@ -1,15 +1,8 @@
-import { detectAllPrint, type Detection, detectPrint, detectPrintWithin } from './detectPrint';
-import { getBounds, getQuantile } from './geometry';
+import { detectAllPrint, type Detection, detectPrint, SMALL_PRINT_QUANTILE } from './detectPrint';
+import { getQuantile } from './geometry';
 import { blurImage, type RgbImage } from './image';
 import { type OrientedImage, recognizeLine } from './recognizeLine';
-import {
-  fitTextLine,
-  getAspectRatio,
-  getCenterY,
-  invertLine,
-  type TextLine,
-  truncateLine,
-} from './textLine';
+import { fitTextLine, getAspectRatio, invertLine, type TextLine, truncateLine } from './textLine';
 
 /** Narrower regions are print that runs across the page's direction. */
 const MIN_LINE_ASPECT_RATIO = 0.2;
@@ -19,18 +12,9 @@ const ORIENTATION_SAMPLE_COUNT = 3;
 const ORIENTATION_SAMPLE_ASPECT_RATIO = 4;
 const UPRIGHT_LETTER_COUNT = 6;
 
-/** In image pixels. Taller print resolves halftone dots, which the recognizer takes for strokes. */
+/** In image pixels. */
 const MAX_SHARP_LINE_HEIGHT = 50;
 const BLUR_SIGMA_PER_LINE_HEIGHT = 0.02;
-const SMALL_PRINT_QUANTILE = 0.2;
-
-// In detector pixels. The detector breaks up and merges lines that are lower than the minimum.
-const MIN_RELIABLE_LINE_HEIGHT = 17;
-const CLOSE_UP_LINE_HEIGHT = 26;
-// In line heights. The known lines may be mere fragments of the paragraph.
-const MIN_CLOSE_UP_WIDTH = 36;
-const MIN_CLOSE_UP_HEIGHT = 8;
-const CLOSE_UP_PADDING = 4;
 
 export interface Page extends OrientedImage {
   /** The longest first. */
@@ -53,7 +37,7 @@ async function countLegibleLetters(page: Page): Promise<number> {
   return letterCount;
 }
 
-function buildPage(image: RgbImage, { viewport, regions }: Detection): Page {
+export function buildPage(image: RgbImage, { viewport, regions }: Detection): Page {
   const lines = regions
     .map((region) => fitTextLine(region, viewport.scale))
     .filter((line) => getAspectRatio(line) >= MIN_LINE_ASPECT_RATIO)
@@ -71,6 +55,7 @@ async function orientPage(page: Page): Promise<Page> {
   return (await countLegibleLetters(invertedPage)) > letterCount ? invertedPage : page;
 }
 
+/** Large print resolves the dots of its halftone screen, which the recognizer takes for strokes. */
 async function smoothLargePrint(page: Page): Promise<Page> {
   const heights = page.lines.map(({ height }) => height);
   const height = getQuantile(heights, SMALL_PRINT_QUANTILE);
@@ -80,7 +65,8 @@ async function smoothLargePrint(page: Page): Promise<Page> {
 
 /** Finds the lines of print in a photo that was taken at any rotation. */
 export async function detectPage(image: RgbImage): Promise<Page> {
-  return orientPage(await smoothLargePrint(buildPage(image, await detectPrint(image))));
+  const page = buildPage(image, await detectPrint(image));
+  return orientPage(await smoothLargePrint(page));
 }
 
 /** Finds the lines of `page` again, with those that were too small for its first detection. */
@@ -91,28 +77,4 @@ export async function detectEnlargedPage({ image, angle }: Page): Promise<Page> 
 /** Finds the lines that run at a right angle to those of `page`. */
 export async function detectPerpendicularPage({ image, angle }: Page): Promise<Page> {
   return orientPage(buildPage(image, await detectAllPrint(image, angle + Math.PI / 2)));
-}
-
-/** Whether print of the size of `line` was too small for the detection of `page`. */
-export function needsCloseUp(page: Page, line: TextLine): boolean {
-  return line.height * page.scale < MIN_RELIABLE_LINE_HEIGHT;
-}
-
-/** Detects the paragraph of `firstLine` again, at the scale that suits it. `lines` are its known lines. */
-export async function detectCloseUp(
-  { image, angle }: Page,
-  firstLine: TextLine,
-  lines: TextLine[],
-): Promise<Page> {
-  const { left, height } = firstLine;
-  const ends = lines.flatMap((line) =>
-    [line.left, line.right].map((x) => ({ x, y: getCenterY(line, x) })),
-  );
-  const minCorner = {
-    x: left + MIN_CLOSE_UP_WIDTH * height,
-    y: getCenterY(firstLine, left) + MIN_CLOSE_UP_HEIGHT * height,
-  };
-  const bounds = getBounds([...ends, minCorner], CLOSE_UP_PADDING * height);
-  const scale = CLOSE_UP_LINE_HEIGHT / height;
-  return buildPage(image, await detectPrintWithin(image, { angle, bounds, scale }));
 }

@@ -1,4 +1,5 @@
 import { sumBy } from '@fuelmark/domain/numbers';
+import { fitWarp } from './curvature';
 import { detectRegions, type Region, type Viewport } from './detectRegions';
 import {
   type Bounds,
@@ -9,6 +10,7 @@ import {
   rotateBounds,
 } from './geometry';
 import type { RgbImage } from './image';
+import { fitTextLine } from './textLine';
 
 const PREVIEW_PIXELS = 300_000;
 const MAX_VIEWPORT_PIXELS = 900_000;
@@ -16,13 +18,16 @@ const MAX_SCALE = 2.5;
 /** The region thickness, in detector pixels, at which the detector separates lines best. */
 const TARGET_THICKNESS = 7;
 /** Ingredient lists are among the smallest print of a package. */
-const SMALL_PRINT_QUANTILE = 0.2;
+export const SMALL_PRINT_QUANTILE = 0.2;
 const MIN_LINE_ELONGATION = 5;
 /** In preview pixels. It covers the faint ends of lines, which the preview misses. */
 const VIEWPORT_PADDING = 30;
+/** Of a viewport's width. Straightening moves the ends of lines up or down by about this much. */
+const WARP_PADDING_SHARE = 0.1;
 
+/** In detector pixels. */
 const MIN_RELIABLE_THICKNESS = 4.5;
-const LIMIT_ZOOM = 1.3;
+const UNRELIABLE_THICKNESS_ZOOM = 1.3;
 const MAX_PASS_COUNT = 3;
 const MAX_TILT_RADIANS = 0.08;
 /** A smaller gain in scale is not worth another detection. */
@@ -85,37 +90,62 @@ function fitViewport({ viewport, regions }: Detection): Viewport {
   const thickness = getQuantile(thicknesses, SMALL_PRINT_QUANTILE);
   // At the limit of its resolution, the detector overstates the print's size and misses some.
   const isAtLimit = thickness * viewport.scale < MIN_RELIABLE_THICKNESS;
-  const targetScale = ((isAtLimit ? LIMIT_ZOOM : 1) * TARGET_THICKNESS) / thickness;
+  const targetScale = ((isAtLimit ? UNRELIABLE_THICKNESS_ZOOM : 1) * TARGET_THICKNESS) / thickness;
   const scale = Math.min(targetScale, getMaxScale(bounds, MAX_VIEWPORT_PIXELS));
   return { angle: viewport.angle + rotation, bounds, scale };
 }
 
+async function detectViewport(image: RgbImage, viewport: Viewport): Promise<Detection> {
+  return { viewport, regions: await detectRegions(image, viewport) };
+}
+
 /** Detects on a small preview, and again for as long as the print is tilted or too small. */
-export async function detectPrint(image: RgbImage): Promise<Detection> {
+async function detectLevelPrint(image: RgbImage): Promise<Detection> {
   const bounds = getPageBounds(image, 0);
-  let viewport = { angle: 0, bounds, scale: getMaxScale(bounds, PREVIEW_PIXELS) };
-  let regions = await detectRegions(image, viewport);
+  const scale = getMaxScale(bounds, PREVIEW_PIXELS);
+  let detection = await detectViewport(image, { angle: 0, bounds, scale });
   for (let passCount = 1; passCount < MAX_PASS_COUNT; passCount++) {
-    const fitted = fitViewport({ viewport, regions });
-    const isLevel = Math.abs(fitted.angle - viewport.angle) < MAX_TILT_RADIANS;
-    if (isLevel && fitted.scale < MIN_ZOOM * viewport.scale) break;
-    viewport = fitted;
-    regions = await detectRegions(image, viewport);
+    const fitted = fitViewport(detection);
+    const isLevel = Math.abs(fitted.angle - detection.viewport.angle) < MAX_TILT_RADIANS;
+    if (isLevel && fitted.scale < MIN_ZOOM * detection.viewport.scale) break;
+    detection = await detectViewport(image, fitted);
   }
-  return { viewport, regions };
+  return detection;
+}
+
+/** Detects print at any tilt and size. Print that curves is detected again, straightened. */
+export async function detectPrint(image: RgbImage): Promise<Detection> {
+  const detection = await detectLevelPrint(image);
+  const { bounds, scale } = detection.viewport;
+  const warp = fitWarp(detection.regions.map((region) => fitTextLine(region, scale)));
+  if (!warp) return detection;
+
+  const padding = WARP_PADDING_SHARE * bounds.width;
+  const paddedBounds = {
+    ...bounds,
+    top: bounds.top - padding,
+    height: bounds.height + 2 * padding,
+  };
+  const viewport = {
+    ...detection.viewport,
+    bounds: paddedBounds,
+    scale: Math.min(scale, getMaxScale(paddedBounds, MAX_VIEWPORT_PIXELS)),
+    warp,
+  };
+  return detectViewport(image, viewport);
 }
 
 /** Detects print that runs at `angle` in the whole of `image`, at the highest scale. */
-export async function detectAllPrint(image: RgbImage, angle: number): Promise<Detection> {
+export function detectAllPrint(image: RgbImage, angle: number): Promise<Detection> {
   const bounds = getPageBounds(image, angle);
   const viewport = { angle, bounds, scale: getMaxScale(bounds, MAX_VIEWPORT_PIXELS) };
-  return { viewport, regions: await detectRegions(image, viewport) };
+  return detectViewport(image, viewport);
 }
 
 /** Detects in `requested`, which is cropped to `image` and scaled down to the pixel limit. */
-export async function detectPrintWithin(image: RgbImage, requested: Viewport): Promise<Detection> {
+export function detectPrintWithin(image: RgbImage, requested: Viewport): Promise<Detection> {
   const bounds = intersectBounds(requested.bounds, getPageBounds(image, requested.angle));
   const scale = Math.min(requested.scale, getMaxScale(bounds, MAX_VIEWPORT_PIXELS));
-  const viewport = { angle: requested.angle, bounds, scale };
-  return { viewport, regions: await detectRegions(image, viewport) };
+  const viewport = { ...requested, bounds, scale };
+  return detectViewport(image, viewport);
 }

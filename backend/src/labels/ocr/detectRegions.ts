@@ -1,4 +1,5 @@
 import { sumBy } from '@fuelmark/domain/numbers';
+import type { Warp } from './curvature';
 import { type Bounds, type Point, rotatePoint } from './geometry';
 import { listEvenPositions, type RgbImage, sampleStrip, scaleImage } from './image';
 import { runModel } from './models';
@@ -18,6 +19,8 @@ export interface Viewport {
   bounds: Bounds;
   /** Detector pixels per image pixel. */
   scale: number;
+  /** With it, the detector sees curved print straight. */
+  warp?: Warp;
 }
 
 /** Returns the pixel indices of each 4-connected component of probable text pixels. */
@@ -53,13 +56,13 @@ function roundSide(pixels: number): number {
 
 /** Returns the text regions inside `viewport`, in its page coordinates. */
 export async function detectRegions(image: RgbImage, viewport: Viewport): Promise<Region[]> {
-  const { angle, bounds, scale } = viewport;
+  const { angle, bounds, scale, warp = (point) => point } = viewport;
   const width = roundSide(bounds.width * scale);
   const height = roundSide(bounds.height * scale);
   // Interpolation alone would alias when it shrinks.
   const scaled = scale < 1 ? await scaleImage(image, scale) : image;
   const toScaledPoint = (pagePoint: Point): Point => {
-    const { x, y } = rotatePoint(pagePoint, angle);
+    const { x, y } = rotatePoint(warp(pagePoint), angle);
     return { x: (x * scaled.width) / image.width, y: (y * scaled.height) / image.height };
   };
   const columns = listEvenPositions(width).map((position) => {
@@ -71,9 +74,11 @@ export async function detectRegions(image: RgbImage, viewport: Viewport): Promis
   });
   const input = sampleStrip(scaled, columns, height);
   return findComponents(await runModel('detector', input), width).map((component) =>
-    component.map((index) => ({
-      x: bounds.left + (((index % width) + 0.5) / width) * bounds.width,
-      y: bounds.top + ((Math.floor(index / width) + 0.5) / height) * bounds.height,
-    })),
+    component.map((index) =>
+      warp({
+        x: bounds.left + (((index % width) + 0.5) / width) * bounds.width,
+        y: bounds.top + ((Math.floor(index / width) + 0.5) / height) * bounds.height,
+      }),
+    ),
   );
 }

@@ -55,7 +55,7 @@ export function followRows(firstLine: TextLine, lines: TextLine[]): TextLine[][]
   return rows;
 }
 
-/** Returns the leftmost of `lines` that covers part of `line`, from another detection of its page. */
+/** Returns the leftmost of `lines` that covers part of `line`, which may be of another detection. */
 export function findSameLine(line: TextLine, lines: TextLine[]): TextLine | undefined {
   return lines
     .filter((other) => getOverlapWidth(line, other) > line.height)

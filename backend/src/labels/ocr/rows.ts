@@ -1,6 +1,13 @@
 import { sumBy } from '@fuelmark/domain/numbers';
 import { getCentroid, type Point } from './geometry';
-import { getCenterY, getMeanY, mergeLines, type TextLine } from './textLine';
+import {
+  getCenterY,
+  getMeanY,
+  mergeLines,
+  sampleSlopes,
+  type SlopeSample,
+  type TextLine,
+} from './textLine';
 
 // Distances are in line heights.
 const MAX_ROW_OFFSET = 0.5;
@@ -16,19 +23,6 @@ interface Gap {
   before: TextLine;
   after: TextLine;
   width: number;
-}
-
-interface SlopeSample extends Point {
-  slope: number;
-}
-
-function sampleSlopes({ centerline }: TextLine): SlopeSample[] {
-  return centerline.flatMap((start, index) => {
-    const end = centerline[index + 1];
-    return end
-      ? [{ ...getCentroid([start, end]), slope: (end.y - start.y) / (end.x - start.x) }]
-      : [];
-  });
 }
 
 /** How far apart the two sides of `gap` are vertically, after the slope of the print around it. */

@@ -54,6 +54,20 @@ export function getCenterY(line: TextLine, x: number): number {
   return start.y + ((end.y - start.y) * (clampValue(x, left, right) - start.x)) / (end.x - start.x);
 }
 
+export interface SlopeSample extends Point {
+  slope: number;
+}
+
+/** Returns the slope of each segment of the centerline, at the middle of that segment. */
+export function sampleSlopes({ centerline }: TextLine): SlopeSample[] {
+  return centerline.flatMap((start, index) => {
+    const end = centerline[index + 1];
+    return end
+      ? [{ ...getCentroid([start, end]), slope: (end.y - start.y) / (end.x - start.x) }]
+      : [];
+  });
+}
+
 /** Whether two detections of a page found lines that start at the same point. */
 export function haveSameStart(first: TextLine, second: TextLine): boolean {
   const offsetY = getCenterY(first, first.left) - getCenterY(second, first.left);

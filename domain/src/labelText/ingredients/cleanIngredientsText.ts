@@ -8,10 +8,8 @@ function repairPunctuation(text: string): string {
     text
       .replace(/ (?=[,.;:)\]}%])|(?<=[([{]) /g, '')
       .replace(/%[6o](?=\))/g, '%')
-      // A closing square bracket after another bracket reads as the letter l.
-      .replace(/(?<=[)\]]) ?l(?=[,.;]|$)/g, (_, index: number, whole: string) =>
-        whole[index - 1] === ']' ? '' : ']',
-      )
+      // A closing square bracket reads as the letter l, or as both.
+      .replace(/(?<=\)) ?l(?=[,.;]|$)|\] ?l(?=[,.;]|$)/g, ']')
       .replace(/[.,]*,[.,]*/g, ',')
       // A period inside the list is a misread comma, unless a part such as "Dough:" follows.
       .replace(/(?<=[a-z]{3}|[)\]])(?<!\bvit)\.(?= ?[a-z])(?![\w ]{1,30}:)/gi, ',')
@@ -40,8 +38,18 @@ function repairCase(text: string): string {
   });
 }
 
+const REPAIRS = [
+  joinLines,
+  joinWordFragments,
+  repairPunctuation,
+  repairCodes,
+  repairCase,
+  correctSpelling,
+  removeFalseCommas,
+  restoreCommas,
+];
+
 /** Turns the recognized lines of an ingredient section into one corrected paragraph. */
 export function cleanIngredientsText(section: string): string {
-  const paragraph = repairPunctuation(joinWordFragments(joinLines(section)));
-  return restoreCommas(removeFalseCommas(correctSpelling(repairCase(repairCodes(paragraph)))));
+  return REPAIRS.reduce((text, repair) => repair(text), section);
 }

@@ -47,6 +47,6 @@ export function startsWithStatement(text: string): boolean {
 }
 
 /** Whether `line` is a statement from its first word on. */
-export function isOtherText(line: string): boolean {
+export function isStatementLine(line: string): boolean {
   return startsWithStatement(line) || (line !== '' && !/\w/.test(truncateAtStatement(line)));
 }

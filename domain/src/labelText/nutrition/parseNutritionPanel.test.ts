@@ -96,6 +96,11 @@ test.each([
   expect(parseMacros(panel)).toEqual(MACROS);
 });
 
+test('an amount of 9 is not taken for a unit', () => {
+  const panel = 'Serve size 40 g\nGrams\tPer 100g\tPer serve\nProtein\t9\t3.6\nFat\t15\t6';
+  expect(parseMacros(panel).protein).toBe(3.6);
+});
+
 test('a value that contradicts the energy is unknown', () => {
   expect(parseMacros(US_PANEL.replace('25g', '85g')).carbs).toBeNull();
 });

@@ -10,7 +10,7 @@ import { findColumnLayout } from './columns';
 import { findEnergyAmounts } from './energy';
 import { omitPercentages, readRow } from './readings';
 import { resolveMacros } from './resolveMacros';
-import { findNutrientAmounts, normalizePanelText } from './rows';
+import { findNutrientAmounts, mergeUnitColumn, normalizePanelText } from './rows';
 import { parseServing } from './serving';
 
 /** The footnote of older US panels lists daily values under the same names as the panel. */
@@ -22,7 +22,7 @@ const TRAILING_ROW_COUNT = 7;
 
 /** Parses the rows of a nutrition panel. Returns null when it finds no value. */
 export function parseNutritionPanel(text: string): NutritionFacts | null {
-  const [panelText = ''] = normalizePanelText(text).split(DAILY_VALUES_TABLE, 1);
+  const [panelText = ''] = mergeUnitColumn(normalizePanelText(text)).split(DAILY_VALUES_TABLE, 1);
   const rows = mapMacroKeys((key) =>
     key === 'kcal' ? findEnergyAmounts(panelText) : findNutrientAmounts(panelText, key),
   );

@@ -31,9 +31,6 @@ const AMOUNT =
 /** The line break of a linear panel that falls between a name and its amount. */
 const WRAPPED_AMOUNT = /(?<=[,:] ?[a-z. ]+)\n(?=\d)/g;
 
-/** A column of units between the names and the amounts. An amount of 9 g has its unit or a name. */
-const UNIT_CELL_READ_AS_NINE = /(?<=[a-z])\t9(?=\t[\d.]+$)/gm;
-
 export interface Amount {
   /** null for a bound such as "<1 g". */
   value: number | null;
@@ -62,8 +59,13 @@ export function normalizePanelText(text: string): string {
     .replace(/(?<=\d ?)k[il]?\b/g, 'kj')
     .replace(/(?<=\b[1-9]),(?=\d{3}(?!\d))/g, '')
     .replace(/(?<=\d)(?:,| ?\. ?)(?=\d)/g, '.')
-    .replace(/[ .,]+(?=\t)/g, '')
-    .replace(UNIT_CELL_READ_AS_NINE, ' (g)');
+    .replace(/[ .,]+(?=\t)/g, '');
+}
+
+/** Moves a column of units, whose lone `g` reads as a 9, into the names of its rows. */
+export function mergeUnitColumn(panelText: string): string {
+  const hasUnitColumn = /[a-z]\tkcal\t\d/.test(panelText);
+  return hasUnitColumn ? panelText.replace(/(?<=[a-z])\t[9g](?=\t\d)/g, ' (g)') : panelText;
 }
 
 /** Parses the amounts at the start of `text`, up to the next word or the end of the row. */

@@ -99,6 +99,18 @@ test('a barcode added to yesterday’s dinner is saved there, and the view stays
   await expectText('480 of 2,000 kcal');
 });
 
+test('a product added after a look at its label is saved to the chosen day and meal', async () => {
+  const product = await createProduct({ nutrition: TEST_NUTRITION });
+  const date = getPastDate(1);
+  const { user } = await launchWithEntries([{ date }]);
+  await selectDay(date);
+  await scanForMeal('Log dinner', product);
+  await pressControl('View label');
+  await pressControl('Add to meal log');
+  await pressControl(/^Add to (?!meal log)/);
+  await expectServerEntries(user, [{}, { productId: product.id, date, slot: 'dinner' }]);
+});
+
 test('Add to meal log on Product Detail logs the product for today', async () => {
   const product = await createProduct({ nutrition: TEST_NUTRITION });
   const { user } = await launchAsNewUser();

@@ -71,7 +71,10 @@ function SharedProduct({ productId }: { productId: string }): ReactElement {
             />
             <Button
               label={t('detail.addToLog')}
-              onPress={() => navigation.navigate('LogMeal', { productId })}
+              // Returns to an open Log Meal, which holds the chosen day and meal.
+              onPress={() =>
+                navigation.navigate('LogMeal', { productId }, { pop: true, merge: true })
+              }
             />
           </ButtonRow>
         )

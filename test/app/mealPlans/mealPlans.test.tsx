@@ -1,11 +1,13 @@
 import { toLocalDate } from '@fuelmark/domain/dates';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import {
+  delayCallable,
   expectNoText,
   expectStored,
   expectText,
   fillField,
+  findControl,
   launchApp,
   launchAsNewUser,
   pressControl,
@@ -46,6 +48,15 @@ test("a new plan starts from the profile's restrictions", async () => {
   expect(await readCollection(`users/${user.id}/mealPlans`)).toMatchObject([
     { request: { dayCount: 2, restrictions: ['vegan'] } },
   ]);
+});
+
+test('the targets cannot be opened while a plan is being made from them', async () => {
+  await launchAsNewUser(PRO);
+  await pressControl('Meal plan');
+  await pressControl('Plan my meals');
+  delayCallable('generateMealPlan');
+  await pressControl('Create plan');
+  await waitFor(async () => expect(await findControl('Edit daily targets')).toBeDisabled());
 });
 
 test('a swapped meal leaves the day', async () => {

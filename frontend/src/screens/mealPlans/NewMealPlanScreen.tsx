@@ -100,6 +100,7 @@ export function NewMealPlanScreen({ navigation }: ScreenProps<'NewMealPlan'>): R
         {(macros) => (
           <TouchableCard
             label={t('form.editTargets')}
+            isDisabled={generation.isPending}
             onPress={() => navigation.navigate('Targets')}
           >
             <Row>

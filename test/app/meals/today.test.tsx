@@ -2,8 +2,10 @@ import { DAY_MS } from '@fuelmark/domain/dates';
 import { convertProduct, getLoggedDatesPath } from '@fuelmark/domain/meals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
+  attachPhoto,
   expectLabel,
   expectNoText,
+  expectStored,
   expectText,
   fillField,
   findControl,
@@ -14,7 +16,7 @@ import {
 import { createDevice } from '../../support/device';
 import { getPastDate } from '../../support/getPastDate';
 import { TEST_NUTRITION } from '../../support/products';
-import { readCollection, readDocument, updateDocument, writeDocument } from '../../support/server';
+import { readDocument, updateDocument, writeDocument } from '../../support/server';
 import { createProduct, publishFlaggedList } from '../../support/serverProducts';
 import { setTimeZone } from '../../support/timeZone';
 import {
@@ -193,20 +195,14 @@ describe('an entry', () => {
   });
 
   test('has its photo deleted from the server when the photo is removed', async () => {
-    const expectPhotoCount = (count) =>
-      waitFor(async () =>
-        expect(await readCollection(`users/${user.id}/media`)).toHaveLength(count),
-      );
     await pressControl('Lentil soup');
-    await pressControl('Add a photo');
-    await pressControl('Take a photo');
-    await findControl('Remove photo');
+    await attachPhoto();
     await pressControl('Save');
-    await expectPhotoCount(1);
+    await expectStored(user, 'media', [{ audience: 'owner' }]);
     await pressControl('Lentil soup');
     await pressControl('Remove photo');
     await pressControl('Save');
-    await expectPhotoCount(0);
+    await expectStored(user, 'media', []);
   });
 });
 

@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import {
+  expectDocument,
+  expectStored,
   expectText,
   fillField,
   findControl,
@@ -7,6 +9,7 @@ import {
   launchAsNewUser,
   pressControl,
   scanBarcode,
+  setControlValue,
 } from '../../support/app';
 import {
   ADMIN,
@@ -31,9 +34,7 @@ async function openProfileWithUnsentScan() {
   const { user, device } = await launchAsNewUser();
   await pressControl('Scan', 'tab');
   await scanBarcode(product.id);
-  await waitFor(async () =>
-    expect(await readCollection(`users/${user.id}/scanEvents`)).toHaveLength(1),
-  );
+  await expectStored(user, 'scanEvents', [{}]);
   await pressControl('Back');
   device.network.setOnline(false);
   await pressControl('Type it instead');
@@ -69,10 +70,8 @@ test('the answers of Onboarding can be changed', async () => {
 
 test('AI consent can be withdrawn', async () => {
   const { user } = await openProfile({ hasAiConsent: true });
-  fireEvent(await screen.findByLabelText('Third-party AI model'), 'valueChange', false);
-  await waitFor(async () =>
-    expect(await readDocument(`users/${user.id}`)).toMatchObject({ hasAiConsent: false }),
-  );
+  await setControlValue('Third-party AI model', false);
+  await expectDocument(`users/${user.id}`, { hasAiConsent: false });
 });
 
 test('the sync status lists an unsent change', async () => {
@@ -91,9 +90,7 @@ test('after a sign-out warning, an unsent change waits for its owner', async () 
   await pressControl('Profile');
   await expectText('Everything is synced');
   await launchApp(device, user);
-  await waitFor(async () =>
-    expect(await readCollection(`users/${user.id}/scanEvents`)).toHaveLength(2),
-  );
+  await expectStored(user, 'scanEvents', [{}, {}]);
 });
 
 test('a free member exports their data through the share sheet', async () => {

@@ -17,6 +17,8 @@ test.each([
   ['an imagined comma', 'salt, Red,\n40', 'salt, Red 40'],
   ['a comma after a modifier', 'salt, Enriched, wheat flour', 'salt, Enriched wheat flour'],
   ['a speck inside a name', 'salt, yeast.\nextract', 'salt, yeast extract'],
+  ['a speck before a bracket', 'cheese.\n(milk, salt)', 'cheese (milk, salt)'],
+  ['a bracket that opens nothing', 'sea salt.(', 'sea salt.'],
   ['a bracket read as l', 'oil [palm (5%)l, salt', 'oil [palm (5%)], salt'],
   ['a bracket read twice', 'oil [palm]l, salt', 'oil [palm], salt'],
   ['a letter inside an additive code', 'salt, INS 5oo, E47l', 'salt, INS 500, E471'],

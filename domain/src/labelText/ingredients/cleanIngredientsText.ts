@@ -15,6 +15,7 @@ function repairPunctuation(text: string): string {
       .replace(/(?<=[a-z]{3}|[)\]])(?<!\bvit)\.(?= ?[a-z])(?![\w ]{1,30}:)/gi, ',')
       .replace(/[,;:](?=[^\s\d])|(?<=\D)[,;:](?=\d)|(?<=\d{3}),(?=\d{3})|[)\]}](?=[\w(])/g, '$& ')
       .replace(/(?<=[a-z]{3})(?=[([{]|(?<!\bins)\d)|(?<=[\d%])(?=[a-z]{4})/gi, ' ')
+      .replace(/ ?[([{]$/, '')
       .replace(/,$/, '.')
   );
 }

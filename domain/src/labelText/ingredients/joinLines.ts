@@ -19,6 +19,8 @@ function appendLine(text: string, line: string): string {
   const lastWord = lastItem.replace(/.* /, '');
   const nextWord = nextItem.replace(/ .*/, '');
   if (/[a-z]-$/i.test(text)) return joinHyphenated(text, line, lastWord, nextWord);
+  // A bracket belongs to the name before it.
+  if (/^[([{]/.test(line)) return `${text.replace(/(?<=[a-z])\.$/i, '')} ${line}`;
 
   if (isWordPair(lastWord, nextWord)) {
     // A speck reads as a period more often than as a comma.

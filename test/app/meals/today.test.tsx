@@ -185,6 +185,15 @@ describe('an entry', () => {
     );
   });
 
+  test('keeps a changed amount when it is then moved', async () => {
+    await pressControl('Lentil soup');
+    await fillField('Amount', '2');
+    await pressControl('Move');
+    await pressCalendarDate(getPastDate(1));
+    await pressControl(/^Move to lunch on /);
+    await expectServerEntries(user, [{ servings: 2, date: getPastDate(1) }]);
+  });
+
   test('is restored by Undo after a deletion', async () => {
     fireEvent(await findControl('Lentil soup'), 'accessibilityAction', {
       nativeEvent: { actionName: 'delete' },

@@ -62,19 +62,20 @@ export function AddFoodSheet({
         initialSlot={target.slot}
         getSubmitLabel={(slot) => t('addTo', { meal: formatMealTarget({ ...target, slot }) })}
         onSubmit={addPortion}
-      >
-        {ownFood && (
-          <Button
-            variant="link"
-            icon="create-outline"
-            label={t('ownFood.edit')}
-            onPress={() => {
-              onClose();
-              navigation.navigate('OwnFood', { food: ownFood });
-            }}
-          />
-        )}
-      </PortionForm>
+        renderActions={() =>
+          ownFood && (
+            <Button
+              variant="link"
+              icon="create-outline"
+              label={t('ownFood.edit')}
+              onPress={() => {
+                onClose();
+                navigation.navigate('OwnFood', { food: ownFood });
+              }}
+            />
+          )
+        }
+      />
     </Sheet>
   );
 }

@@ -7,13 +7,20 @@ import { AmountField } from './AmountField';
 import { SlotControl } from './SlotControl';
 import { usePortionDraft } from './usePortionDraft';
 
+export interface PortionFormState {
+  /** null while the amount is invalid. */
+  portion: Portion | null;
+  slot: MealSlot;
+  isEdited: boolean;
+}
+
 interface PortionFormProps {
   initialPortion: Portion;
   initialSlot: MealSlot;
   getSubmitLabel: (slot: MealSlot) => string;
   onSubmit: (portion: Portion, slot: MealSlot) => unknown;
   /** Shown above the submit button. */
-  children?: ReactNode;
+  renderActions: (state: PortionFormState) => ReactNode;
 }
 
 /** The content of a portion sheet, for a new entry or an existing one. */
@@ -22,7 +29,7 @@ export function PortionForm({
   initialSlot,
   getSubmitLabel,
   onSubmit,
-  children,
+  renderActions,
 }: PortionFormProps): ReactElement {
   const [slot, setSlot] = useState(initialSlot);
   const draft = usePortionDraft(initialPortion);
@@ -34,7 +41,7 @@ export function PortionForm({
       <Inset>
         <MacroStrip macros={portion ? getPortionMacros(portion) : UNKNOWN_MACROS} />
       </Inset>
-      {children}
+      {renderActions({ portion, slot, isEdited: draft.isEdited || slot !== initialSlot })}
       <Button
         label={getSubmitLabel(slot)}
         isDisabled={!portion}

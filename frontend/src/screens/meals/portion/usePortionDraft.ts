@@ -21,6 +21,7 @@ const AMOUNT_SCHEMAS = {
 export interface PortionDraft {
   /** null while `amountText` is invalid. */
   portion: Portion | null;
+  isEdited: boolean;
   error: string | undefined;
   amountText: string;
   unit: AmountUnit;
@@ -38,7 +39,8 @@ export function usePortionDraft(initialPortion: Portion): PortionDraft {
   const [selectedServing, setSelectedServing] = useState<Food | null>(null);
   const serving = selectedServing ?? initialPortion;
   const [unit, setUnit] = useState(initialAmount.unit);
-  const [amountText, setAmountText] = useState(String(roundTo(initialAmount.value, 2)));
+  const initialText = String(roundTo(initialAmount.value, 2));
+  const [amountText, setAmountText] = useState(initialText);
 
   const { data: value, error } = AMOUNT_SCHEMAS[unit].safeParse(amountText, {
     error: getIssueMessage,
@@ -48,6 +50,7 @@ export function usePortionDraft(initialPortion: Portion): PortionDraft {
 
   return {
     portion,
+    isEdited: amountText !== initialText || unit !== initialAmount.unit || selectedServing !== null,
     error: getValidationMessage(error?.issues[0]?.message),
     amountText,
     unit,

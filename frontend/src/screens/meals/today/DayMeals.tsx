@@ -24,7 +24,8 @@ export function DayMeals({
 }: DayMealsProps): ReactElement {
   const { t } = useTranslation('meals');
   const { deleteEntry } = useEntryActions();
-  const [openEntry, setOpenEntry] = useState<MealEntry | null>(null);
+  const [openEntryId, setOpenEntryId] = useState<string | null>(null);
+  const openEntry = entries.find(({ id }) => id === openEntryId);
   const [copiedEntries, setCopiedEntries] = useState<readonly MealEntry[] | null>(null);
   return (
     <>
@@ -44,7 +45,7 @@ export function DayMeals({
           target={{ date, slot }}
           entries={listSlotEntries(entries, slot)}
           previousDayEntries={listSlotEntries(previousDayEntries, slot)}
-          onOpenEntry={setOpenEntry}
+          onOpenEntry={({ id }) => setOpenEntryId(id)}
           onDeleteEntry={deleteEntry}
           onCopyMeal={setCopiedEntries}
         />
@@ -53,7 +54,7 @@ export function DayMeals({
         <EntrySheets
           entry={openEntry}
           loggedDates={loggedDates}
-          onClose={() => setOpenEntry(null)}
+          onClose={() => setOpenEntryId(null)}
         />
       )}
       {copiedEntries && (

@@ -3,6 +3,7 @@ import {
   hasEssentialFacts,
   isNutritionPanelComplete,
   isNutritionText,
+  isPanelTitle,
   namesNutritionFact,
   startsWithNutrient,
   startsWithOtherNutrient,
@@ -13,7 +14,7 @@ import { groupTableRows } from './ocr/rows';
 import { getAspectRatio, getMeanY, type TextLine } from './ocr/textLine';
 
 /** In line heights: about two panels. */
-const MAX_RECOGNIZED_LENGTH = 380;
+const MAX_RECOGNIZED_LENGTH = 330;
 const MAX_NAME_ASPECT_RATIO = 10;
 const MIN_PROSE_ASPECT_RATIO = 9;
 const MAX_AMOUNT_ASPECT_RATIO = 4;
@@ -57,6 +58,21 @@ async function readCell(reader: PageReader, line: TextLine): Promise<string> {
   return isNutritionText(start) ? reader.readLine(line) : start;
 }
 
+/** Returns the rows around `nutrientLine`, from the one above the panel's title if it has one. */
+async function findTableRows(
+  reader: PageReader,
+  rows: TextLine[][],
+  nutrientLine: TextLine,
+): Promise<TextLine[][]> {
+  const tableRows = rows.map((row) => row.filter((line) => isInTable(line, nutrientLine)));
+  for (let index = tableRows.findIndex((row) => row.includes(nutrientLine)); index > 0; index--) {
+    const firstLine = tableRows[index]?.[0];
+    const isTitle = firstLine && isPanelTitle(await readCell(reader, firstLine));
+    if (isTitle) return tableRows.slice(index - 1);
+  }
+  return tableRows;
+}
+
 /** Reads a doubtful cell again if it names a fact that the app uses, or is an amount of one. */
 async function readCellThoroughly(
   reader: PageReader,
@@ -96,7 +112,7 @@ function skipOtherNutrients(readRowCell: CellReader): CellReader {
 async function* generateReadings(reader: PageReader, rows: TextLine[][]): AsyncGenerator<string> {
   const nutrientLine = await findNutrientLine(reader, rows);
   if (nutrientLine) {
-    const tableRows = rows.map((row) => row.filter((line) => isInTable(line, nutrientLine)));
+    const tableRows = await findTableRows(reader, rows, nutrientLine);
     yield readRows(reader, tableRows, skipOtherNutrients(readCell));
     yield readRows(reader, tableRows, skipOtherNutrients(readCellThoroughly));
   }

@@ -10,6 +10,7 @@ export {
 } from './nutrition/parseNutritionPanel';
 export {
   isNutritionText,
+  isPanelTitle,
   namesNutritionFact,
   startsWithNutrient,
   startsWithOtherNutrient,

@@ -91,6 +91,12 @@ test.each([
   ['a misspelled name', US_PANEL.replace('Protein', 'Proteln')],
   ['a lost decimal point', UK_PANEL.replace('6.0g', '60g')],
   ['a speck read as a period', UK_PANEL.replace('Fat', 'Fat (g).')],
+  ['a rule read as a bracket', UK_PANEL.replace('\t15.0g', '\t[15.0g')],
+  [
+    'a column heading beside the calories',
+    US_PANEL.replace('Calories from Fat 50', '% Daily Value'),
+  ],
+  ['a total below its name', UK_PANEL.replace('Fat\t', 'Fat\n- total\t')],
   ['a lost serving cell', UK_PANEL.replace('\t25.0g', '')],
 ])('%s is repaired', (_, panel) => {
   expect(parseMacros(panel)).toEqual(MACROS);

@@ -6,6 +6,10 @@ const OTHER_NUTRIENT_START =
 const FACT_NAME = /\b(?:serv|portion|per\b|calories|energy|total|fat|carb|diet|fib|prot)/;
 const OTHER_PANEL_TEXT = /\d ?(?:m?g\b|%|kcal|kj)|\b(?:nutri|suppl|amount|av[eg]|typical)/;
 
+export function isPanelTitle(text: string): boolean {
+  return /^\W*(?:nutrition|supplement)/i.test(text);
+}
+
 /** Whether `text` starts with a name that every panel has in its first column. */
 export function startsWithNutrient(text: string): boolean {
   return NUTRIENT_START.test(normalizePanelText(text));

@@ -26,10 +26,13 @@ const NUTRIENT_NAMES: Record<Macronutrient, string> = {
 };
 
 const AMOUNT =
-  /[\s(/|*^#,:;=)-]*(?:(?<zero>trace|nil)\b|(?<bound><|less than)? ?(?<digits>\d+(?:\.\d+)?)\s?(?<unit>%(?: ?dv)?|(?:kcal|cal|kj|mc?g|gms?|g)(?![a-z]))?)/gy;
+  /[\s([/|*^#,:;=)\]-]*(?:(?<zero>trace|nil)\b|(?<bound><|less than)? ?(?<digits>\d+(?:\.\d+)?)\s?(?<unit>%(?! ?(?:daily|val))(?: ?dv)?|(?:kcal|cal|kj|mc?g|gms?|g)(?![a-z]))?)/gy;
 
 /** The line break of a linear panel that falls between a name and its amount. */
 const WRAPPED_AMOUNT = /(?<=[,:] ?[a-z. ]+)\n(?=\d)/g;
+
+/** Australian panels may give the total of a nutrient in the row below its name. */
+const WRAPPED_TOTAL = /(?<=^(?:fat|carbohydrate))\b[^\d\n]*\n\W*total(?=\s\d)/gm;
 
 export interface Amount {
   /** null for a bound such as "<1 g". */
@@ -53,6 +56,7 @@ export function normalizePanelText(text: string): string {
     .toLowerCase()
     .replace(/[a-z]{4,}/g, correctKeyword)
     .replace(WRAPPED_AMOUNT, ' ')
+    .replace(WRAPPED_TOTAL, '')
     .replace(/\bo(?= ?m?g\b|[.,]\d)|(?<=\d[.,]?)o(?![a-fh-z])/g, '0')
     .replace(/\b[il](?=\d|g\b|\.\d)/g, '1')
     .replace(/(?<=\d ?)k ?ca[a-z1]?\b/g, 'kcal')

@@ -31,6 +31,8 @@ const PANELS = {
   UK: UK_PANEL,
   'US with a daily values table': `${US_PANEL}\nCalories: 2,000 2,500\nTotal Fat Less than 65g 80g`,
   'US with large calories': US_PANEL.replace(/\nCalories.*/, '\t170\nCalories'),
+  'bilingual US': `Serving size/Tamaño por ración\n(1.4 oz/40g)\nCalories/Calorías 170\nTotal Fat/Grasa Total 6g
+Total Carbohydrate/Total de Carbohidratos 25g\nDietary Fiber/Fibra Dietética 2g\nProtein/Proteínas 4g`,
   'US dual-column': `Serving size 1 bar (40g)\nPer serving\tPer container\nCalories\t170\t340
 Total Fat\t6g\t8%\t12g\t15%\nTotal Carb.\t25g\t9%\t50g\t18%\nDietary Fiber\t2g\t7%\t4g\t14%\nProtein\t4g\t8g`,
   linear: `Nutrition Facts Serv. Size: 1 bar (40g), Amount Per Serving: Calories 170, Total Fat
@@ -70,6 +72,11 @@ test('a panel without a serving is read for 100 g', () => {
     servingSize: '100 g',
     macrosPerServing: { kcal: 250 },
   });
+});
+
+test('the column heading of a second panel does not apply to the first', () => {
+  const firstPanel = US_PANEL.replace('Amount per serving\n', '');
+  expect(parseMacros(`${firstPanel}\nNutrition Information\nPer 100g`)).toEqual(MACROS);
 });
 
 test('values that supplement facts omit are unknown', () => {

@@ -17,12 +17,26 @@ import { parseServing } from './serving';
 const DAILY_VALUES_TABLE =
   /calories:?\s2\.?000\s2\.?500|fat\sless than\s65|calories per gram|calorie needs/;
 
+const PANEL_TITLE = /nutrition(?:al)? (?:facts|information)/g;
+const REQUIRED_NUTRIENTS = ['protein', 'carbs', 'fat'] as const;
+
 /** How far below the required rows a panel may still give its fiber or its serving. */
 const TRAILING_ROW_COUNT = 7;
 
+/** An exported product may have the panel of another country below, with other columns. */
+function extractFirstPanel(text: string): string {
+  const [panelsText = ''] = text.split(DAILY_VALUES_TABLE, 1);
+  const nextTitle = [...panelsText.matchAll(PANEL_TITLE)].find(({ index }) =>
+    REQUIRED_NUTRIENTS.every(
+      (key) => findNutrientAmounts(panelsText.slice(0, index), key).length > 0,
+    ),
+  );
+  return panelsText.slice(0, nextTitle?.index);
+}
+
 /** Parses the rows of a nutrition panel. Returns null when it finds no value. */
 export function parseNutritionPanel(text: string): NutritionFacts | null {
-  const [panelText = ''] = mergeUnitColumn(normalizePanelText(text)).split(DAILY_VALUES_TABLE, 1);
+  const panelText = extractFirstPanel(mergeUnitColumn(normalizePanelText(text)));
   const rows = mapMacroKeys((key) =>
     key === 'kcal' ? findEnergyAmounts(panelText) : findNutrientAmounts(panelText, key),
   );

@@ -16,7 +16,7 @@ const KEYWORDS = [
 ];
 
 /** A translation after a slash, as on Canadian panels, and a unit before the amounts. */
-const NAME_SUFFIX = String.raw`(?:[, -]+total)?(?: ?/ ?[a-z]+(?: [a-z]+)?)*[\s*^:.,-]*(?:[([]? ?g ?[)\]]?(?![a-z]))?`;
+const NAME_SUFFIX = String.raw`(?:[, -]+total)?(?: ?/ ?[a-z]+(?: [a-z]+){0,2})*[\s*^:.,-]*(?:[([]? ?g ?[)\]]?(?![a-z]))?`;
 
 const NUTRIENT_NAMES: Record<Macronutrient, string> = {
   protein: String.raw`\bproteins?`,

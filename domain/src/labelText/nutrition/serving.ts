@@ -8,6 +8,8 @@ const WEIGHT = String.raw`(\d+(?:\.\d+)?) ?(?:g|gm|grams?|ml)\b`;
 /** Each captures a serving's description. The most explicit comes first. */
 const SERVING_PATTERNS = [
   /\b(?:ser[a-z]*|portion)[.,]? ?size[ \t:=.-]*([^\t\n]*\d[^\t\n]*(?:[\t\n]\(\d[^\t\n]*)?)/,
+  // A bilingual name may fill its row.
+  /\bserving size ?\/[a-z ]+\n\(?(\d[^\t\n)]*)/,
   /\bper (?!100 ?(?:g|ml))(\d[^\t\n(]*(?:\n[^\t\n(]*)?\(\d[^)\n]*\))/,
   new RegExp(String.raw`\b(?:serving|serve|portion)(?: of)?[ :=(]*(?!100)(${WEIGHT})`),
   new RegExp(String.raw`\b(?:per|each) (?:[a-z/\d]+ ){0,2}\(?(?!100)(${WEIGHT})`),

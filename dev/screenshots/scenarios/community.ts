@@ -174,6 +174,8 @@ export const scenarios: Scenarios = {
     await app.pressControl('Remove shred_boss’s post');
     await app.saveScreenshot('reports-remove');
     await app.pressControl('Cancel');
+    // The list renders the last card only when the one before it is in view.
+    await app.scrollToText('Dangerous advice or claims');
     await app.scrollToText('View listing');
     await app.saveScreenshot('reports-listing');
     await app.pressControl('Suspended', 'radio');

@@ -71,8 +71,9 @@ export const scenarios: Scenarios = {
     await app.pressControl('Add a workout');
     await app.fillField('Workout name', 'Legs');
     await app.pressControl('Add exercises');
-    await app.fillField('Search exercises', 'squat');
+    await app.fillField('Search exercises', 'goblet');
     await app.pressControl('Goblet squat', 'checkbox');
+    await app.fillField('Search exercises', 'back squat');
     await app.pressControl('Barbell back squat', 'checkbox');
     await app.pressControl(/^Add 2/);
     await app.saveScreenshot('builder-workout');

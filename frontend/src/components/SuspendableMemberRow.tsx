@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../hooks/app/useHasLargeText';
 import { useIsSuspended, useSetSuspensionMutation } from '../hooks/community/useModeration';
 import { showUndoToast } from '../store/toast';
 import { Avatar, Badge, Button, Row, Stack, Text } from './ui';
@@ -15,6 +17,7 @@ export function SuspendableMemberRow({
   caption,
 }: SuspendableMemberRowProps): ReactElement {
   const { t } = useTranslation('community');
+  const hasLargeText = useHasLargeText();
   const isSuspended = useIsSuspended(userId);
   const setSuspension = useSetSuspensionMutation();
 
@@ -24,9 +27,9 @@ export function SuspendableMemberRow({
   }
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" isWrapping={hasLargeText}>
       <Avatar username={username} size={32} />
-      <Stack gap="none" isFlexible>
+      <Stack gap="none" isFlexible style={hasLargeText && styles.wideName}>
         <Text variant="row">{username}</Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </Stack>
@@ -46,3 +49,6 @@ export function SuspendableMemberRow({
     </Row>
   );
 }
+
+// Moves the button to the next line.
+const styles = StyleSheet.create({ wideName: { minWidth: '75%' } });

@@ -19,7 +19,7 @@ export function EmptyState({ icon, color, title, message, action }: EmptyStatePr
   return (
     <Stack gap="lg" align="center" style={styles.container}>
       <IconTile icon={icon} color={color} size={72} isRound />
-      <Stack gap="xs">
+      <Stack gap="xs" style={styles.text}>
         <Text variant="cardTitle" align="center" role="heading">
           {title}
         </Text>
@@ -36,4 +36,5 @@ export function EmptyState({ icon, color, title, message, action }: EmptyStatePr
 
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.xl, paddingHorizontal: spacing.lg },
+  text: { alignSelf: 'stretch' },
 });

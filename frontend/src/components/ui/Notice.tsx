@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type ColorName, colors, getTint, radii, spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/app/useHasLargeText';
 import { getErrorMessage } from '../../i18n/messages';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
+import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
 interface NoticeProps {
@@ -22,20 +23,25 @@ export function Notice({
   color = 'info',
   action,
 }: NoticeProps): ReactElement {
+  const isActionStacked = useHasLargeText();
   const isError = color === 'danger';
+  const button = action && <Button variant="link" {...action} />;
   return (
-    <Row gap="sm" aria-live="polite" style={[styles.notice, isError && styles.error]}>
-      <Icon name={icon} color={color} />
-      <Text
-        variant="control"
-        role={isError ? 'alert' : undefined}
-        isFlexible
-        style={styles.message}
-      >
-        {message}
-      </Text>
-      {action && <Button variant="link" {...action} />}
-    </Row>
+    <Stack gap="none" aria-live="polite" style={[styles.notice, isError && styles.error]}>
+      <Row gap="sm">
+        <Icon name={icon} color={color} />
+        <Text
+          variant="control"
+          role={isError ? 'alert' : undefined}
+          isFlexible
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {!isActionStacked && button}
+      </Row>
+      {isActionStacked && button}
+    </Stack>
   );
 }
 

@@ -33,9 +33,17 @@ export function InviteScreen(): ReactElement {
               : t('invite.message')}
           </Text>
         </Stack>
-        <Inset gap="xs" align="center">
-          <Text variant="label">{t('invite.ownCode')}</Text>
-          <Text variant="title" selectable maxFontSizeMultiplier={1.3} style={styles.code}>
+        <Inset gap="xs">
+          <Text variant="label" align="center">
+            {t('invite.ownCode')}
+          </Text>
+          <Text
+            variant="title"
+            align="center"
+            selectable
+            maxFontSizeMultiplier={1.3}
+            style={styles.code}
+          >
             {code}
           </Text>
           <Text variant="caption" selectable align="center">

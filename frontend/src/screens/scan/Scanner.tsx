@@ -111,7 +111,14 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
   target: { paddingVertical: spacing.md },
   spinner: { padding: spacing.lg, borderRadius: radii.full, backgroundColor: colors.background },
-  hint: { flexShrink: 0 },
+  // The background keeps it readable over a white package.
+  hint: {
+    flexShrink: 0,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+    overflow: 'hidden',
+    backgroundColor: getTint('black', 0.6),
+  },
   typeButton: { borderRadius: radii.full, backgroundColor: getTint('background', 0.85) },
   panel: {
     paddingHorizontal: spacing.lg,

@@ -51,26 +51,28 @@ export function WeeksStep({ editor }: { editor: ProgramEditor }): ReactElement {
         />
       </WeekSelector>
       <ListCard>
-        <Row gap="xs">
-          <Text variant="cardTitle" role="heading" aria-live="polite" isFlexible>
+        <Row gap="xs" justify="space-between" isWrapping>
+          <Text variant="cardTitle" role="heading" aria-live="polite">
             {name}
           </Text>
-          <Button
-            variant="link"
-            icon="copy-outline"
-            label={t('programs.duplicate')}
-            accessibilityLabel={t('builder.duplicateWeek')}
-            isDisabled={!canAddWeek}
-            onPress={() => changeWeeks(duplicateWeek(program, weekIndex), weekIndex + 1)}
-          />
-          {weekCount > 1 && (
-            <IconButton
-              icon="ellipsis-horizontal"
-              variant="muted"
-              label={t('optionsFor', { name })}
-              onPress={() => setIsMenuOpen(true)}
+          <Row gap="xs">
+            <Button
+              variant="link"
+              icon="copy-outline"
+              label={t('programs.duplicate')}
+              accessibilityLabel={t('builder.duplicateWeek')}
+              isDisabled={!canAddWeek}
+              onPress={() => changeWeeks(duplicateWeek(program, weekIndex), weekIndex + 1)}
             />
-          )}
+            {weekCount > 1 && (
+              <IconButton
+                icon="ellipsis-horizontal"
+                variant="muted"
+                label={t('optionsFor', { name })}
+                onPress={() => setIsMenuOpen(true)}
+              />
+            )}
+          </Row>
         </Row>
         {program.weeks[weekIndex]?.workoutIds.map((workoutId, dayIndex) => (
           <EditableDay

@@ -42,16 +42,6 @@ function buildLift(id: string, setCount: number, reps: number, pounds: number): 
 
 const LIFTER_ROUTINES: Routine[] = [
   {
-    title: 'Legs and core',
-    minutes: 42,
-    buildExercises: (level) => [
-      buildLift('barbell-back-squat', 4, 6, 155 + 5 * level),
-      buildLift('dumbbell-hip-thrust', 3, 10, 40 + 5 * (level >> 1)),
-      buildExercise('reverse-lunge', 3, { reps: 10 }),
-      buildExercise('side-plank', 2, { seconds: 30 }),
-    ],
-  },
-  {
     title: 'Upper body',
     minutes: 48,
     buildExercises: (level) => [
@@ -59,6 +49,16 @@ const LIFTER_ROUTINES: Routine[] = [
       buildLift('cable-lat-pulldown', 3, 10, 100 + 5 * (level >> 1)),
       buildLift('dumbbell-one-arm-row', 3, 10, 45),
       buildLift('dumbbell-hammer-curl', 3, 12, 25),
+    ],
+  },
+  {
+    title: 'Legs and core',
+    minutes: 42,
+    buildExercises: (level) => [
+      buildLift('barbell-back-squat', 4, 6, 155 + 5 * level),
+      buildLift('dumbbell-hip-thrust', 3, 10, 40 + 5 * (level >> 1)),
+      buildExercise('reverse-lunge', 3, { reps: 10 }),
+      buildExercise('side-plank', 2, { seconds: 30 }),
     ],
   },
   {
@@ -101,7 +101,7 @@ const LEVELS = [8, 7, 6, 3, 4, 3, 1, 0];
 function buildLogs(routines: readonly Routine[]): RecordDraft<WorkoutLog>[] {
   const rounds = LEVELS.flatMap((level) => routines.map((routine) => ({ level, ...routine })));
   return rounds.map(({ level, title, minutes, buildExercises }, index) => {
-    const date = addLocalDays(toLocalDate(Date.now()), -1 - Math.floor(index * (1.8 + index / 25)));
+    const date = addLocalDays(toLocalDate(Date.now()), -1 - Math.floor(index * (2 + index / 25)));
     const startedAt = parseLocalDate(date).getTime() + 18 * HOUR_MS;
     return {
       id: `seed-workout-log-${index}`,

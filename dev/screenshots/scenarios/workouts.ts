@@ -21,9 +21,9 @@ export const scenarios: Scenarios = {
     await openTrain(app, 'pro');
     await app.waitForText('This week');
     await app.saveScreenshot('train');
-    await app.pressControl('Legs and core, Yesterday');
+    await app.pressControl('Upper body, Yesterday');
     await app.saveScreenshot('log');
-    await app.pressControl('Barbell back squat');
+    await app.pressControl('Barbell bench press');
     await app.saveScreenshot('exercise-progress');
     await app.pressControl('Back');
     await app.pressControl('Workout options');

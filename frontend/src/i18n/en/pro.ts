@@ -66,6 +66,7 @@ export const pro = {
       ankles: 'No ankle load',
     },
     sections: { warmUp: 'Warm-up', main: 'Main', finish: '{{finish}} finish' },
+    recovery: 'Muscles you trained in the last two days get a rest where possible.',
     selectors: {
       model: 'Chosen by an AI model and checked against your request. Not medical advice.',
       builtIn: 'Chosen by Fuelmark’s built-in generator. Not medical advice.',

@@ -116,7 +116,7 @@ export function GeneratedWorkoutScreen({ route }: ScreenProps<'GeneratedWorkout'
         />
       )}
       <Text variant="caption" align="center">
-        {t(`workout.selectors.${draft.inputs.selector}`)}
+        {t('workout.recovery')} {t(`workout.selectors.${draft.inputs.selector}`)}
       </Text>
     </Screen>
   );

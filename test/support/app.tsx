@@ -126,7 +126,7 @@ export async function openAdminTool(label) {
 }
 
 export async function expectLabel(label) {
-  expect((await screen.findAllByLabelText(label))[0]).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getAllByLabelText(label)[0]).toBeOnTheScreen());
 }
 
 export function expectFieldValue(label, expected) {
@@ -151,9 +151,9 @@ export function expectStored(user, collectionName, expected) {
 }
 
 export async function expectText(text) {
-  expect(
-    (await screen.findAllByText(text, {}, { onTimeout: appendVisibleText }))[0],
-  ).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getAllByText(text)[0]).toBeOnTheScreen(), {
+    onTimeout: appendVisibleText,
+  });
 }
 
 export async function expectNoText(text) {

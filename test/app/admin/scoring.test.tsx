@@ -28,8 +28,8 @@ describe('the flagged list', () => {
     const [name, alias] = [buildUniqueWord(), buildUniqueWord()];
     const product = await createGoldProduct({ ingredientsText: `Oats, dates, ${alias}` });
     await addAdditive(name, alias);
-    await expectText('Scores are up to date');
     await expectTier(product, 'unverified');
+    await expectText('Scores are up to date');
     await fillField('Name, alias or E number', alias);
     await pressControl(name);
     return product;

@@ -6,7 +6,7 @@ const exportPositionSchema = z.object({
   /** The path of the last document exported from `section`. */
   afterPath: z
     .string()
-    .max(1000)
+    .max(1000, { abort: true })
     .regex(/^[^/]+\/[^/]+(\/[^/]+\/[^/]+)*$/)
     .nullable(),
 });

@@ -4,7 +4,7 @@ export const usernameSchema = z
   .string()
   .trim()
   .min(3, 'usernameLength')
-  .max(20, 'usernameLength')
+  .max(20, { error: 'usernameLength', abort: true })
   .regex(/^\w*$/, 'usernameCharacters');
 
 /** Returns the document id in `usernames`. Firestore reserves ids like `__a__`, hence the prefix. */

@@ -12,6 +12,7 @@ export function parseInviteLink(url: string): string | null {
 export const inviteCodeSchema = z
   .string()
   .trim()
+  .max(2000, { error: 'inviteCodeFormat', abort: true })
   .transform((text) => parseInviteLink(text) ?? text.replace(/[\s-]/g, '').toUpperCase())
   .pipe(z.string().regex(/^[A-Z\d]{8}$/, 'inviteCodeFormat'));
 

@@ -23,3 +23,8 @@ test.each([' mayak222 ', 'MAYA-K222', 'maya k222', 'https://fuelmark.example/inv
     expect(inviteCodeSchema.parse(text)).toBe('MAYAK222');
   },
 );
+
+test('an oversized entry is refused before its separators are removed', () => {
+  const { error } = inviteCodeSchema.safeParse(`MAYA${'-'.repeat(2000)}K222`);
+  expect(error.issues).toMatchObject([{ message: 'inviteCodeFormat' }]);
+});

@@ -47,6 +47,7 @@ describe('the additive form', () => {
   test.each([
     ['aliases', 'aliasInvalid', 'red 40, allura red'],
     ['aliases', 'listItemTooLong', 'a'.repeat(81)],
+    ['exclusions', 'listItemTooLong', 'a'.repeat(10_000_000)],
     ['codes', 'additiveCodeInvalid', 'red'],
     ['codes', 'listHasTooManyItems', '100 101 102 103 104 105 106 107 108 109 110'],
   ])('the %s field reports %s', (field, message, text) => {

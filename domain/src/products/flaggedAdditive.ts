@@ -15,7 +15,7 @@ export type RegulatorySource = z.infer<typeof regulatorySourceSchema>;
 const ingredientNameSchema = z
   .string()
   .trim()
-  .max(80)
+  .max(80, { abort: true })
   .regex(/^(?=.*\p{L})(?:[^()[\]{}:;,]|(?<=\d),(?=\d)){2,}$/u, 'aliasInvalid');
 
 export const flaggedAdditiveSchema = z.object({

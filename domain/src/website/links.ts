@@ -7,7 +7,7 @@ const httpsUrlSchema = z.url().startsWith('https://');
 export const websiteAddressSchema = z
   .string()
   .trim()
-  .max(500)
+  .max(500, { abort: true })
   .refine(
     (address) => /^\/(?!\/)\S*$/.test(address) || httpsUrlSchema.safeParse(address).success,
     'websiteAddressInvalid',

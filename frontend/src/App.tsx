@@ -13,6 +13,7 @@ import { colors } from './constants/theme';
 import { ServicesContext } from './hooks/app/useServices';
 import { createQueryClient } from './hooks/data/createQueryClient';
 import { i18n } from './i18n';
+import { PrivacyLinkProvider } from './navigation/privacyLink';
 import { SessionGate } from './navigation/SessionGate';
 import type { AppServices } from './services/appServices';
 import { watchDeviceState } from './services/watchDeviceState';
@@ -31,7 +32,9 @@ export function App({ services }: { services: AppServices }): ReactElement {
               <QueryClientProvider client={queryClient}>
                 <PendingInviteProvider>
                   <ErrorBoundary>
-                    <SessionGate />
+                    <PrivacyLinkProvider>
+                      <SessionGate />
+                    </PrivacyLinkProvider>
                   </ErrorBoundary>
                 </PendingInviteProvider>
                 <ToastHost />

@@ -1,11 +1,11 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScreenLayer } from '../components/ui';
 import { colors } from '../constants/theme';
 import { LegalScreen } from '../screens/accounts/LegalScreen';
-import { PrivacyLinkListener } from './PrivacyLinkListener';
+import { PrivacyLinkOpener } from './privacyLink';
 import type { RootStackParams } from './routes';
 
 export const RootStack = createNativeStackNavigator<RootStackParams>();
@@ -31,8 +31,9 @@ interface StackContainerProps {
 
 /** The stack of `children` and the legal screens. Sheets render inside it, so they can navigate. */
 export function StackContainer({ overlay, children }: StackContainerProps): ReactElement {
+  const [isReady, setIsReady] = useState(false);
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
+    <NavigationContainer theme={NAVIGATION_THEME} onReady={() => setIsReady(true)}>
       <BottomSheetModalProvider>
         <RootStack.Navigator
           screenOptions={SCREEN_OPTIONS}
@@ -40,7 +41,7 @@ export function StackContainer({ overlay, children }: StackContainerProps): Reac
             <>
               <ScreenLayer>{screens}</ScreenLayer>
               {overlay}
-              <PrivacyLinkListener />
+              {isReady && <PrivacyLinkOpener />}
             </>
           )}
         >

@@ -1,3 +1,4 @@
+import { formatBarcode } from '@fuelmark/domain/barcodes';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   expectNoText,
@@ -82,6 +83,19 @@ test('a draft resolves to the existing product on reconnection', async () => {
   await pressControl('Back');
   device.network.setOnline(true);
   await expectStored(user, 'scanEvents', [{ productId: product.id, createdProduct: false }]);
+});
+
+test('the camera ignores barcodes while the discard question of a draft is open', async () => {
+  await saveOfflineDraft();
+  await pressControl('Back');
+  await pressControl('Discard draft');
+  await scanBarcode(buildBarcodeKey());
+  await pressControl('Cancel');
+  const laterBarcode = buildBarcodeKey();
+  await scanBarcode(laterBarcode);
+  await pressControl('Save a draft');
+  await pressControl('Back');
+  await expectText(`Barcode ${formatBarcode(laterBarcode)}`);
 });
 
 test('on a stalled connection, a label photo is saved without waiting for its reading', async () => {

@@ -44,3 +44,4 @@ export * from './TextInput';
 export * from './ToastHost';
 export * from './Touchable';
 export * from './useRefreshControl';
+export { hasOpenSheet } from './useSheetModal';

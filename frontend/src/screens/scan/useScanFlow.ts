@@ -1,6 +1,7 @@
 import { type BarcodeKeys, parseBarcode, type ParsedBarcode } from '@fuelmark/domain/barcodes';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
+import { hasOpenSheet } from '../../components/ui';
 import { useHaptics } from '../../hooks/app/useHaptics';
 import { useBarcodeLookupMutation } from '../../hooks/scan/useBarcodeLookup';
 import type { MealTarget } from '../../navigation/params/meals';
@@ -58,8 +59,8 @@ export function useScanFlow(mealTarget?: MealTarget): ScanFlow {
     submitBarcode,
     handleCameraResult({ data, type }) {
       const { isPaused, lastData, resumedAt } = cameraRef.current;
-      if (!data || isPaused || (data === lastData && Date.now() - resumedAt < RESCAN_DELAY_MS))
-        return;
+      const isRepeated = data === lastData && Date.now() - resumedAt < RESCAN_DELAY_MS;
+      if (!data || isPaused || isRepeated || hasOpenSheet()) return;
       const barcode = parseBarcode(data, type);
       const isMisread = !barcode.isValid && barcode.problem !== 'barcodeInStore';
       if (isMisread) return;
@@ -67,10 +68,7 @@ export function useScanFlow(mealTarget?: MealTarget): ScanFlow {
       playHaptic('success');
       submitBarcode(barcode);
     },
-    openManualEntry() {
-      cameraRef.current.isPaused = true;
-      setPrompt({ type: 'manualEntry' });
-    },
+    openManualEntry: () => setPrompt({ type: 'manualEntry' }),
     closePrompt() {
       setPrompt(null);
       resumeCamera();

@@ -16,12 +16,21 @@ const MAX_LOG_MINUTES = 24 * 60;
 
 export const workoutDetailsSchema = workoutLogSchema.pick({ title: true, notes: true });
 
+const minutesSchema = z
+  .int('logMinutesRange')
+  .min(1, 'logMinutesRange')
+  .max(MAX_LOG_MINUTES, 'logMinutesRange');
+
 export const logFormSchema = workoutDetailsSchema.extend({
   date: localDateSchema,
-  minutes: createDecimalTextSchema(
-    z.int('logMinutesRange').min(1, 'logMinutesRange').max(MAX_LOG_MINUTES, 'logMinutesRange'),
-  ),
+  minutes: createDecimalTextSchema(minutesSchema),
 });
+
+/** For a log that was imported without a duration, whose field may stay empty. */
+export const untimedLogFormSchema = logFormSchema.extend({
+  minutes: createDecimalTextSchema(minutesSchema.nullable().transform((minutes) => minutes ?? 0)),
+});
+
 type LogFormValues = z.output<typeof logFormSchema>;
 
 /** The fields of a log that the form does not show. */

@@ -102,6 +102,20 @@ test('an edit shows on the log at once', async () => {
   await expectText('135 lb × 8');
 });
 
+test('an imported log without a duration can be edited without entering one', async () => {
+  const startedAt = Date.now();
+  const { user } = await openTrain({
+    workoutLogs: [{ ...buildSquatLog('log', startedAt, 135), endedAt: startedAt }],
+  });
+  await pressControl('Leg day, Today');
+  await pressControl('Workout options');
+  await pressControl('Edit workout');
+  await fillField('Workout name', 'Squats');
+  await pressControl('Save workout');
+  await expectText('Workout saved');
+  await expectStored(user, 'workoutLogs', [{ title: 'Squats', startedAt, endedAt: startedAt }]);
+});
+
 test('a deleted log comes back with Undo', async () => {
   await openLog();
   await pressControl('Workout options');

@@ -4,6 +4,7 @@ import {
   createDraftFromLog,
   createLogIdentity,
   logFormSchema,
+  untimedLogFormSchema,
 } from '@fuelmark/domain/workoutDrafts';
 import { getLogTotals } from '@fuelmark/domain/workoutProgress';
 import { workoutLogsCollection } from '@fuelmark/domain/workouts';
@@ -39,10 +40,12 @@ export function LogWorkoutScreen({ route }: ScreenProps<'LogWorkout'>): ReactEle
   const getDefaults = useExerciseDefaults();
   const { saveRecord } = useSyncedWriter(workoutLogsCollection);
 
-  const { control, handleSubmit, formState } = useZodForm(logFormSchema, {
+  const storedMinutes = log && getLogTotals(log).minutes;
+  const schema = storedMinutes === 0 ? untimedLogFormSchema : logFormSchema;
+  const { control, handleSubmit, formState } = useZodForm(schema, {
     title: log?.title ?? t('defaultTitle'),
     date: log?.date ?? route.params?.date ?? today,
-    minutes: log ? String(getLogTotals(log).minutes) : '',
+    minutes: storedMinutes ? String(storedMinutes) : '',
     notes: log?.notes ?? '',
   });
   const date = useController({ control, name: 'date' }).field;

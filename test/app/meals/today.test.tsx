@@ -3,6 +3,7 @@ import { convertProduct, getLoggedDatesPath } from '@fuelmark/domain/meals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   attachPhoto,
+  expectDocument,
   expectLabel,
   expectNoText,
   expectStored,
@@ -137,6 +138,26 @@ describe('the streak', () => {
     await pressControl('Lentil soup');
     await pressControl('Delete');
     await pressControl('Back to today');
+    await expectText('1-day streak');
+  });
+
+  test('it shrinks when another device empties a day that this phone has loaded', async () => {
+    const { user } = await launchWithEntries([
+      { date: getPastDate(1) },
+      { id: 'deleted-entry', date: getPastDate(2) },
+    ]);
+    await selectDay(getPastDate(2));
+    await expectText('Lentil soup');
+    await pressControl('Back to today');
+    await expectDocument(getLoggedDatesPath(user.id), {
+      ranges: [{ start: getPastDate(2), end: getPastDate(1) }],
+    });
+    await expectText('2-day streak');
+    await writeDocument(`users/${user.id}/mealEntries/deleted-entry`, {
+      id: 'deleted-entry',
+      isDeleted: true,
+      editedAt: Date.now(),
+    });
     await expectText('1-day streak');
   });
 

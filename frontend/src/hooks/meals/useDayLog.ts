@@ -8,7 +8,7 @@ import {
 import { useMemo } from 'react';
 import { useIsOnline } from '../app/useIsOnline';
 import type { Loadable } from '../data/loadable';
-import { useCachedEntries, useLocalEntries, useMealEntries } from './useMealEntries';
+import { useCachedEntries, useDayRefresh, useLocalEntries, useMealEntries } from './useMealEntries';
 import { useServerLoggedDates } from './useServerLoggedDates';
 
 interface DayLog {
@@ -29,6 +29,20 @@ export function useDayLog(date: LocalDate): DayLog {
   const localEntries = useLocalEntries();
   const cachedEntries = useCachedEntries();
   const isOnline = useIsOnline();
+
+  // Another device has emptied this day, or the trigger has not listed it yet.
+  const unlistedDate = useMemo(
+    () =>
+      [...new Set(listDates(cachedEntries))].find(
+        (cachedDate) =>
+          serverDates &&
+          !includesDate(serverDates, cachedDate) &&
+          cachedDate !== date &&
+          cachedDate !== previousDate,
+      ),
+    [cachedEntries, serverDates, date, previousDate],
+  );
+  useDayRefresh(unlistedDate);
 
   const loggedDates = useMemo(() => {
     const fetchedDates = isComplete ? [previousDate, date] : [];

@@ -1,6 +1,7 @@
 import type { LocalDate } from '@fuelmark/domain/dates';
 import { mealEntriesCollection, type MealEntry } from '@fuelmark/domain/meals';
 import { isTombstone } from '@fuelmark/domain/sync';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { RecordMap } from '../../services/sync/RecordCache';
@@ -15,6 +16,18 @@ export function useMealEntries(from: LocalDate, to: LocalDate): SyncedRecords<Me
   const query = useSyncedRecords(mealEntriesCollection, { from, to, pageSize: PAGE_SIZE });
   useFetchPagesWhile(query, true);
   return query;
+}
+
+/** Replaces the device's copy of the entries of `date`. Does nothing while `date` is undefined. */
+export function useDayRefresh(date: LocalDate | undefined): void {
+  const { sync } = useSession();
+  useQuery({
+    queryKey: ['mealDayRefresh', date],
+    queryFn: () =>
+      sync.refreshPage(mealEntriesCollection, { from: date, to: date, pageSize: PAGE_SIZE }),
+    enabled: date !== undefined,
+    staleTime: 0,
+  });
 }
 
 function useEntryList(records: RecordMap): MealEntry[] {

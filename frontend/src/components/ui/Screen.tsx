@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme';
+import { Footer } from './Footer';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -52,12 +53,9 @@ export function Screen({
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }} style={{ paddingBottom: bottomInset }}>
-          <View
-            style={styles.footer}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
+          <Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </Footer>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -76,7 +74,7 @@ export function FixedScreen({ header, footer, children }: FixedScreenProps): Rea
     >
       {header}
       <View style={styles.body}>{children}</View>
-      {footer ? <View style={[styles.footer, { marginBottom: bottomInset }]}>{footer}</View> : null}
+      {footer ? <Footer style={{ marginBottom: bottomInset }}>{footer}</Footer> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -91,12 +89,4 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   toolbar: { paddingBottom: spacing.sm },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.background,
-  },
 });

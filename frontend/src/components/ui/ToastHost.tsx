@@ -6,16 +6,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durations, getTint, radii, spacing } from '../../constants/theme';
 import { hideToast, runToastAction, useToastStore } from '../../store/toast';
 import { Button } from './Button';
+import { useMaxFooterHeight } from './Footer';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const DISPLAY_DURATION_MS = 6000;
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab bar and the workout's timer bar. */
+const MIN_BOTTOM_OFFSET = 88;
 
 export function ToastHost(): ReactElement {
   const toast = useToastStore((state) => state.toast);
   const { bottom } = useSafeAreaInsets();
+  const bottomOffset = Math.max(MIN_BOTTOM_OFFSET, useMaxFooterHeight() + spacing.sm);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -27,7 +29,7 @@ export function ToastHost(): ReactElement {
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.host, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.host, { bottom: bottom + bottomOffset }]}
     >
       {toast && (
         <Animated.View entering={FadeInDown.duration(durations.short)} style={styles.toast}>

@@ -3,6 +3,7 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { type ColorName, spacing } from '../../constants/theme';
 import { useHasLargeText } from '../../hooks/app/useHasLargeText';
 import { useIsCompact } from '../../hooks/app/useIsCompact';
+import { useIsSingleColumn } from '../../hooks/app/useIsSingleColumn';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -15,6 +16,7 @@ export interface ListRowProps extends Pick<
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** In a single column it moves above the text. */
   leading?: ReactNode;
   /** Badges and figures. With large text they move under the text. */
   detail?: ReactNode;
@@ -43,13 +45,15 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const isCompact = useIsCompact();
   const hasLargeText = useHasLargeText();
+  const isLeadingStacked = useIsSingleColumn();
   const isDetailStacked = hasLargeText || (isCompact && isDetailWide);
   const isActionStacked = hasLargeText && Boolean(action);
   const contentStyle = [styles.content, isActionStacked && styles.fullWidth];
   const content = (
     <>
-      {leading}
+      {!isLeadingStacked && leading}
       <Stack gap="xxs" isFlexible>
+        {isLeadingStacked && leading ? <Row>{leading}</Row> : null}
         <Text variant="row" color={titleColor} numberOfLines={isCompact ? undefined : 3}>
           {title}
         </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SpecialtyTags } from '../../components/directory/SpecialtyTags';
 import { Avatar, Icon, Row, Stack, Text, TouchableCard } from '../../components/ui';
 import { VerifiedBadge } from '../../components/VerifiedBadge';
+import { useHasLargeText } from '../../hooks/app/useHasLargeText';
 import type { DirectoryResult } from '../../hooks/directory/useDirectory';
 import { joinDetails } from '../../i18n/format';
 import { formatDistance } from '../../i18n/formatDistance';
@@ -17,23 +18,27 @@ export function ProfileCard({ profile, onPress }: ProfileCardProps): ReactElemen
   const { name, type, city, bio, specialties, verified, distanceKm } = profile;
   const details = joinDetails(t(`types.${type}`), city);
   const distance = distanceKm === undefined ? null : formatDistance(distanceKm);
+  const hasLargeText = useHasLargeText();
+  const heading = (
+    <Stack gap="xxs">
+      <Text variant="cardTitle" numberOfLines={hasLargeText ? undefined : 2}>
+        {name}
+      </Text>
+      <Row gap="xs" align="flex-start">
+        {verified && <VerifiedBadge role={type} />}
+        <Text variant="caption">{details}</Text>
+      </Row>
+    </Stack>
+  );
   return (
     <TouchableCard
       label={name}
       accessibilityHint={joinDetails(details, distance)}
       onPress={onPress}
     >
-      <Row>
+      <Row justify="space-between">
         <Avatar username={name} size={48} />
-        <Stack gap="xxs" isFlexible>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {name}
-          </Text>
-          <Row gap="xs" align="flex-start">
-            {verified && <VerifiedBadge role={type} />}
-            <Text variant="caption">{details}</Text>
-          </Row>
-        </Stack>
+        {!hasLargeText && <Stack isFlexible>{heading}</Stack>}
         {distance ? (
           <Stack gap="xxs" align="center">
             <Icon name="navigate" size={16} color="accentText" />
@@ -43,6 +48,7 @@ export function ProfileCard({ profile, onPress }: ProfileCardProps): ReactElemen
           <Icon name="chevron-forward" size={18} color="secondaryText" />
         )}
       </Row>
+      {hasLargeText && heading}
       <Text color="secondaryText" numberOfLines={2}>
         {bio}
       </Text>

@@ -86,7 +86,7 @@ export function TrendCard({ metric, days, today, targets }: TrendCardProps): Rea
   );
 }
 
-/** Hidden from screen readers, for which each bar's label has its value. */
+/** A column has no room for larger text. Screen readers get each value from its bar's label. */
 function DayValues({ days, metric }: Pick<TrendCardProps, 'days' | 'metric'>): ReactElement {
   return (
     <Row gap="sm" aria-hidden>
@@ -96,6 +96,7 @@ function DayValues({ days, metric }: Pick<TrendCardProps, 'days' | 'metric'>): R
           variant="small"
           align="center"
           numberOfLines={1}
+          allowFontScaling={false}
           adjustsFontSizeToFit
           isFlexible
         >

@@ -1,5 +1,6 @@
 import { useApplyPendingInvite } from '../hooks/invites/useApplyPendingInvite';
 import { usePurchaseSync } from '../hooks/pro/usePurchases';
+import { useNutritionSender } from '../hooks/products/usePendingNutrition';
 import { useFlaggedListQuery } from '../hooks/products/useProducts';
 import { useDraftResolver } from '../hooks/scan/useDraftResolver';
 import { useSummaryListener } from '../hooks/workouts/useExerciseSummaries';
@@ -10,6 +11,7 @@ export function SessionTasks(): null {
   // Keeps the flagged list on the device, for scoring offline.
   useFlaggedListQuery();
   useDraftResolver();
+  useNutritionSender();
   usePurchaseSync();
   useSummaryListener();
   useWorkoutTimer();

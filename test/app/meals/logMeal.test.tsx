@@ -7,12 +7,14 @@ import {
   expectText,
   fillField,
   findControl,
+  launchApp,
   launchAsNewUser,
   pressControl,
   scanBarcode,
 } from '../../support/app';
 import { getPastDate } from '../../support/getPastDate';
 import { buildUniqueWord, TEST_NUTRITION } from '../../support/products';
+import { updateDocument } from '../../support/server';
 import { createProduct, publishFlaggedList } from '../../support/serverProducts';
 import { expectServerEntries, launchWithEntries, selectDay } from './mealSupport';
 
@@ -161,6 +163,33 @@ test('nutrition typed for a product reaches the entry and the shared product', a
   await expectServerEntries(user, [{ macros: { kcal: 120 } }]);
   await expectDocument(`products/${product.id}`, {
     macrosPerServing: { kcal: 120 },
+  });
+});
+
+describe('nutrition typed offline', () => {
+  let product;
+  let device;
+  beforeEach(async () => {
+    product = await createProduct();
+    ({ device } = await launchAsNewUser());
+    await scanForMeal('Log meal', product);
+    await fillField('Energy', '120');
+    device.network.setOnline(false);
+    await pressControl('Continue');
+    await pressControl(/^Add to /);
+  });
+
+  test('reaches the shared product after a restart and a reconnection', async () => {
+    await launchApp(device);
+    await findControl('Today', 'tab');
+    device.network.setOnline(true);
+    await expectDocument(`products/${product.id}`, { macrosPerServing: { kcal: 120 } });
+  });
+
+  test('is refused with a message when another member was first', async () => {
+    await updateDocument(`products/${product.id}`, { 'macrosPerServing.kcal': 90 });
+    device.network.setOnline(true);
+    await expectText(/^Someone else added this product’s nutrition facts first/);
   });
 });
 

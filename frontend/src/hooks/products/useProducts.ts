@@ -1,6 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '@fuelmark/domain/dates';
 import {
-  addProductNutritionContract,
   type FlaggedList,
   getProductSearchPrefix,
   matchesProductSearch,
@@ -12,7 +11,6 @@ import {
   type QueryKey,
   skipToken,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
@@ -25,7 +23,6 @@ import { PERSISTED } from '../../services/storage/persistQueries';
 import { useDebouncedValue } from '../app/useDebouncedValue';
 import { useSession } from '../app/useSession';
 import type { Loadable } from '../data/loadable';
-import { type CallableMutation, useCallableMutation } from '../data/useCallable';
 
 /** Long enough that the screen after a scan reuses the scan's read. */
 const PRODUCT_STALE_TIME_MS = 15 * SECOND_MS;
@@ -97,16 +94,4 @@ export function useProductSearch(
     refetch,
     isSearching: typedPrefix !== null && (isFetching || prefix !== typedPrefix),
   };
-}
-
-export function useAddProductNutritionMutation(): CallableMutation<
-  typeof addProductNutritionContract
-> {
-  const queryClient = useQueryClient();
-  return useCallableMutation(addProductNutritionContract, {
-    onSuccess: ({ product }) => cacheProduct(queryClient, product),
-    // Another member may have added the values first.
-    onError: (_error, { productId }) =>
-      void queryClient.invalidateQueries({ queryKey: productKeys.getProduct(productId) }),
-  });
 }

@@ -204,7 +204,8 @@ export const scan = {
     flaggedListEmpty: 'The flagged list needs at least one additive.',
     flaggedListFull: 'The flagged list is full. Remove or shorten an entry first.',
     productExists: 'That product already exists.',
-    nutritionAlreadyKnown: 'Someone has just added nutrition facts for this product.',
+    nutritionAlreadyKnown:
+      'Someone else added this product’s nutrition facts first. Your entry keeps yours.',
     correctionResolved: 'This correction has already been reviewed.',
     evidenceDateInFuture: 'The date can’t be in the future.',
     labelImageBlank: 'We couldn’t find any text in that photo.',

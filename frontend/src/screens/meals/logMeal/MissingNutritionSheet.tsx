@@ -11,7 +11,7 @@ import { NutritionPanelReader } from '../../../components/products/NutritionPane
 import { Button, Sheet } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks/app/useIsOnline';
 import { useZodForm } from '../../../hooks/app/useZodForm';
-import { useAddProductNutritionMutation } from '../../../hooks/products/useProducts';
+import { useQueueNutrition } from '../../../hooks/products/usePendingNutrition';
 
 interface MissingNutritionSheetProps {
   portion: Portion;
@@ -26,7 +26,7 @@ export function MissingNutritionSheet({
 }: MissingNutritionSheetProps): ReactElement {
   const { t } = useTranslation('meals');
   const isOnline = useIsOnline();
-  const addNutrition = useAddProductNutritionMutation();
+  const queueNutrition = useQueueNutrition();
   const { control, formState, handleSubmit, reset } = useZodForm(
     nutritionFormSchema,
     toNutritionForm(null),
@@ -34,8 +34,7 @@ export function MissingNutritionSheet({
 
   /** The entry keeps the values itself, so logging does not wait for the shared product's update. */
   function submitNutrition(nutrition: NutritionFacts): void {
-    if (isOnline && portion.productId)
-      addNutrition.mutate({ productId: portion.productId, nutrition });
+    if (portion.productId) queueNutrition({ productId: portion.productId, nutrition });
     onContinue({ ...portion, ...toServing(nutrition) });
   }
 

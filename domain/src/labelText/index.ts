@@ -5,6 +5,7 @@ export { isStatementLine } from './ingredients/statements';
 export {
   countNutritionFacts,
   hasEssentialFacts,
+  hasPanelFacts,
   isNutritionPanelComplete,
   parseNutritionPanel,
 } from './nutrition/parseNutritionPanel';

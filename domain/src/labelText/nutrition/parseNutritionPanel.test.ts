@@ -104,6 +104,15 @@ test.each([
     US_PANEL.replace('Calories from Fat 50', '% Daily Value'),
   ],
   ['a total below its name', UK_PANEL.replace('Fat\t', 'Fat\n- total\t')],
+  ['a 1 read as l', US_PANEL.replace(/\nCalories.*/, '\nEnergy 71l kJ')],
+  ['a name without its start', US_PANEL.replace('Total Carbohydrate', 'Bhydrate')],
+  ['a lost slash before a translation', US_PANEL.replace('Total Fat', 'Fat Lipides')],
+  ['a translation in another script', US_PANEL.replace('Protein', 'Protein/c2t #n')],
+  ['an illegible name of the calories', US_PANEL.replace(/\nCalories.*/, '\nPies\t170')],
+  ['a broken "Calories from Fat"', US_PANEL.replace('Calories from Fat', 'Cal\tFat')],
+  ['a space between thousands', UK_PANEL.replace(/Energy.*\n.*/, 'Energy (kJ)\t1 778\t711')],
+  ['a lost cell for 100 g', UK_PANEL.replace('\t10.0g', '\t')],
+  ['a lost energy cell for 100 g', UK_PANEL.replace('425kcal\t', '')],
   ['a lost serving cell', UK_PANEL.replace('\t25.0g', '')],
 ])('%s is repaired', (_, panel) => {
   expect(parseMacros(panel)).toEqual(MACROS);
@@ -122,6 +131,19 @@ test('fiber that contradicts its daily value is unknown', () => {
   expect(parseMacros(US_PANEL.replace('Fiber 2g', 'Fiber 8g')).fiber).toBeNull();
 });
 
+test('a name that wraps with its translations keeps its amounts', () => {
+  const panel = UK_PANEL.replace('Fibre\t', 'Fibre/fibre alimen-\ntaire (g)\t');
+  expect(parseMacros(panel).fiber).toBe(2);
+});
+
+test('a bilingual name without an amount does not take that of the next row', () => {
+  expect(parseMacros('Calories 90\nFibre/\nSugars/Sucres 5 g').fiber).toBeNull();
+});
+
+test('a figure without a name is not the calories when it contradicts the nutrients', () => {
+  expect(parseMacros(US_PANEL.replace(/\nCalories.*/, '\nPies\t340')).kcal).toBeNull();
+});
+
 test('an upper bound is unknown', () => {
   expect(parseMacros(US_PANEL.replace('Fiber 2g\t7%', 'Fiber <1g\t3%')).fiber).toBeNull();
 });
@@ -132,6 +154,15 @@ test('text without a panel gives no facts', () => {
 
 test('a panel is complete after its last value', () => {
   expect(isNutritionPanelComplete(US_PANEL)).toBe(true);
+});
+
+test('a panel is complete although a value is a bound', () => {
+  expect(isNutritionPanelComplete(US_PANEL.replace('Fiber 2g\t7%', 'Fiber <1g\t3%'))).toBe(true);
+});
+
+test('a panel that lacks a value is complete once prose follows it', () => {
+  const prose = 'Made by Harbor Mill\nKeep cool\nOnce opened\neat soon';
+  expect(isNutritionPanelComplete(US_PANEL.replace('Protein 4g', prose))).toBe(true);
 });
 
 test('a panel is incomplete while a value may still follow', () => {

@@ -7,10 +7,12 @@ import {
   nutritionFactsSchema,
 } from '../../nutrition';
 import { findColumnLayout } from './columns';
-import { findEnergyAmounts } from './energy';
+import { findEnergyAmounts, findUnnamedKcal } from './energy';
+import { findNutrientAmounts } from './nutrients';
 import { omitPercentages, readRow } from './readings';
 import { resolveMacros } from './resolveMacros';
-import { findNutrientAmounts, mergeUnitColumn, normalizePanelText } from './rows';
+import { startsWithNutrient, startsWithOtherNutrient } from './rowNames';
+import { mergeUnitColumn, normalizePanelText } from './rows';
 import { parseServing } from './serving';
 
 /** The footnote of older US panels lists daily values under the same names as the panel. */
@@ -22,6 +24,10 @@ const REQUIRED_NUTRIENTS = ['protein', 'carbs', 'fat'] as const;
 
 /** How far below the required rows a panel may still give its fiber or its serving. */
 const TRAILING_ROW_COUNT = 7;
+/** A name with its translations may fill three rows. */
+const MIN_PROSE_ROW_COUNT = 4;
+/** Claims on the front of a package give fewer facts than a panel. */
+const MIN_PANEL_FACT_COUNT = 4;
 
 /** An exported product may have the panel of another country below, with other columns. */
 function extractFirstPanel(text: string): string {
@@ -46,10 +52,13 @@ export function parseNutritionPanel(text: string): NutritionFacts | null {
     parseServing(panelText),
   );
   const { servingSize, servingGrams } = layout;
-  const macros = resolveMacros(
+  const resolved = resolveMacros(
     mapMacroKeys((key) => readRow(key, rows[key], layout)),
     servingGrams,
   );
+  const unnamedKcal =
+    layout.per100GramsIndex === null ? findUnnamedKcal(panelText, resolved) : null;
+  const macros = { ...resolved, kcal: resolved.kcal ?? unnamedKcal };
   if (!hasKnownMacros(macros)) return null;
   const macrosPerServing = mapMacroKeys((key) =>
     macros[key] === null ? null : roundTo(macros[key], 1),
@@ -67,19 +76,34 @@ export function countNutritionFacts(text: string): number {
   return valueCount + Number(facts.servingSize !== '');
 }
 
-/** Whether `text` gives the serving and every value that a panel must have. Fiber is optional. */
+/** Whether `text` gives enough facts to be most of a panel. */
+export function hasPanelFacts(text: string): boolean {
+  return countNutritionFacts(text) >= MIN_PANEL_FACT_COUNT;
+}
+
+/** Whether `text` gives the serving, and a value or a bound for each row. Fiber is optional. */
 export function hasEssentialFacts(text: string): boolean {
   const facts = parseNutritionPanel(text);
-  if (!facts?.servingSize) return false;
-  const isFiberListed = /\bfib(?:er|re)\b(?!,)/.test(normalizePanelText(text));
-  return MACRO_KEYS.every(
-    (key) => facts.macrosPerServing[key] !== null || (key === 'fiber' && !isFiberListed),
+  if (!facts?.servingSize || facts.macrosPerServing.kcal === null) return false;
+  const macros = facts.macrosPerServing;
+  const panelText = normalizePanelText(text);
+  const isFiberListed = /\bfib(?:er|re)\b(?!,)/.test(panelText);
+  return [...REQUIRED_NUTRIENTS, ...(isFiberListed ? (['fiber'] as const) : [])].every(
+    (key) => macros[key] !== null || findNutrientAmounts(panelText, key)[0]?.value === null,
   );
+}
+
+function isProseRow(row: string): boolean {
+  const hasAmount = /\d ?(?:m?c?g\b|%|kcal|kj)|\t\W*\d/.test(row);
+  return !hasAmount && !startsWithNutrient(row) && !startsWithOtherNutrient(row);
 }
 
 /** Whether further rows would add nothing to the panel in `text`. */
 export function isNutritionPanelComplete(text: string): boolean {
   const rows = normalizePanelText(text).trimEnd().split('\n');
+  const endsInProse = rows.slice(-MIN_PROSE_ROW_COUNT).every(isProseRow);
+  if (endsInProse && hasPanelFacts(text)) return true;
+
   const hasOptionalRows =
     /fib(?:er|re)/.test(rows.join()) && parseServing(rows.join('\n')).servingSize !== '';
   return hasEssentialFacts(hasOptionalRows ? text : rows.slice(0, -TRAILING_ROW_COUNT).join('\n'));

@@ -9,10 +9,15 @@ const DAILY_VALUES: Partial<Record<MacroKey, number[]>> = {
   fiber: [25, 28],
 };
 
+/** As a share of the serving's value. Scaling multiplies the rounding error of that for 100 g. */
+const COLUMN_TOLERANCE = 0.05;
+
 /** What a row may say about one serving. */
 export interface Reading {
-  /** The most literal first. Empty when the value is unknown. */
+  /** Empty when the value is unknown. */
   values: number[];
+  /** The one of `values` that needs no repair. null when the row favors none of them. */
+  literalValue: number | null;
   /** Whether a second figure of the row agrees with `values`. */
   isConfirmed: boolean;
 }
@@ -42,25 +47,60 @@ function matchesDailyValue(key: MacroKey, value: number, percent: number): boole
   );
 }
 
-export function readRow(key: MacroKey, amounts: Amount[], layout: ColumnLayout): Reading {
-  const listColumnValues = (index: number | null): number[] =>
-    index === null ? [] : listPossibleValues(key, omitPercentages(amounts)[index]);
-  const { servingGrams } = layout;
-  const printed = listColumnValues(layout.servingIndex);
+/** Returns the amount in the column at `columnIndex`, which is null when the panel lacks it. */
+function getColumnAmount(
+  amounts: Amount[],
+  columnIndex: number | null,
+  { hasSecondColumn }: ColumnLayout,
+): Amount | undefined {
+  if (columnIndex === null) return undefined;
+  const isFirstCellLost = hasSecondColumn && amounts.length === 1 && amounts[0]?.followsEmptyCell;
+  return amounts[isFirstCellLost ? columnIndex - 1 : columnIndex];
+}
+
+/** Scales an amount for 100 g to the serving. */
+function listScaledValues(
+  key: MacroKey,
+  amount: Amount | undefined,
+  servingGrams: number | null,
+): number[] {
+  if (servingGrams === null) return [];
+  return listPossibleValues(key, amount).map((value) => (value * servingGrams) / 100);
+}
+
+/** The energy often has a row without a name, in which a single amount may be of either column. */
+function readLoneEnergy(amount: Amount | undefined, layout: ColumnLayout): Reading {
+  const printed = layout.servingIndex === null ? [] : listPossibleValues('kcal', amount);
   const scaled =
-    servingGrams === null
-      ? []
-      : listColumnValues(layout.per100GramsIndex).map((value) => (value * servingGrams) / 100);
-  const percent = amounts.find(({ unit }) => unit === '%')?.value ?? null;
+    layout.per100GramsIndex === null ? [] : listScaledValues('kcal', amount, layout.servingGrams);
+  return { values: [...printed, ...scaled], literalValue: null, isConfirmed: false };
+}
+
+export function readRow(key: MacroKey, row: Amount[], layout: ColumnLayout): Reading {
+  const amounts = omitPercentages(row);
+  if (key === 'kcal' && layout.hasSecondColumn && amounts.length === 1)
+    return readLoneEnergy(amounts[0], layout);
+
+  const printed = listPossibleValues(key, getColumnAmount(amounts, layout.servingIndex, layout));
+  const per100Amount = getColumnAmount(amounts, layout.per100GramsIndex, layout);
+  const scaled = listScaledValues(key, per100Amount, layout.servingGrams);
+  const percent = row.find(({ unit }) => unit === '%')?.value ?? null;
 
   const confirmedValues = printed.filter(
     (value) =>
-      scaled.some((other) => Math.abs(other - value) <= getRoundingError(value) + 0.03 * value) ||
+      scaled.some(
+        (other) => Math.abs(other - value) <= getRoundingError(value) + COLUMN_TOLERANCE * value,
+      ) ||
       (percent !== null && matchesDailyValue(key, value, percent)),
   );
-  if (confirmedValues.length > 0) return { values: confirmedValues, isConfirmed: true };
+  const isConfirmed = confirmedValues.length > 0;
+  const values = isConfirmed ? confirmedValues : [...printed, ...scaled];
+  if (isConfirmed || printed.length === 0)
+    return { values, literalValue: values[0] ?? null, isConfirmed };
+
+  const doColumnsConflict = scaled.length > 0;
   // The energy is no check on fiber, so a contradiction within its row cannot be settled.
-  const isContradicted =
-    key === 'fiber' && printed.length > 0 && (scaled.length > 0 || percent !== null);
-  return { values: isContradicted ? [] : [...printed, ...scaled], isConfirmed: false };
+  if (key === 'fiber' && (doColumnsConflict || percent !== null))
+    return { values: [], literalValue: null, isConfirmed };
+  return { values, literalValue: doColumnsConflict ? null : (values[0] ?? null), isConfirmed };
 }

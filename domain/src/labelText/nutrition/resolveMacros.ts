@@ -28,7 +28,7 @@ function fitsServingWeight(
   return grams <= maxGrams && (kcal ?? 0) <= maxGrams * KCAL_PER_GRAM.fat;
 }
 
-function fitsEnergy({ kcal, protein, carbs, fat, fiber }: Macros): boolean {
+export function fitsEnergy({ kcal, protein, carbs, fat, fiber }: Macros): boolean {
   if (kcal === null) return true;
   const computedKcal = getMacronutrientKcal({ protein, carbs, fat });
   const tolerance = ENERGY_TOLERANCE.kcal + ENERGY_TOLERANCE.share * kcal;
@@ -55,15 +55,15 @@ function listCombinations(readings: Readings): Macros[] {
 export function resolveMacros(readings: Readings, servingGrams: number | null): Macros {
   const isConsistent = (macros: Macros): boolean =>
     fitsEnergy(macros) && fitsServingWeight(macros, servingGrams ?? MAX_NUTRIENT_GRAMS);
-  const literal = mapMacroKeys((key) => readings[key].values[0] ?? null);
+  const literal = mapMacroKeys((key) => readings[key].literalValue);
   const countRepairs = (macros: Macros): number =>
     sumBy(MACRO_KEYS, (key) => Number(macros[key] !== literal[key]));
-  const [best, rival] = listCombinations(readings)
+  const [best, ...others] = listCombinations(readings)
     .filter(isConsistent)
     .sort((first, second) => countRepairs(first) - countRepairs(second));
   if (best) {
-    const isTied = rival && countRepairs(rival) === countRepairs(best);
-    return mapMacroKeys((key) => (isTied && rival[key] !== best[key] ? null : best[key]));
+    const ties = others.filter((macros) => countRepairs(macros) === countRepairs(best));
+    return mapMacroKeys((key) => (ties.every((tie) => tie[key] === best[key]) ? best[key] : null));
   }
 
   const unconfirmedKeys = MACRO_KEYS.filter((key) => !readings[key].isConfirmed);

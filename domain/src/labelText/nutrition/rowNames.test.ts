@@ -13,6 +13,10 @@ test.each([
   expect(namesNutritionFact(text)).toBe(expected);
 });
 
+test('a nutrient among ingredients is not nutrition text', () => {
+  expect(isNutritionText('Yeast), Nutrient')).toBe(false);
+});
+
 test('an address is not nutrition text, although it has digits', () => {
   expect(isNutritionText('19 Harbor Road')).toBe(false);
 });

@@ -1,10 +1,13 @@
 import { normalizePanelText } from './rows';
 
-const NUTRIENT_START = /^\W*(?:total ?)?(?:calories(?! from)|energy|fat|carb|protein|sodium)/;
+const NUTRIENT_START =
+  /^\W*(?:total ?)?(?:calories(?! from| a day)|energy|fat|carb|protein|sodium)/;
 const OTHER_NUTRIENT_START =
   /^\W*(?:of which|(?:total|added) sugar|sugars|incl|sat\b|saturate|trans|poly|mono|(?:in ?)?soluble|cholesterol|sodium|salt|potassium|vitamin|calcium|iron)/;
-const FACT_NAME = /\b(?:serv|portion|per\b|calories|energy|total|fat|carb|diet|fib|prot)/;
-const OTHER_PANEL_TEXT = /\d ?(?:m?g\b|%|kcal|kj)|\b(?:nutri|suppl|amount|av[eg]|typical)/;
+const FACT_NAME =
+  /\b(?:serv|portion|per\b|calories|energy|total|fat|carb|diet|fib|prot|glucides|lipid|grasa)|hydrate/;
+const OTHER_PANEL_TEXT =
+  /\d ?(?:m?g\b|%|kcal|kj)|^\W*nutri|\b(?:nutrition|suppl|amount|av[eg]|typical)/;
 
 export function isPanelTitle(text: string): boolean {
   return /^\W*(?:nutrition|supplement)/i.test(text);

@@ -1,5 +1,4 @@
 import { distance } from 'fastest-levenshtein';
-import type { Macronutrient } from '../../nutrition';
 import { isKnownWord } from '../words/vocabulary';
 
 const KEYWORDS = [
@@ -15,16 +14,6 @@ const KEYWORDS = [
   'total',
 ];
 
-/** A translation after a slash, as on Canadian panels, and a unit before the amounts. */
-const NAME_SUFFIX = String.raw`(?:[, -]+total)?(?: ?/ ?[a-z]+(?: [a-z]+){0,2})*[\s*^:.,-]*(?:[([]? ?g ?[)\]]?(?![a-z]))?`;
-
-const NUTRIENT_NAMES: Record<Macronutrient, string> = {
-  protein: String.raw`\bproteins?`,
-  carbs: String.raw`(?<!(?:net|other) )\b(?:carbohydrates?|carbs?|cho|total c[a-z]+)`,
-  fat: String.raw`(?<!(?:saturated|sat|trans|from|poly|mono|low|milk)[.,]? ?)(?:\bfats?|\btotal f[a-z]{1,2})`,
-  fiber: String.raw`(?<!soluble )\bfib(?:er|re)s?`,
-};
-
 const AMOUNT =
   /[\s([/|*^#,:;=)\]-]*(?:(?<zero>trace|nil)\b|(?<bound><|less than)? ?(?<digits>\d+(?:\.\d+)?)\s?(?<unit>%(?! ?(?:daily|val))(?: ?dv)?|(?:kcal|cal|kj|mc?g|gms?|g)(?![a-z]))?)/gy;
 
@@ -34,6 +23,11 @@ const WRAPPED_AMOUNT = /(?<=[,:] ?[a-z. ]+)\n(?=\d)/g;
 /** Australian panels may give the total of a nutrient in the row below its name. */
 const WRAPPED_TOTAL = /(?<=^(?:fat|carbohydrate))\b[^\d\n]*\n\W*total(?=\s\d)/gm;
 
+/** A unit whose digits were lost, before the amount of the next column. */
+const UNIT_WITHOUT_DIGITS = /[ \t]g(?=\t[\d.]+ ?g\b)/g;
+
+const SPACE_IN_KILOJOULES = /(?<=kj\)\s[1-3]) (?=\d{3}\b)|(?<=\b[1-3]) (?=\d{3} ?kj)/g;
+
 export interface Amount {
   /** null for a bound such as "<1 g". */
   value: number | null;
@@ -41,6 +35,8 @@ export interface Amount {
   digits: string;
   /** Empty when none follows the number. */
   unit: string;
+  /** An illegible cell is empty in the text. */
+  followsEmptyCell: boolean;
 }
 
 function correctKeyword(word: string): string {
@@ -58,12 +54,14 @@ export function normalizePanelText(text: string): string {
     .replace(WRAPPED_AMOUNT, ' ')
     .replace(WRAPPED_TOTAL, '')
     .replace(/\bo(?= ?m?g\b|[.,]\d)|(?<=\d[.,]?)o(?![a-fh-z])/g, '0')
-    .replace(/\b[il](?=\d|g\b|\.\d)/g, '1')
+    .replace(/\b[il](?=\d|g\b|\.\d)|(?<=\d)l(?= ?(?:g|kcal|kj)\b)/g, '1')
     .replace(/(?<=\d ?)k ?ca[a-z1]?\b/g, 'kcal')
     .replace(/(?<=\d ?)k[il]?\b/g, 'kj')
     .replace(/(?<=\b[1-9]),(?=\d{3}(?!\d))/g, '')
     .replace(/(?<=\d)(?:,| ?\. ?)(?=\d)/g, '.')
-    .replace(/[ .,]+(?=\t)/g, '');
+    .replace(SPACE_IN_KILOJOULES, '')
+    .replace(/[ .,]+(?=\t)/g, '')
+    .replace(UNIT_WITHOUT_DIGITS, '\t');
 }
 
 /** Moves a column of units, whose lone `g` reads as a 9, into the names of its rows. */
@@ -75,12 +73,13 @@ export function mergeUnitColumn(panelText: string): string {
 /** Parses the amounts at the start of `text`, up to the next word or the end of the row. */
 export function parseAmounts(text: string): Amount[] {
   const [row = ''] = text.split('\n', 1);
-  return [...row.matchAll(AMOUNT)].map(({ groups = {} }) => {
-    const { zero, bound, digits = '0', unit = '' } = groups;
+  return [...row.matchAll(AMOUNT)].map((match) => {
+    const { zero, bound, digits = '0', unit = '' } = match.groups ?? {};
     return {
       value: bound ? null : Number(digits),
       digits,
       unit: zero ? 'g' : unit.replace(/^([g%]).*/, '$1'),
+      followsEmptyCell: match[0].includes('\t\t'),
     };
   });
 }
@@ -91,17 +90,4 @@ export function findAmounts(panelText: string, namePattern: string, units: strin
     parseAmounts(panelText.slice(match.index + match[0].trimEnd().length)),
   );
   return rows.find(([first]) => first && units.includes(first.unit)) ?? [];
-}
-
-/** The recognizer reads a `g` as a 9. */
-function restoreUnit(amount: Amount): Amount {
-  if (amount.value === null || amount.unit !== '' || !/\d9$/.test(amount.digits)) return amount;
-  const digits = amount.digits.slice(0, -1);
-  return { value: Number(digits), digits, unit: 'g' };
-}
-
-export function findNutrientAmounts(panelText: string, nutrient: Macronutrient): Amount[] {
-  const amounts = findAmounts(panelText, NUTRIENT_NAMES[nutrient] + NAME_SUFFIX, ['g', '']);
-  const areUnitsInNames = /[([]g|[a-z],?\sg[)\]\t]/.test(panelText);
-  return areUnitsInNames ? amounts : amounts.map(restoreUnit);
 }

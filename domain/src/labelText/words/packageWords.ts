@@ -1,4 +1,7 @@
-/** Words that mark a package's other text: statements, addresses and the nutrition panel. */
+/**
+ * Words that mark a package's other text: statements, addresses and the nutrition panel. `og` is
+ * how the recognizer reads "0g"; as an unknown word, it would lose its first character.
+ */
 export const PACKAGE_WORDS = `
   about add adult advice after airtight allergen allergies allergy also always amount approx are
   at average avg away based batch be because been before being best bioengineered bold bottle but
@@ -10,7 +13,7 @@ export const PACKAGE_WORDS = `
   information instructions intake into is it its just kcal keep kept kj know label lic license
   like limited llc lot love ltd make makes manufactured manufacturer manufacturing many marketed
   mfd mfg minutes monounsaturated mrp much must need net never not note nothing now nutrient
-  nutrition nutritional once only open opened opening our out over pack package packaged packaging
+  nutrition nutritional og once only open opened opening our out over pack package packaged packaging
   packed per phenylketonurics place please polyunsaturated portion price processes produced pvt
   quantity questions rda recommended reference refrigerate refrigeration registered ri
   satisfaction saturated saturates see serve serving shared should significant since size so some

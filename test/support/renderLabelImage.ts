@@ -21,3 +21,20 @@ export async function renderLabelImage(
     .toBuffer();
   return sharp(print).rotate(rotationDegrees, { background: 'white' }).jpeg().toBuffer();
 }
+
+const ROW_HEIGHT_PIXELS = 44;
+
+/** Renders `rows` as a JPEG table. The cells of a row start at the pixels in `columnOffsets`. */
+export function renderTableImage(rows: string[][], columnOffsets: number[]): Promise<Buffer> {
+  const cells = rows.flatMap((row, rowIndex) =>
+    row.map((cell, columnIndex) => {
+      const x = MARGIN_PIXELS + (columnOffsets[columnIndex] ?? 0);
+      const y = MARGIN_PIXELS + (rowIndex + 1) * ROW_HEIGHT_PIXELS;
+      return `<text x="${x}" y="${y}" font-family="sans" font-size="28">${cell}</text>`;
+    }),
+  );
+  const width = Math.max(...columnOffsets) + 4 * MARGIN_PIXELS;
+  const height = rows.length * ROW_HEIGHT_PIXELS + 2 * MARGIN_PIXELS;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${cells.join('')}</svg>`;
+  return sharp(Buffer.from(svg)).flatten({ background: 'white' }).jpeg().toBuffer();
+}

@@ -5,7 +5,7 @@ import { LABEL_IMAGE_LIMITS, readLabelContract } from '@fuelmark/domain/labels';
 import sharp from 'sharp';
 import { addHalftone, curveImage } from '../../support/distortImage';
 import { createInvoker, createUser, expectRefusal } from '../../support/functions';
-import { renderLabelImage } from '../../support/renderLabelImage';
+import { renderLabelImage, renderTableImage } from '../../support/renderLabelImage';
 
 const INGREDIENTS =
   'Rolled oats, cane sugar, chocolate chips (cocoa mass, soy lecithin), Red 40, sea salt.';
@@ -102,6 +102,54 @@ test('a nutrition panel is read', async () => {
     servingGrams: 40,
     macrosPerServing: { kcal: 170, protein: 4, carbs: 25, fat: 6, fiber: null },
   });
+});
+
+test('a panel in side-by-side blocks gives the values of one serving', async () => {
+  const photo = await renderTableImage(
+    [
+      ['Nutrition Information', '', '', 'Total Fat', '6.0 g', '15.0 g'],
+      ['Serving size: 40 g', '', '', 'Saturated Fat', '1.0 g', '2.5 g'],
+      ['', 'Per serve', 'Per 100 g', 'Carbohydrate', '25.0 g', '62.5 g'],
+      ['Energy', '170 kcal', '425 kcal', 'Sugars', '8.0 g', '20.0 g'],
+      ['Protein', '4.0 g', '10.0 g', 'Dietary Fibre', '2.0 g', '5.0 g'],
+    ],
+    [0, 200, 400, 600, 880, 1030],
+  );
+  expect((await readLabel(photo, 'nutrition')).nutritionFacts).toMatchObject({
+    servingGrams: 40,
+    macrosPerServing: { kcal: 170, protein: 4, carbs: 25, fat: 6, fiber: 2 },
+  });
+});
+
+test('a blank serving cell is not filled from the container column', async () => {
+  const photo = await renderTableImage(
+    [
+      ['Serving size', '1 bar (40g)'],
+      ['', 'Per serving', 'Per container'],
+      ['Calories', '170', '340'],
+      ['Total Fat', '6g', '12g'],
+      ['Total Carb.', '25g', '50g'],
+      ['Protein', '', '8g'],
+    ],
+    [0, 260, 500],
+  );
+  const { nutritionFacts } = await readLabel(photo, 'nutrition');
+  expect(nutritionFacts.macrosPerServing).toMatchObject({ kcal: 170, protein: null });
+});
+
+test('rows that are much smaller than the calories are read', async () => {
+  const [header, body] = await Promise.all([
+    renderLabelImage('Nutrition Facts\nServing size 1 bar (40g)\nCalories 170'),
+    renderLabelImage('Total Fat 6g\nTotal Carbohydrate 25g\nProtein 4g'),
+  ]);
+  const photo = await sharp(await renderBlankImage(2400, 2400))
+    .composite([
+      { input: header, left: 200, top: 200 },
+      { input: await sharp(body).resize({ height: 90 }).toBuffer(), left: 240, top: 400 },
+    ])
+    .toBuffer();
+  const { nutritionFacts } = await readLabel(photo, 'nutrition');
+  expect(nutritionFacts.macrosPerServing).toMatchObject({ protein: 4, carbs: 25, fat: 6 });
 });
 
 test('a photo with text but no panel gives no nutrition facts', async () => {

@@ -1,7 +1,7 @@
 import { sumBy } from '@fuelmark/domain/numbers';
 import { buildPage, type Page } from './detectPage';
 import { detectPrintWithin } from './detectPrint';
-import { getBounds } from './geometry';
+import { getBounds, getQuantile } from './geometry';
 import { findSameLine, followRows, groupParagraphs } from './paragraphs';
 import { getCenterY, getWidth, mergeLines, type TextLine } from './textLine';
 
@@ -14,6 +14,26 @@ const MIN_CLOSE_UP_HEIGHT = 8;
 const CLOSE_UP_PADDING = 4;
 /** Of the length of the lines that a close-up replaces. The detector can miss enlarged print. */
 const MIN_CLOSE_UP_COVERAGE = 0.8;
+
+/** In line heights from the start of a panel's first nutrient. */
+const PANEL_EXTENT = { left: 3, right: 21, above: 8, below: 20 };
+/** In detector pixels. The print that a page lacks is smaller than its detected lines. */
+const PANEL_LINE_HEIGHT = 36;
+
+/** Detects the nutrition panel around `nameLine`, whose smaller print `page` may lack. */
+export async function detectPanelCloseUp(page: Page, nameLine: TextLine): Promise<Page> {
+  const heights = page.lines.map((line) => line.height);
+  // "Calories" is larger than the other names.
+  const height = Math.min(nameLine.height, getQuantile(heights, 0.5));
+  const x = nameLine.left;
+  const y = getCenterY(nameLine, x);
+  const bounds = getBounds([
+    { x: x - PANEL_EXTENT.left * height, y: y - PANEL_EXTENT.above * height },
+    { x: x + PANEL_EXTENT.right * height, y: y + PANEL_EXTENT.below * height },
+  ]);
+  const viewport = { angle: page.angle, bounds, scale: PANEL_LINE_HEIGHT / height };
+  return buildPage(page.image, await detectPrintWithin(page.image, viewport));
+}
 
 /** Detects around `firstLine` and `lines`, at the scale that suits the size of `firstLine`. */
 async function detectCloseUp(page: Page, firstLine: TextLine, lines: TextLine[]): Promise<Page> {

@@ -31,3 +31,7 @@ test('of two known words, the image decides', () => {
 test('an unknown word that is clearly printed is kept', () => {
   expect(decodeText('shilajit')).toBe('shilajit');
 });
+
+test('a zero that reads as a letter is kept before its unit', () => {
+  expect(decodeText('Fiber ', { O: 0.7, _: 0.3 }, 'g')).toBe('Fiber Og');
+});

@@ -46,12 +46,16 @@ export function buildPage(image: RgbImage, { viewport, regions }: Detection): Pa
   return { image, angle: viewport.angle, lines, scale: viewport.scale };
 }
 
+export function invertPage(page: Page): Page {
+  return { ...page, angle: page.angle + Math.PI, lines: page.lines.map(invertLine) };
+}
+
 /** Returns `page`, rotated by half a turn if its print is upside down. */
 async function orientPage(page: Page): Promise<Page> {
   const letterCount = await countLegibleLetters(page);
   if (letterCount >= UPRIGHT_LETTER_COUNT) return page;
 
-  const invertedPage = { ...page, angle: page.angle + Math.PI, lines: page.lines.map(invertLine) };
+  const invertedPage = invertPage(page);
   return (await countLegibleLetters(invertedPage)) > letterCount ? invertedPage : page;
 }
 

@@ -1,3 +1,4 @@
+import { markMissingCells } from './missingCells';
 import { groupParagraphs } from './paragraphs';
 import { groupTableRows } from './rows';
 
@@ -33,4 +34,19 @@ test('a wide space in justified text does not split its line', () => {
 test('the cells of a slanted table stay in their rows', () => {
   const rows = [0, 24, 48].map((y) => [buildLine(0, 100, y, 0.1), buildLine(340, 380, y, 0.1)]);
   expect(groupTableRows(rows.flat())).toEqual(rows);
+});
+
+test('a cell is missing where the neighboring rows have one', () => {
+  const buildRow = (y) => [buildLine(0, 100, y), buildLine(150, 190, y), buildLine(250, 290, y)];
+  const [name, , secondAmount] = buildRow(48);
+  const rows = markMissingCells([buildRow(0), buildRow(24), [name, secondAmount]]);
+  expect(rows[2]).toEqual([name, null, secondAmount]);
+});
+
+test('an indented name is not a column of amounts', () => {
+  const rows = [0, 24, 48].map((y) => [
+    y === 0 ? buildLine(0, 30, y) : buildLine(40, 100, y),
+    buildLine(250, 290, y),
+  ]);
+  expect(markMissingCells(rows)).toEqual(rows);
 });

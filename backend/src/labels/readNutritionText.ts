@@ -14,7 +14,7 @@ import { invertPage, type Page } from './ocr/detectPage';
 import { markMissingCells } from './ocr/missingCells';
 import { createPageReader, type PageReader } from './ocr/pageReader';
 import { groupTableRows } from './ocr/rows';
-import { getAspectRatio, getMeanY, type TextLine } from './ocr/textLine';
+import { getAspectRatio, getMeanY, hasAmountShape, type TextLine } from './ocr/textLine';
 
 /** In line heights: about two panels. */
 const MAX_RECOGNIZED_LENGTH = 400;
@@ -24,7 +24,6 @@ const MIN_BODY_ROW_COUNT = 8;
 const MAX_NAME_ASPECT_RATIO = 10;
 const MAX_HEADER_ASPECT_RATIO = 25;
 const MIN_PROSE_ASPECT_RATIO = 9;
-const MAX_AMOUNT_ASPECT_RATIO = 4;
 /** Two amounts, or two column headings, that the detector joined. */
 const MAX_CELL_ASPECT_RATIO = 8;
 // In heights of a nutrient's name.
@@ -38,7 +37,7 @@ type CellReader = (reader: PageReader, line: TextLine, previousCells: string[]) 
 function listNamesBeforeAmounts(row: TextLine[]): TextLine[] {
   return row.filter((line, index) => {
     const nextLine = row[index + 1];
-    const precedesAmount = nextLine && getAspectRatio(nextLine) < MAX_AMOUNT_ASPECT_RATIO;
+    const precedesAmount = nextLine && hasAmountShape(nextLine);
     return precedesAmount && getAspectRatio(line) < MAX_NAME_ASPECT_RATIO;
   });
 }
@@ -92,7 +91,7 @@ async function readCellThoroughly(
   previousCells: string[],
 ): Promise<string> {
   const draft = await readCell(reader, line);
-  const isAmount = getAspectRatio(line) < MAX_AMOUNT_ASPECT_RATIO;
+  const isAmount = hasAmountShape(line);
   const isNeeded =
     namesNutritionFact(draft) || (isAmount && previousCells.some(namesNutritionFact));
   return isNeeded ? reader.readLineThoroughly(line) : draft;

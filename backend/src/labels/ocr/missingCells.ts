@@ -1,6 +1,5 @@
-import { getAspectRatio, getMeanY, type TextLine } from './textLine';
+import { getMeanY, hasAmountShape, type TextLine } from './textLine';
 
-const MAX_AMOUNT_ASPECT_RATIO = 4;
 /** In line heights. */
 const MAX_NEIGHBOR_DISTANCE = 6;
 const MIN_NEIGHBOR_COUNT = 2;
@@ -13,7 +12,7 @@ function hasColumnBetween(before: TextLine, after: TextLine, rows: TextLine[][])
   const isBetween = (cell: TextLine): boolean =>
     cell.left > before.right &&
     cell.right < after.left &&
-    getAspectRatio(cell) < MAX_AMOUNT_ASPECT_RATIO &&
+    hasAmountShape(cell) &&
     Math.abs(getMeanY(cell) - getMeanY(after)) < MAX_NEIGHBOR_DISTANCE * after.height;
   return rows.filter((row) => row.slice(1).some(isBetween)).length >= MIN_NEIGHBOR_COUNT;
 }

@@ -2,6 +2,7 @@ import { clampValue, sumBy } from '@fuelmark/domain/numbers';
 import type { Region } from './detectRegions';
 import { getBounds, getCentroid, type Point } from './geometry';
 
+const MAX_AMOUNT_ASPECT_RATIO = 4;
 /** The detector shrinks each line to a band. This ratio of its paper, DBNet, expands it again. */
 const UNCLIP_RATIO = 2;
 /** The distance between centerline points, in region thicknesses. */
@@ -37,6 +38,11 @@ export function getWidth({ left, right }: TextLine): number {
 
 export function getAspectRatio(line: TextLine): number {
   return getWidth(line) / line.height;
+}
+
+/** Whether `line` is short enough to be one amount of a table. */
+export function hasAmountShape(line: TextLine): boolean {
+  return getAspectRatio(line) < MAX_AMOUNT_ASPECT_RATIO;
 }
 
 export function getMeanY(line: TextLine): number {
